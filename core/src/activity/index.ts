@@ -1,0 +1,3 @@
+export * from './activityDay';
+export * from './dayCount';
+export * from './effort';

@@ -1,0 +1,2 @@
+export * from './bmi';
+export * from './bodyMeasurement';

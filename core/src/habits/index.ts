@@ -1,0 +1,2 @@
+export * from './habitCheck';
+export * from './userHabit';

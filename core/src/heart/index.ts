@@ -1,0 +1,4 @@
+export * from './heartRateDay';
+export * from './pressureCategory';
+export * from './pressureReading';
+export * from './warning';

@@ -1,0 +1,4 @@
+export * from './limits';
+export * from './statistics';
+export * from './typed';
+export * from './units';

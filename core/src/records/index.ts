@@ -1,0 +1,4 @@
+export * from './id';
+export * from './kinds';
+export * from './origin';
+export * from './stamp';

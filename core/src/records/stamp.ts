@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import type { Instant } from '../time/moment';
+import { idSchema } from './id';
+
+export const stampSchema = z.object({ updatedAt: z.int().min(0), writerId: idSchema });
+export type Stamp = z.infer<typeof stampSchema>;
+
+/** All that remains of a deleted record. */
+export const tombstoneSchema = stampSchema.extend({ id: idSchema });
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+/** Last write wins. The writer breaks ties, so that every phone picks the same winner. */
+export const isNewer = (a: Stamp, b: Stamp): boolean =>
+  a.updatedAt === b.updatedAt ? a.writerId > b.writerId : a.updatedAt > b.updatedAt;
+
+/** A person's change beats the version that it replaces, even on a phone whose clock is slow. */
+export const stampOfEdit = (now: Instant, previous: Stamp | undefined): number =>
+  Math.max(now, previous ? previous.updatedAt + 1 : 0);
+
+/** What a source reports counts up from 0, so that any edit or deletion by a person beats it. */
+export const stampOfReport = (previous: Stamp | undefined): number =>
+  previous ? previous.updatedAt + 1 : 0;

@@ -1,0 +1,3 @@
+export * from './overlap';
+export * from './sleepDays';
+export * from './sleepSession';

@@ -1,0 +1,4 @@
+export * from './calendar';
+export * from './moment';
+export * from './period';
+export * from './zone';

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { MINUTE_MS, type CalendarDate } from './calendar';
+
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+export const instantSchema = z.int().min(0).max(Date.UTC(2200, 0));
+
+/** Minutes east of UTC. */
+export const offsetMinSchema = z
+  .int()
+  .min(-18 * 60)
+  .max(18 * 60);
+
+/** `HH:mm` on a 24-hour clock. */
+export type TimeOfDay = string;
+export const timeOfDaySchema = z.iso.time({ precision: -1 });
+
+/** An instant with the offset where it happened, so that it keeps its local time after travel. */
+export interface Moment {
+  at: Instant;
+  offsetMin: number;
+}
+
+const wallClockText = ({ at, offsetMin }: Moment) =>
+  new Date(at + offsetMin * MINUTE_MS).toISOString();
+
+export const localDate = (moment: Moment): CalendarDate => wallClockText(moment).slice(0, 10);
+export const localTime = (moment: Moment): TimeOfDay => wallClockText(moment).slice(11, 16);
+
+/** Clocks disagree a little, so a few minutes ahead still counts as now. */
+export const isInFuture = (at: Instant, now: Instant): boolean => at > now + 5 * MINUTE_MS;
