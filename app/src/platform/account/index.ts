@@ -1,0 +1,5 @@
+import type { AccountPorts } from '@abt/engine';
+
+export function createAccountPorts(): AccountPorts {
+  return {};
+}

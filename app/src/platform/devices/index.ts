@@ -1,0 +1,5 @@
+import type { DevicesPorts } from '@abt/engine';
+
+export function createDevicesPorts(): DevicesPorts {
+  return {};
+}

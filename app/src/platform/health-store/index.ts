@@ -1,0 +1,5 @@
+import type { HealthStorePorts } from '@abt/engine';
+
+export function createHealthStorePorts(): HealthStorePorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RemindersPorts } from '@abt/engine';
+
+export function createRemindersPorts(): RemindersPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TransferPorts } from '@abt/engine';
+
+export function createTransferPorts(): TransferPorts {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { TransferPorts } from '@abt/engine';
+import type { Surroundings } from '../surroundings';
+
+export function createTransferStandIns(_surroundings: Surroundings) {
+  const ports: TransferPorts = {};
+  return { ports };
+}

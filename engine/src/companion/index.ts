@@ -1,0 +1,5 @@
+import type { Context } from '../context';
+
+export function createCompanion(_context: Context) {
+  return {};
+}

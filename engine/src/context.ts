@@ -1,0 +1,29 @@
+import { createLifecycle } from './lifecycle';
+import type { BasePorts } from './ports';
+import { migrate } from './store/migrate';
+import migrations from './store/migrations.json';
+import { createStore } from './store/store';
+import { createTime } from './time';
+import { createCommit } from './writes/commit';
+import { createWipe } from './writes/wipe';
+
+/** Opens the database and builds what all subjects share. */
+export async function createContext(ports: BasePorts) {
+  const store = createStore(ports.sql);
+  await migrate(store, migrations);
+  const time = createTime(ports.clock);
+  // Only ties between equal stamps depend on the writer, so it need not outlive the process.
+  const writes = createCommit(store, time, ports.randomId().slice(0, 8));
+  return {
+    db: store.db,
+    sql: store.sql,
+    time,
+    appState: ports.appState,
+    randomId: ports.randomId,
+    ...writes,
+    ...createWipe(store, writes.commit),
+    ...createLifecycle(ports),
+  };
+}
+
+export type Context = Awaited<ReturnType<typeof createContext>>;

@@ -1,0 +1,56 @@
+import {
+  PRESSURE_THRESHOLDS,
+  UNCRITICAL_PULSE,
+  type DateRange,
+  type PressureReading,
+} from '@abt/core';
+import { between, desc, sql } from 'drizzle-orm';
+import { alias, QueryBuilder, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { duplicateRule, HIDING } from '../readings/duplicates';
+import type { Page } from '../store/page';
+import type { Db } from '../store/store';
+import { pressureReadings } from './tables';
+
+const { crisis } = PRESSURE_THRESHOLDS;
+
+const isCritical = ({
+  systolic,
+  diastolic,
+  pulse,
+}: Record<'systolic' | 'diastolic' | 'pulse', SQLiteColumn>) =>
+  sql`(${systolic} >= ${crisis.systolic} OR ${diastolic} >= ${crisis.diastolic}
+    OR coalesce(${pulse} NOT BETWEEN ${UNCRITICAL_PULSE.min} AND ${UNCRITICAL_PULSE.max}, 0))`;
+
+/** A critical reading is never hidden by one that is not. */
+export const pressureDuplicates = duplicateRule(
+  pressureReadings,
+  sql`${isCritical(pressureReadings)} AND NOT ${isCritical(alias(pressureReadings, HIDING))}`,
+);
+
+/** Every reader selects from this, never from the table. */
+export const visibleReadings = new QueryBuilder()
+  .select()
+  .from(pressureReadings)
+  .where(pressureDuplicates.isVisible)
+  .as('readings');
+
+/** Earliest first. */
+export const readingsWithin = (db: Db, { from, to }: DateRange) =>
+  db
+    .select()
+    .from(visibleReadings)
+    .where(between(visibleReadings.date, from, to))
+    .orderBy(visibleReadings.date, visibleReadings.takenAt)
+    .all();
+
+export const readingsPage = (db: Db, { offset, limit }: Page): Promise<PressureReading[]> =>
+  db
+    .select()
+    .from(visibleReadings)
+    .orderBy(desc(visibleReadings.takenAt), desc(visibleReadings.updatedAt))
+    .limit(limit)
+    .offset(offset)
+    .all();
+
+export const latestReading = async (db: Db) =>
+  (await readingsPage(db, { offset: 0, limit: 1 }))[0] ?? null;

@@ -1,0 +1,26 @@
+export { createEngine, type Engine } from './engine';
+export { createListeners } from './listeners';
+export type { AppState, BasePorts, Clock, Ports } from './ports';
+export { Refusal } from './refusal';
+export { MigrationError } from './store/migrate';
+export type { Page } from './store/page';
+export type { SqlDriver, SqlValue } from './store/store';
+export type { Change } from './writes/commit';
+export type { Undo } from './writes/edit';
+export type { Drafts } from './writes/ingest';
+
+export * from './account';
+export * from './activity';
+export * from './body';
+export * from './companion';
+export * from './devices';
+export * from './habits';
+export * from './health-store';
+export * from './heart';
+export * from './measuring-week';
+export * from './preferences';
+export * from './profile';
+export * from './progress';
+export * from './reminders';
+export * from './sleep';
+export * from './transfer';

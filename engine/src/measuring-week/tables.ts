@@ -1,0 +1,8 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { recordColumns } from '../store/columns';
+
+export const measuringWeeks = sqliteTable('measuring_weeks', {
+  ...recordColumns(),
+  startDate: text().notNull(),
+  stoppedOn: text(),
+});

@@ -1,0 +1,38 @@
+import { hidesSession, overlapMs, type DateRange, type Entry, type SleepSession } from '@abt/core';
+import type { Context } from '../context';
+import { refuseFuture, typedOrigin } from '../readings/commands';
+import { Refusal } from '../refusal';
+import type { Transaction } from '../writes/commit';
+import { deleteWithUndo, requireRecord, saveRecords } from '../writes/edit';
+import { sessionsAround, sleepDaysWithin } from './queries';
+
+async function save(tx: Transaction, session: SleepSession) {
+  refuseFuture(tx, session.end);
+  const clashes = (other: SleepSession) =>
+    other.source === 'manual' && other.id !== session.id && overlapMs(other, session) > 0;
+  if (session.source === 'manual' && (await sessionsAround(tx.db, session)).some(clashes)) {
+    throw new Refusal('sleepOverlaps');
+  }
+  await saveRecords(tx, 'sleepSession', [session]);
+  return session;
+}
+
+async function hiddenBy(tx: Transaction, id: string) {
+  const session = await requireRecord(tx, 'sleepSession', id);
+  return (await sessionsAround(tx.db, session)).filter((other) => hidesSession(session, other));
+}
+
+export function createSleep(context: Context) {
+  const { db, commit } = context;
+  return {
+    daysWithin: (range: DateRange) => sleepDaysWithin(db, range),
+
+    add: (entry: Entry<SleepSession>) =>
+      commit((tx) => save(tx, { ...entry, ...typedOrigin(context) })),
+    edit: (id: string, changes: Partial<Entry<SleepSession>>) =>
+      commit(async (tx) =>
+        save(tx, { ...(await requireRecord(tx, 'sleepSession', id)), ...changes, edited: true }),
+      ),
+    remove: (id: string) => deleteWithUndo(commit, 'sleepSession', id, hiddenBy),
+  };
+}

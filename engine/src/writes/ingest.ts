@@ -1,0 +1,109 @@
+import { isInFuture, schemaOf, stampOfReport, type Fields } from '@abt/core';
+import { queueWarnings } from '../heart/warnings';
+import { loadVersions, type StoredRecord } from '../store/records';
+import type { Transaction } from './commit';
+
+// Measurements that a device, a health store or a file reports.
+
+export const MEASUREMENT_KINDS = [
+  'activityDay',
+  'sleepSession',
+  'bodyMeasurement',
+  'pressureReading',
+  'heartRateDay',
+] as const;
+export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
+
+/** Each draft has an id derived from what it is, so that reporting it again finds its row. */
+export type Drafts = { [Kind in MeasurementKind]?: readonly Fields<Kind>[] };
+
+/** The ids of the drafts, by what became of them. `deleted` ones were deleted by the user. */
+export type IngestOutcome = Record<
+  'added' | 'revised' | 'unchanged' | 'deleted' | 'invalid',
+  string[]
+>;
+
+/** These depend on when and where a source is read, not on what it measured. */
+const CIRCUMSTANCES = new Set([
+  'countedAt',
+  'offsetMin',
+  'startOffsetMin',
+  'endOffsetMin',
+  'deviceId',
+]);
+
+function isPossible(tx: Transaction, draft: Fields<MeasurementKind>): boolean {
+  if ('date' in draft) return draft.date <= tx.today;
+  return !isInFuture('end' in draft ? draft.end : draft.takenAt, tx.now);
+}
+
+function revises(draft: Fields<MeasurementKind>, stored: Record<string, unknown>): boolean {
+  const isIdentifiedByItsBytes = draft.source === 'device' && 'takenAt' in draft;
+  if (stored.edited === true || isIdentifiedByItsBytes) return false;
+  return Object.entries(draft).some(
+    ([field, value]) =>
+      value !== stored[field] &&
+      !CIRCUMSTANCES.has(field) &&
+      JSON.stringify(value) !== JSON.stringify(stored[field]),
+  );
+}
+
+/** Works out what storing the drafts would do. `apply` does it. */
+export async function planIngest<Kind extends MeasurementKind>(
+  tx: Transaction,
+  kind: Kind,
+  drafts: readonly Fields<Kind>[],
+) {
+  const outcome: IngestOutcome = {
+    added: [],
+    revised: [],
+    unchanged: [],
+    deleted: [],
+    invalid: [],
+  };
+  const valid = new Map<string, Fields<Kind>>();
+  for (const draft of drafts) {
+    const { data } = schemaOf(kind).safeParse(draft);
+    if (data && isPossible(tx, data)) valid.set(data.id, data);
+    else outcome.invalid.push(draft.id);
+  }
+
+  const versions = await loadVersions(tx, kind, [...valid.keys()]);
+  const rows: StoredRecord<Kind>[] = [];
+  for (const [id, draft] of valid) {
+    const stored = versions.live.get(id);
+    if (versions.deleted.has(id)) outcome.deleted.push(id);
+    else if (stored && !revises(draft, stored)) outcome.unchanged.push(id);
+    else {
+      outcome[stored ? 'revised' : 'added'].push(id);
+      rows.push(
+        Object.assign(draft, {
+          updatedAt: stampOfReport(stored),
+          writerId: tx.writerId,
+          dirty: true,
+        }),
+      );
+    }
+  }
+
+  async function apply() {
+    await versions.put(rows);
+    const added: Fields<MeasurementKind>[] = rows.filter(({ id }) => !versions.live.has(id));
+    await queueWarnings(
+      tx,
+      added.filter((record) => 'systolic' in record),
+    );
+    return outcome;
+  }
+  return { outcome, apply };
+}
+
+/** Stores what is new or has changed. An invalid draft is left out and the rest go on. */
+export async function ingest(tx: Transaction, drafts: Drafts) {
+  const outcomes: Partial<Record<MeasurementKind, IngestOutcome>> = {};
+  for (const kind of MEASUREMENT_KINDS) {
+    const ofKind = drafts[kind];
+    if (ofKind?.length) outcomes[kind] = await (await planIngest(tx, kind, ofKind)).apply();
+  }
+  return outcomes;
+}
