@@ -1,1 +1,3 @@
-export {};
+export * from './companionState';
+export * from './nextStep';
+export * from './subScores';

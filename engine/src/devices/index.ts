@@ -1,7 +1,11 @@
 import type { Context } from '../context';
+import { devices } from './tables';
 
 export interface DevicesPorts {}
 
-export function createDevices(_context: Context, _ports: DevicesPorts) {
-  return {};
+export function createDevices({ db }: Context, _ports: DevicesPorts) {
+  return {
+    /** Every device that a record may name, paired with this phone or not. */
+    known: () => db.select().from(devices).all(),
+  };
 }
