@@ -62,7 +62,7 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'Import icons one by one: Metro would bundle them all.',
         },
-        { name: 'react-native', importNames: ['Alert'], message: 'Use ui/ConfirmDialog.' },
+        { name: 'react-native', importNames: ['Alert'], message: 'Use a sheet from ui/overlay.' },
       ],
     },
   },

@@ -1,0 +1,45 @@
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { PropsWithChildren } from 'react';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+const KINDS = {
+  info: { tone: 'blue', glyph: Info },
+  attention: { tone: 'yellow', glyph: TriangleAlert },
+  error: { tone: 'red', glyph: TriangleAlert },
+} as const;
+
+interface Props extends PropsWithChildren {
+  kind?: keyof typeof KINDS;
+  title?: string;
+  message: string;
+}
+
+/** Its children are the buttons that lead on. */
+export function Notice({ kind = 'info', title, message, children }: Props) {
+  const { tone, glyph } = KINDS[kind];
+  return (
+    <Card tone={tone}>
+      <Row
+        gap="gap"
+        align="flex-start"
+        role={kind === 'error' ? 'alert' : undefined}
+        aria-live="polite"
+      >
+        <Icon glyph={glyph} tone={tone} size={20} />
+        <Stack fill>
+          {title !== undefined && <Text variant="label">{title}</Text>}
+          <Text>{message}</Text>
+        </Stack>
+      </Row>
+      {children ? (
+        <Row wrap gap="sm" justify="flex-end">
+          {children}
+        </Row>
+      ) : null}
+    </Card>
+  );
+}

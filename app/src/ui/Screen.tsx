@@ -1,0 +1,122 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { MAX_CONTENT_WIDTH, space, useTheme } from './theme';
+import { TopInSightContext } from './topInSight';
+
+const FIRST_CARD_HEIGHT = 220;
+
+interface Props extends PropsWithChildren {
+  title: string;
+  /** A small line above a tab's title. */
+  overline?: string;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** The main action. It stays within reach of the thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** Replaces going back in the navigator. Null hides the arrow. */
+  onBack?: (() => void) | null;
+  /** Off for a child that scrolls by itself. */
+  scroll?: boolean;
+}
+
+export function Screen({
+  title,
+  overline,
+  actions,
+  footer,
+  onBack,
+  scroll = true,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const hasBack = !isTab && onBack !== null;
+  const [isTopInSight, setTopInSight] = useState(true);
+  const bottomInset = isTab ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.ground }]}
+    >
+      <View
+        style={[
+          styles.column,
+          {
+            paddingTop: insets.top + space.sm,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <Row
+          gap="xs"
+          align={isTab ? 'flex-end' : 'center'}
+          style={[styles.header, hasBack && styles.headerWithBack]}
+        >
+          {hasBack && (
+            <IconButton
+              glyph={ChevronLeft}
+              label={t('common.back')}
+              onPress={onBack ?? (() => navigation.goBack())}
+            />
+          )}
+          <Stack fill>
+            {overline !== undefined && (
+              <Text variant="note" color="muted">
+                {overline}
+              </Text>
+            )}
+            <Text role="heading" variant={isTab ? 'title' : 'heading'}>
+              {title}
+            </Text>
+          </Stack>
+          {actions}
+        </Row>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) =>
+              setTopInSight(nativeEvent.contentOffset.y < FIRST_CARD_HEIGHT)
+            }
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: space.lg + (footer ? 0 : bottomInset) },
+            ]}
+          >
+            <TopInSightContext value={isTopInSight}>{children}</TopInSightContext>
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, space.lg) }]}>
+            {footer}
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  header: { minHeight: 52, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  headerWithBack: { paddingHorizontal: space.xs },
+  content: { flexGrow: 1, paddingHorizontal: space.lg, gap: space.gap },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.gap },
+});

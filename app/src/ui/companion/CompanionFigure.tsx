@@ -1,0 +1,112 @@
+import type { CompanionLook, Mood } from '@abt/core';
+import { MotiView, useDynamicAnimation } from 'moti';
+import { useEffect } from 'react';
+import Animated, {
+  Easing,
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+  useReducedMotion,
+  useSharedValue,
+  withDelay,
+  withRepeat,
+  withSequence,
+  withTiming,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { outline, type Outline } from './outline';
+import { paintOf, PARTS, type Part } from './parts';
+import { POSES, type Pose } from './poses';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+const MORPH = { duration: 700 };
+const BREATH = { duration: 1900, easing: Easing.inOut(Easing.sin) };
+const BLINK = { duration: 90 };
+const BETWEEN_BLINKS_MS = 3800;
+const HOP = { type: 'timing', duration: 190 } as const;
+
+function DrawnPart({
+  part,
+  pose,
+  paths,
+}: {
+  part: Part;
+  pose: DerivedValue<Pose>;
+  paths: DerivedValue<Outline>;
+}) {
+  // An animated `fill` does not repaint in the browser, but `color` does.
+  const animatedProps = useAnimatedProps(() => ({
+    d: paths.get()[part.name],
+    ...paintOf(part, pose.get()),
+  }));
+  return (
+    <AnimatedPath
+      animatedProps={animatedProps}
+      fill={part.fill === false ? 'none' : 'currentColor'}
+      stroke={part.strokeWidth ? 'currentColor' : undefined}
+      strokeWidth={part.strokeWidth}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
+interface Props {
+  mood: Mood;
+  look: CompanionLook;
+  size: number;
+  /** It breathes and blinks. Turn this off while it is out of sight. */
+  lively?: boolean;
+  /** Each new object makes it hop so many times. */
+  joy?: { hops: number };
+}
+
+/** Decoration: the text beside it says how it is. */
+export function CompanionFigure({ mood, look, size, lively = false, joy }: Props) {
+  const isStill = useReducedMotion();
+  const pose = useSharedValue(POSES[mood]);
+  const breath = useSharedValue(0);
+  const blink = useSharedValue(0);
+  const paths = useDerivedValue(() => outline(pose.get(), look, blink.get()));
+  const hop = useDynamicAnimation(() => ({ translateY: 0 }));
+
+  useEffect(() => pose.set(withTiming(POSES[mood], MORPH)), [pose, mood]);
+
+  useEffect(() => {
+    if (!lively || isStill) return;
+    breath.set(withRepeat(withTiming(1, BREATH), -1, true));
+    blink.set(
+      withRepeat(
+        withDelay(BETWEEN_BLINKS_MS, withSequence(withTiming(1, BLINK), withTiming(0, BLINK))),
+        -1,
+      ),
+    );
+    return () => {
+      breath.set(0);
+      blink.set(0);
+    };
+  }, [lively, isStill, breath, blink]);
+
+  useEffect(() => {
+    if (!joy || isStill) return;
+    hop.animateTo({ translateY: Array.from({ length: joy.hops }, () => [-0.1 * size, 0]).flat() });
+  }, [joy, isStill, hop, size]);
+
+  const breathing = useAnimatedStyle(() => ({
+    transform: [{ scaleY: 1 + 0.035 * breath.get() }, { scaleX: 1 - 0.012 * breath.get() }],
+  }));
+
+  return (
+    <MotiView aria-hidden state={hop} transition={HOP}>
+      <Animated.View style={[{ transformOrigin: '50% 92%' }, breathing]}>
+        <Svg width={size * 0.85} height={size} viewBox="15 0 170 200">
+          {PARTS.map((part) => (
+            <DrawnPart key={part.name} part={part} pose={pose} paths={paths} />
+          ))}
+        </Svg>
+      </Animated.View>
+    </MotiView>
+  );
+}

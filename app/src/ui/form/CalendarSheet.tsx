@@ -1,0 +1,82 @@
+import { dateOfDayNumber, DAY_MS, type CalendarDate } from '@abt/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
+import { useToday } from '../../data/today';
+import { Card } from '../Card';
+import { IconBadge } from '../Icon';
+import { Sheet } from '../overlay/Sheet';
+import { useCloseSheet } from '../overlay/sheets';
+import { MIN_TOUCH, radius, space, textVariants, useTheme } from '../theme';
+
+interface Props {
+  title: string;
+  date: CalendarDate;
+  onPick: (date: CalendarDate) => void;
+}
+
+/** The picker speaks in instants of the JavaScript engine's own zone. */
+function calendarDateOf(picked: NonNullable<DateType>): CalendarDate {
+  const day = new Date(picked.valueOf());
+  return dateOfDayNumber(Date.UTC(day.getFullYear(), day.getMonth(), day.getDate()) / DAY_MS);
+}
+
+function useCalendarStyles() {
+  const { colors } = useTheme();
+  const plain = { fontFamily: textVariants.body.fontFamily, fontSize: 16, color: colors.ink };
+  const strong = { ...plain, fontFamily: textVariants.label.fontFamily };
+  const cell = { borderRadius: radius.field };
+  const chosen = { ...cell, backgroundColor: colors.accent };
+  const chosenLabel = { ...strong, color: colors.onAccent };
+  const selector = {
+    minHeight: MIN_TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  } as const;
+  return {
+    day_label: plain,
+    month_label: plain,
+    year_label: plain,
+    weekday_label: { ...plain, fontSize: 13, color: colors.muted },
+    month_selector: selector,
+    year_selector: selector,
+    month_selector_label: strong,
+    year_selector_label: strong,
+    today: { ...cell, borderWidth: 1, borderColor: colors.accent },
+    disabled_label: { color: colors.outline },
+    selected: chosen,
+    selected_label: chosenLabel,
+    selected_month: chosen,
+    selected_month_label: chosenLabel,
+    selected_year: chosen,
+    selected_year_label: chosenLabel,
+  };
+}
+
+export function CalendarSheet({ title, date, onPick }: Props) {
+  const { i18n } = useTranslation();
+  const close = useCloseSheet();
+  return (
+    <Sheet title={title}>
+      <Card style={{ padding: space.sm }}>
+        <DateTimePicker
+          mode="single"
+          date={`${date}T12:00`}
+          maxDate={`${useToday()}T23:59`}
+          locale={i18n.language}
+          firstDayOfWeek={1}
+          styles={useCalendarStyles()}
+          components={{
+            IconPrev: <IconBadge glyph={ChevronLeft} tone="grey" />,
+            IconNext: <IconBadge glyph={ChevronRight} tone="grey" />,
+          }}
+          onChange={({ date: picked }) => {
+            if (picked) onPick(calendarDateOf(picked));
+            close();
+          }}
+        />
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import type { Controlled } from './control';
+import { Field } from './Field';
+import { Input, type InputProps } from './Input';
+
+/** Numbers stay text until the form's schema reads them, so nothing typed is ever reformatted. */
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  onChangeText,
+  ...input
+}: Controlled<Values, string> & InputProps) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <Input
+        ref={ref}
+        label={label}
+        value={value}
+        invalid={fieldState.invalid}
+        onBlur={onBlur}
+        onChangeText={(text) => {
+          onChange(text);
+          onChangeText?.(text);
+        }}
+        {...input}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,89 @@
+import { MotiView } from 'moti';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { requiredContext } from '../requiredContext';
+import { Text } from '../Text';
+import { MAX_CONTENT_WIDTH, radius, space, useTheme } from '../theme';
+import { Touchable } from '../Touchable';
+
+interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const [ToastContext, useToast] = requiredContext<(toast: Toast | null) => void>('ToastHost');
+export { useToast };
+
+const SHOWN_MS = 4000;
+const SHOWN_WITH_ACTION_MS = 10_000;
+const ABOVE_MAIN_ACTION = 84;
+
+export function ToastHost({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const act = () => {
+    setToast(null);
+    toast?.action?.onPress();
+  };
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <View
+          style={[
+            styles.place,
+            {
+              bottom: insets.bottom + ABOVE_MAIN_ACTION,
+              pointerEvents: toast.action ? 'auto' : 'none',
+            },
+          ]}
+        >
+          <MotiView
+            role="status"
+            from={{ translateY: 12 }}
+            animate={{ translateY: 0 }}
+            transition={{ type: 'timing', duration: 160 }}
+            style={[styles.toast, { backgroundColor: colors.ink }]}
+          >
+            <Text color="ground" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <Touchable onPress={act} style={styles.action}>
+                <Text variant="label" color="ground">
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </MotiView>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center' },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderRadius: radius.field,
+  },
+  message: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  action: { justifyContent: 'center', paddingHorizontal: space.lg },
+});
