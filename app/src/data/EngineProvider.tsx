@@ -1,0 +1,40 @@
+import type { Engine } from '@abt/engine';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { EngineContext } from './engine';
+import { createQueryClient, createRefresh } from './queryClient';
+import { TodayContext } from './today';
+
+const MIDNIGHT_CHECK_MS = 5000;
+
+/** Starts the engine, and keeps what the screens show in step with it. */
+export function EngineProvider({ engine, children }: PropsWithChildren<{ engine: Engine }>) {
+  const [client] = useState(createQueryClient);
+  const [today, setToday] = useState(engine.time.today);
+
+  useEffect(() => {
+    const refreshQueries = createRefresh(client);
+    let shownDate = engine.time.today();
+    const refresh = () => {
+      shownDate = engine.time.today();
+      setToday(shownDate);
+      refreshQueries();
+    };
+    const timer = setInterval(() => {
+      if (engine.time.today() !== shownDate) refresh();
+    }, MIDNIGHT_CHECK_MS);
+    const stoppers = [engine.onChange(refresh), engine.appState.onChange(refresh), engine.start()];
+    return () => {
+      clearInterval(timer);
+      for (const stop of stoppers) stop();
+    };
+  }, [engine, client]);
+
+  return (
+    <EngineContext value={engine}>
+      <QueryClientProvider client={client}>
+        <TodayContext value={today}>{children}</TodayContext>
+      </QueryClientProvider>
+    </EngineContext>
+  );
+}

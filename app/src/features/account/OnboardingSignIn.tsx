@@ -1,0 +1,3 @@
+export function OnboardingSignIn() {
+  return null;
+}

@@ -1,0 +1,4 @@
+import { ActivityScreen } from './ActivityScreen';
+import { StepEntriesScreen } from './StepEntries';
+
+export const activityRoutes = { Activity: ActivityScreen, StepEntries: StepEntriesScreen };

@@ -1,0 +1,3 @@
+import { BodyScreen } from './BodyScreen';
+
+export const bodyRoutes = { Body: BodyScreen };

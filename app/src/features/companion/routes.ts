@@ -1,0 +1,3 @@
+import { CompanionScreen } from './CompanionScreen';
+
+export const companionRoutes = { Companion: CompanionScreen };

@@ -1,0 +1,3 @@
+export function HeldReadingsNotice() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TodayTip() {
+  return null;
+}

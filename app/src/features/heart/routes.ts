@@ -1,0 +1,3 @@
+import { HeartScreen } from './HeartScreen';
+
+export const heartRoutes = { Heart: HeartScreen };

@@ -1,0 +1,3 @@
+export function TodaySitting() {
+  return null;
+}

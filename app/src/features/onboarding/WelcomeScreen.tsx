@@ -1,0 +1,63 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../ui/Button';
+import { CompanionFigure } from '../../ui/companion/CompanionFigure';
+import { IconBadge } from '../../ui/Icon';
+import { Screen } from '../../ui/Screen';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { OnboardingSignIn } from '../account/OnboardingSignIn';
+import { OnboardingTransfer } from '../transfer/OnboardingTransfer';
+
+const PROMISES = [
+  { name: 'track', glyph: HeartPulse, tone: 'crimson' },
+  { name: 'habits', glyph: CircleCheck, tone: 'green' },
+  { name: 'privacy', glyph: ShieldCheck, tone: 'blue' },
+] as const;
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={t('onboarding.welcome')}
+      onBack={null}
+      actions={
+        <IconButton
+          glyph={Info}
+          label={t('settings.about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      }
+      footer={
+        <>
+          <Button
+            label={t('onboarding.useLocally')}
+            onPress={() => navigation.navigate('AboutYou')}
+          />
+          <OnboardingSignIn />
+        </>
+      }
+    >
+      <Stack gap="lg" justify="center" style={{ flexGrow: 1 }}>
+        <Stack align="center" gap="sm">
+          <CompanionFigure mood="thriving" look="sprout" size={170} lively={useIsFocused()} />
+          <Text variant="title" align="center">
+            {t('onboarding.headline')}
+          </Text>
+        </Stack>
+        {PROMISES.map(({ name, glyph, tone }) => (
+          <Row key={name} gap="md">
+            <IconBadge glyph={glyph} tone={tone} />
+            <Text>{t(`onboarding.promise.${name}`)}</Text>
+          </Row>
+        ))}
+      </Stack>
+      <OnboardingTransfer />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useEngine } from '../../data/engine';
+import { useProfile } from '../../data/profile';
+import { FormSheet } from '../../ui/form/FormSheet';
+import { PersonFields } from './PersonFields';
+import { usePersonForm } from './usePersonForm';
+
+export function ProfileSheet() {
+  const { t } = useTranslation();
+  const engine = useEngine();
+  const profile = useProfile();
+  const form = usePersonForm(profile.units, profile);
+  return (
+    <FormSheet
+      title={t('profile.title')}
+      form={form}
+      onSubmit={({ sex, birthDate, heightCm }, wasChanged) =>
+        engine.profile.update({ sex, birthDate, ...(wasChanged('heightCm') && { heightCm }) })
+      }
+    >
+      <PersonFields control={form.control} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,3 @@
+export function WeeklyReviewCard() {
+  return null;
+}

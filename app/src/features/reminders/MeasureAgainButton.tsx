@@ -1,0 +1,3 @@
+export function MeasureAgainButton(_: { onDone: () => void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SleepTile() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { SleepScreen } from './SleepScreen';
+
+export const sleepRoutes = { Sleep: SleepScreen };

@@ -1,0 +1,21 @@
+import type { Clock } from '@abt/engine';
+import type * as Localization from 'expo-localization';
+
+const ZONE_FRESH_MS = 1000;
+
+/** Asks the phone for its zone, since Hermes keeps the one that the app started in. */
+export function createClock(
+  localization: Pick<typeof Localization, 'getCalendars'>,
+  now: () => number,
+): Clock {
+  let known = { zone: 'UTC', at: -Infinity };
+  return {
+    now,
+    timeZone() {
+      if (Math.abs(now() - known.at) > ZONE_FRESH_MS) {
+        known = { zone: localization.getCalendars()[0].timeZone ?? known.zone, at: now() };
+      }
+      return known.zone;
+    },
+  };
+}

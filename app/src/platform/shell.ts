@@ -1,0 +1,26 @@
+import * as Haptics from 'expo-haptics';
+import * as Localization from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
+import type { Shell } from '../shell';
+import { readLocale } from './locale';
+import { sharePdf } from './report';
+
+void SplashScreen.preventAutoHideAsync();
+
+const HAPTICS = {
+  tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+};
+
+export const shell: Shell = {
+  locale: () => readLocale(Localization),
+  haptic: (kind) => void HAPTICS[kind](),
+  openWebPage: (url) => openBrowserAsync(url),
+  dial: (phoneNumber) => Linking.openURL(`tel:${phoneNumber}`),
+  openSettings: () => Linking.openSettings(),
+  sharePdf,
+  hideSplash: SplashScreen.hide,
+};

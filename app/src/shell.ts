@@ -1,0 +1,25 @@
+import { requiredContext } from './ui/requiredContext';
+
+export interface PhoneLocale {
+  /** The user's languages, such as `de-AT`, the most preferred first. */
+  languageTags: string[];
+  regionCode: string | null;
+  uses24HourClock: boolean;
+}
+
+export type Haptic = 'tap' | 'success' | 'warning';
+
+/** The phone services that only screens need. The engine has its own ports. */
+export interface Shell {
+  locale: () => PhoneLocale;
+  haptic: (kind: Haptic) => void;
+  openWebPage: (url: string) => Promise<unknown>;
+  dial: (phoneNumber: string) => Promise<unknown>;
+  /** Opens this app's page in the phone's settings. */
+  openSettings: () => Promise<unknown>;
+  /** Offers an HTML document as an A4 PDF through the share sheet. */
+  sharePdf: (document: { html: string; fileName: string }) => Promise<unknown>;
+  hideSplash: () => void;
+}
+
+export const [ShellContext, useShell] = requiredContext<Shell>('Shell');
