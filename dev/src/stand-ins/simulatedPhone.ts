@@ -5,9 +5,9 @@ import { createFillableDisk } from './disk';
 import { createHealthStoreStandIns } from './health-store';
 import { createRemindersStandIns } from './reminders';
 import type { Surroundings } from './surroundings';
-import { createTransferStandIns } from './transfer';
+import { createTransferStandIns, type TransferSetup } from './transfer';
 
-type Setup = Surroundings & AccountSetup & Pick<BasePorts, 'sql' | 'reportError'>;
+type Setup = Surroundings & AccountSetup & TransferSetup & Pick<BasePorts, 'sql' | 'reportError'>;
 
 /** All the engine's ports, and the handles that operate them. It runs in Node and in the browser. */
 export function createSimulatedPhone(setup: Setup) {

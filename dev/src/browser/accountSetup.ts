@@ -1,0 +1,3 @@
+import type { AccountSetup } from '../stand-ins/account';
+
+export const accountSetup: AccountSetup = {};

@@ -1,0 +1,24 @@
+import { readLocale } from '@abt/app/src/platform/locale';
+import type { Shell } from '@abt/app/src/shell';
+import { createListeners } from '@abt/engine';
+import * as Localization from 'expo-localization';
+import { printDocument } from './printDocument';
+
+/** What a browser cannot do is told to the panel instead. */
+export function createBrowserShell() {
+  const listeners = createListeners<(request: string) => void>();
+  const tell = (request: string) => {
+    for (const listener of listeners.all()) listener(request);
+    return Promise.resolve();
+  };
+  const shell: Shell = {
+    locale: () => readLocale(Localization),
+    haptic: (kind) => void tell(`Haptic: ${kind}`),
+    openWebPage: (url) => Promise.resolve(window.open(url, '_blank', 'noopener')),
+    dial: (phoneNumber) => tell(`Dial ${phoneNumber}`),
+    openSettings: () => tell('Open the phone’s settings'),
+    sharePdf: printDocument,
+    hideSplash: () => void tell('Hide the splash screen'),
+  };
+  return { shell, onShellRequest: listeners.add };
+}

@@ -1,0 +1,3 @@
+import type { Shell } from '@abt/app/src/shell';
+
+export const printDocument: Shell['sharePdf'] = () => Promise.reject(new Error('No printer'));

@@ -1,0 +1,3 @@
+import type { TransferSetup } from '../stand-ins/transfer';
+
+export const transferSetup: TransferSetup = {};

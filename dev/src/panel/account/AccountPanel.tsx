@@ -1,0 +1,5 @@
+import type { PanelProps } from '../controls';
+
+export function AccountPanel(_: PanelProps) {
+  return null;
+}

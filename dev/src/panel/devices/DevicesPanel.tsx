@@ -1,0 +1,5 @@
+import type { PanelProps } from '../controls';
+
+export function DevicesPanel(_: PanelProps) {
+  return null;
+}
