@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE_BESIDE_PANEL } from './e2e/support/chromium';
+
+const EXPORT_PORT = 8790;
+
+// APP_URL points the tests at a running `npm run dev` instead of the production export.
+const runningApp = process.env.APP_URL;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    ...PHONE_BESIDE_PANEL,
+    baseURL: runningApp ?? `http://localhost:${EXPORT_PORT}`,
+    actionTimeout: 20_000,
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+    launchOptions,
+  },
+  webServer: runningApp
+    ? undefined
+    : { command: `sirv dev/dist --quiet --port ${EXPORT_PORT}`, port: EXPORT_PORT },
+});
