@@ -49,17 +49,33 @@ CREATE TABLE `habit_checks` (
 	`updatedAt` integer NOT NULL,
 	`writerId` text NOT NULL,
 	`dirty` integer NOT NULL,
-	`userHabitId` text NOT NULL,
-	`date` text NOT NULL
+	`habitId` text NOT NULL,
+	`date` text NOT NULL,
+	`madeOn` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `habit_checks_date` ON `habit_checks` (`date`);--> statement-breakpoint
 CREATE INDEX `habit_checks_dirty` ON `habit_checks` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE TABLE `streak_checkpoints` (
+	`userHabitId` text NOT NULL,
+	`date` text NOT NULL,
+	`streak` integer NOT NULL,
+	`bestStreak` integer NOT NULL,
+	PRIMARY KEY(`date`, `userHabitId`)
+);
+--> statement-breakpoint
 CREATE TABLE `user_habits` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
 	`writerId` text NOT NULL,
 	`dirty` integer NOT NULL,
-	`habitId` text NOT NULL
+	`habitId` text NOT NULL,
+	`ownTitle` text,
+	`ownCategory` text,
+	`startedOn` text NOT NULL,
+	`removedOn` text,
+	`plans` text NOT NULL,
+	`pauses` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `heart_rate_days` (
