@@ -1,0 +1,3 @@
+export function HabitReminderRow(_: { userHabitId: string }) {
+  return null;
+}
