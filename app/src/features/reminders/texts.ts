@@ -1,3 +1,3 @@
-export const en = {};
+export const en = { everyDay: 'Every day' };
 
-export const de: typeof en = {};
+export const de: typeof en = { everyDay: 'Täglich' };

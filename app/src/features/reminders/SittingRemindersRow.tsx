@@ -1,0 +1,3 @@
+export function SittingRemindersRow() {
+  return null;
+}
