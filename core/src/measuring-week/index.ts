@@ -1,1 +1,4 @@
 export * from './measuringWeek';
+export * from './sittings';
+export * from './weekProgress';
+export * from './weekResult';

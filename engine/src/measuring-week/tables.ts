@@ -5,4 +5,6 @@ export const measuringWeeks = sqliteTable('measuring_weeks', {
   ...recordColumns(),
   startDate: text().notNull(),
   stoppedOn: text(),
+  morningTime: text().notNull(),
+  eveningTime: text().notNull(),
 });
