@@ -124,7 +124,9 @@ CREATE TABLE `measuring_weeks` (
 	`writerId` text NOT NULL,
 	`dirty` integer NOT NULL,
 	`startDate` text NOT NULL,
-	`stoppedOn` text
+	`stoppedOn` text,
+	`morningTime` text NOT NULL,
+	`eveningTime` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `profiles` (
