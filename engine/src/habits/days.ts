@@ -1,0 +1,82 @@
+import {
+  datesIn,
+  groupBy,
+  habitDay,
+  type AdoptedHabit,
+  type CalendarDate,
+  type DateRange,
+  type HabitDay,
+  type HabitMetric,
+  type RecordKind,
+} from '@abt/core';
+import { between, count } from 'drizzle-orm';
+import { dayCountsWithin } from '../activity/queries';
+import { visibleWeights } from '../body/queries';
+import { visibleReadings } from '../heart/queries';
+import { sleepDaysWithin } from '../sleep/queries';
+import type { Db } from '../store/store';
+import { habitChecks } from './tables';
+
+/** The records that decide whether a habit is due and done. */
+export const HABIT_INPUT_KINDS: readonly RecordKind[] = [
+  'userHabit',
+  'habitCheck',
+  'activityDay',
+  'sleepSession',
+  'bodyMeasurement',
+  'pressureReading',
+];
+
+type MetricReader = (db: Db, range: DateRange) => Promise<[CalendarDate, number][]>;
+
+const countOf =
+  (readings: typeof visibleWeights | typeof visibleReadings): MetricReader =>
+  async (db, { from, to }) => {
+    const days = await db
+      .select({ date: readings.date, readings: count() })
+      .from(readings)
+      .where(between(readings.date, from, to))
+      .groupBy(readings.date);
+    return days.map((day) => [day.date, day.readings]);
+  };
+
+const METRIC_READERS: Record<HabitMetric, MetricReader> = {
+  steps: async (db, range) =>
+    (await dayCountsWithin(db, range)).map(({ counted }) => [counted.date, counted.steps]),
+  sleep: async (db, range) =>
+    (await sleepDaysWithin(db, range)).map(({ date, asleepMin }) => [date, asleepMin]),
+  weighIn: countOf(visibleWeights),
+  bpReading: countOf(visibleReadings),
+};
+
+async function checksByHabit(db: Db, { from, to }: DateRange) {
+  const { habitId, date, madeOn } = habitChecks;
+  const checks = await db
+    .select({ habitId, date, madeOn })
+    .from(habitChecks)
+    .where(between(date, from, to));
+  return groupBy(checks, (check) => check.habitId);
+}
+
+/** Each habit with every date of the range, earliest first. */
+export async function habitDaysWithin(
+  db: Db,
+  habits: readonly AdoptedHabit[],
+  range: DateRange,
+): Promise<{ habit: AdoptedHabit; days: HabitDay[] }[]> {
+  if (habits.length === 0) return [];
+  const dates = datesIn(range);
+  const checks = await checksByHabit(db, range);
+  return Promise.all(
+    habits.map(async (habit) => {
+      const evidence = {
+        measured: new Map(habit.metric && (await METRIC_READERS[habit.metric](db, range))),
+        madeOn: new Map(checks.get(habit.habitId)?.map(({ date, madeOn }) => [date, madeOn])),
+      };
+      return { habit, days: dates.map((date) => habitDay(habit, date, evidence)) };
+    }),
+  );
+}
+
+export const daysOfHabit = async (db: Db, habit: AdoptedHabit, range: DateRange) =>
+  (await habitDaysWithin(db, [habit], range)).flatMap(({ days }) => days);
