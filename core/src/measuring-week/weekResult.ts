@@ -5,8 +5,8 @@ import { takenMoment } from '../records/origin';
 import { sittingAt, type DayPart } from './sittings';
 import type { Sitting, WeekProgress } from './weekProgress';
 
-export const LEFT_OUT_REASONS = ['firstDay', 'betweenSittings', 'beyondTwo'] as const;
-export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
+export const EXCLUSIONS = ['firstDay', 'betweenSittings', 'beyondTwo'] as const;
+export type Exclusion = (typeof EXCLUSIONS)[number];
 
 /** What some readings say, for a measuring week or for any period. */
 export interface PressureResult {
@@ -14,7 +14,7 @@ export interface PressureResult {
   /** How many days have a counted reading. */
   days: number;
   /** By the reading's id. */
-  leftOut: Map<string, LeftOutReason>;
+  leftOut: Map<string, Exclusion>;
   means: Record<'overall' | DayPart, MeanPressure | null>;
   /** Null until `needed` is down to nothing. */
   verdict: HomeVerdict | null;
@@ -43,7 +43,7 @@ export const countsForResult = ({ day }: Pick<Sitting, 'day'>): boolean => day >
 
 export function weekResult({ week, sittings, readings }: WeekProgress): PressureResult {
   const counted = new Set(sittings.filter(countsForResult).flatMap((sitting) => sitting.readings));
-  function reasonFor(reading: PressureReading): LeftOutReason {
+  function reasonFor(reading: PressureReading): Exclusion {
     const { date, part } = sittingAt(takenMoment(reading));
     if (date === week.startDate) return 'firstDay';
     return part === null ? 'betweenSittings' : 'beyondTwo';
