@@ -4,5 +4,6 @@ export * from './habitCheck';
 export * from './habitDays';
 export * from './schedule';
 export * from './streak';
+export * from './suggestions';
 export * from './targets';
 export * from './userHabit';

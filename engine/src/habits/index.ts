@@ -14,9 +14,12 @@ import {
   type NewOwnHabit,
 } from './commands';
 import { daysOfHabit } from './days';
+import { bundledLearnMore } from './learnMore';
 import { dueToday } from './queries';
 import { countStreaks, dropOutdatedCheckpoints, saveCheckpoints } from './streaks';
+import { dismissSuggestion, suggestions } from './suggestions';
 
+export type { LearnMoreRecord } from './learnMore';
 export type { TodaysHabit } from './queries';
 export type { HabitProgress } from './streaks';
 
@@ -37,6 +40,9 @@ export function createHabits({ db, time, commit, beforeCommit, spawn, randomId }
       const habit = await findAdoptedHabit(db, habitId, time.today());
       return habit ? daysOfHabit(db, habit, range) : [];
     },
+    learnMore: bundledLearnMore,
+    suggestions: () => suggestions(db, time),
+    dismissSuggestion: (habitId: string) => commit((tx) => dismissSuggestion(tx, habitId)),
 
     adopt: (habitId: string, plan?: Partial<HabitPlan>) =>
       commit((tx) => adoptHabit(tx, habitId, plan)),

@@ -1,0 +1,111 @@
+import { subScores, type CompanionInputs } from '../companion/subScores';
+import { sorted } from '../lists';
+import { clamp } from '../numbers/limits';
+import { mean } from '../numbers/statistics';
+import { HABIT_TARGET_LIMITS } from './targets';
+
+/** How far back a person's usual steps and sleep are taken from. */
+export const SUGGESTION_BASELINE_DAYS = 14;
+
+export type SuggestionReason =
+  | { kind: 'fewSteps'; steps: number; goal: number }
+  | { kind: 'shortSleep' | 'longSleep'; asleepMin: number }
+  | { kind: 'raisedPressure'; systolic: number; diastolic: number }
+  | { kind: 'bmiAbove' | 'bmiBelow'; bmi: number }
+  | { kind: 'starter' };
+
+export interface HabitSuggestion {
+  habitId: string;
+  target?: number;
+  reason: SuggestionReason;
+}
+
+export interface SuggestionInputs extends Omit<CompanionInputs, 'sleep' | 'habits'> {
+  nights: readonly { asleepMin: number }[];
+  adoptedCount: number;
+  /** Adopted, removed or dismissed. */
+  decidedIds: ReadonlySet<string>;
+}
+
+const STARTERS = ['morning-water', 'take-stairs', 'window-break'];
+
+const NO_HABITS = { due: 0, checked: 0, checkedToday: 0, openToday: 0, milestoneToday: null };
+
+const roundTo = (step: number, value: number) => step * Math.round(value / step);
+
+/** The companion's sub-scores for a usual day. Today's steps are unfinished, so they come last. */
+function usualScores(inputs: SuggestionInputs) {
+  const { today: date, stepDays, nights } = inputs;
+  const finished = stepDays.filter((day) => day.date < date);
+  const steps = mean((finished.length > 0 ? finished : stepDays).map((day) => day.steps));
+  const asleepMin = mean(nights.map((night) => night.asleepMin));
+  return subScores({
+    ...inputs,
+    stepDays: steps === null ? [] : [{ date, steps: roundTo(100, steps) }],
+    sleep: asleepMin === null ? null : { date, asleepMin: roundTo(5, asleepMin) },
+    habits: NO_HABITS,
+  });
+}
+
+/** Each area with room to improve, and its habits in the order in which they are offered. */
+function weakAreas(inputs: SuggestionInputs) {
+  const { steps, sleep, pressure, bmi } = usualScores(inputs);
+  const areas: { score: number; offers: HabitSuggestion[] }[] = [];
+  const add = (score: number, reason: SuggestionReason, habitIds: string[], target?: number) => {
+    const offers = habitIds.map((habitId, place) =>
+      place === 0 ? { habitId, target, reason } : { habitId, reason },
+    );
+    if (score < 100) areas.push({ score, offers });
+  };
+
+  if (steps.value !== null) {
+    const goal = inputs.profile.stepGoal;
+    add(
+      steps.value,
+      { kind: 'fewSteps', steps: steps.steps, goal },
+      ['walk-8000', 'walk-and-talk', 'lunch-walk'],
+      Math.min(goal, roundTo(500, steps.steps + 1000)),
+    );
+  }
+  if (sleep.value !== null) {
+    const { asleepMin } = sleep;
+    const enoughMin = 60 * sleep.recommended.min;
+    if (asleepMin < enoughMin) {
+      add(
+        sleep.value,
+        { kind: 'shortSleep', asleepMin },
+        ['sleep-7h', 'screens-off', 'early-caffeine'],
+        clamp(roundTo(30, asleepMin + 30), { ...HABIT_TARGET_LIMITS.sleep, max: enoughMin }),
+      );
+    } else {
+      add(sleep.value, { kind: 'longSleep', asleepMin }, ['steady-waking', 'morning-daylight']);
+    }
+  }
+  if (pressure.value !== null) {
+    const { value, systolic, diastolic } = pressure;
+    const habitIds = ['measure-pressure', 'taste-before-salt'];
+    add(value, { kind: 'raisedPressure', systolic, diastolic }, habitIds);
+  }
+  if (bmi.value !== null && bmi.isBelowBand) {
+    add(bmi.value, { kind: 'bmiBelow', bmi: bmi.bmi }, ['handful-of-nuts', 'pack-a-snack']);
+  } else if (bmi.value !== null) {
+    add(bmi.value, { kind: 'bmiAbove', bmi: bmi.bmi }, ['lunch-vegetables', 'water-with-dinner']);
+  }
+  return areas;
+}
+
+/**
+ * The weakest area comes first, but each area has its turn before any has a second. Someone with
+ * fewer than three habits is offered enough to make three, anyone else one at a time.
+ */
+export function suggestHabits(inputs: SuggestionInputs): HabitSuggestion[] {
+  const isOpen = ({ habitId }: HabitSuggestion) => !inputs.decidedIds.has(habitId);
+  const turns = weakAreas(inputs).map((area) => ({ ...area, turn: area.offers.findIndex(isOpen) }));
+  const fromData = sorted(turns, (a, b) => a.turn - b.turn || a.score - b.score).flatMap(
+    ({ offers, turn }) => offers[turn] ?? [],
+  );
+  const missing = STARTERS.length - inputs.adoptedCount;
+  if (missing <= 0) return fromData.slice(0, 1);
+  const starters = STARTERS.map((habitId) => ({ habitId, reason: { kind: 'starter' as const } }));
+  return [...fromData, ...starters.filter(isOpen)].slice(0, missing);
+}
