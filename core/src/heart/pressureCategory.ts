@@ -35,11 +35,13 @@ export const isLowPressure = ({ systolic }: Pressure): boolean => systolic < LOW
 
 export type CriticalReason = 'pressure' | 'lowPulse' | 'highPulse';
 
-/** Why a reading calls for the warning, or null if it does not. */
-export function criticalReason(
-  reading: Pressure & { pulse: number | null },
-): CriticalReason | null {
-  if (pressureCategory(reading) === 'crisis') return 'pressure';
-  if (reading.pulse === null || isInLimits(reading.pulse, UNCRITICAL_PULSE)) return null;
-  return reading.pulse < UNCRITICAL_PULSE.min ? 'lowPulse' : 'highPulse';
+export function criticalPulse(pulse: number | null): Exclude<CriticalReason, 'pressure'> | null {
+  if (pulse === null || isInLimits(pulse, UNCRITICAL_PULSE)) return null;
+  return pulse < UNCRITICAL_PULSE.min ? 'lowPulse' : 'highPulse';
 }
+
+/** Why a reading calls for the warning, or null if it does not. */
+export const criticalReason = (
+  reading: Pressure & { pulse: number | null },
+): CriticalReason | null =>
+  pressureCategory(reading) === 'crisis' ? 'pressure' : criticalPulse(reading.pulse);

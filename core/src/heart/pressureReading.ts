@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { integerIn } from '../numbers/limits';
 import { readingShape } from '../records/origin';
 
+export const PRESSURE_NUMBERS = ['systolic', 'diastolic', 'pulse'] as const;
+type PressureNumber = (typeof PRESSURE_NUMBERS)[number];
+
 /** What can be typed, or read from another app's file. */
 export const PRESSURE_LIMITS = {
   systolic: { min: 60, max: 260 },
@@ -15,6 +18,13 @@ export const MEASURED_PRESSURE_LIMITS = {
   diastolic: { min: 20, max: 250 },
   pulse: { min: 20, max: 300 },
 };
+
+export const isAboveTypingLimits = (name: PressureNumber, typed: number | null): boolean =>
+  typed !== null && typed > PRESSURE_LIMITS[name].max;
+
+/** One more digit would make it a number that no cuff shows: 98 is complete, 12 and 27 are not. */
+export const isCompleteNumber = (name: PressureNumber, typed: number | null): boolean =>
+  typed !== null && typed * 10 > MEASURED_PRESSURE_LIMITS[name].max;
 
 export const pressureReadingSchema = z
   .object({

@@ -1,15 +1,16 @@
 import {
   PRESSURE_THRESHOLDS,
   UNCRITICAL_PULSE,
+  type CalendarDate,
   type DateRange,
   type PressureReading,
 } from '@abt/core';
-import { between, desc, sql } from 'drizzle-orm';
-import { alias, QueryBuilder, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { between, desc, min, sql } from 'drizzle-orm';
+import { alias, QueryBuilder, unionAll, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { duplicateRule, HIDING } from '../readings/duplicates';
 import type { Page } from '../store/page';
 import type { Db } from '../store/store';
-import { pressureReadings } from './tables';
+import { heartRateDays, pressureReadings } from './tables';
 
 const { crisis } = PRESSURE_THRESHOLDS;
 
@@ -54,3 +55,12 @@ export const readingsPage = (db: Db, { offset, limit }: Page): Promise<PressureR
 
 export const latestReading = async (db: Db) =>
   (await readingsPage(db, { offset: 0, limit: 1 }))[0] ?? null;
+
+/** The first date with a pressure reading or with a watch's heart rate. */
+export async function firstHeartDate(db: Db): Promise<CalendarDate | null> {
+  const firsts = await unionAll(
+    db.select({ date: min(pressureReadings.date) }).from(pressureReadings),
+    db.select({ date: min(heartRateDays.date) }).from(heartRateDays),
+  );
+  return firsts.flatMap(({ date }) => date ?? []).sort()[0] ?? null;
+}

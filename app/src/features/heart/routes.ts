@@ -1,3 +1,4 @@
 import { HeartScreen } from './HeartScreen';
+import { PressureEntriesScreen } from './PressureEntries';
 
-export const heartRoutes = { Heart: HeartScreen };
+export const heartRoutes = { Heart: HeartScreen, PressureEntries: PressureEntriesScreen };
