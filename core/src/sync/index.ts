@@ -1,1 +1,3 @@
-export {};
+export * from './batches';
+export * from './messages';
+export * from './signIn';
