@@ -1,0 +1,24 @@
+import { connect } from './database/connect';
+import { migrate } from './database/migrate';
+import { buildServer } from './server';
+import { readSettingsOrExit } from './settings';
+import { createSmtpDelivery } from './sign-in/codeDelivery';
+
+const settings = readSettingsOrExit();
+
+await migrate(settings.DATABASE_URL).catch((error: unknown) => {
+  console.error('The server cannot start: the database at DATABASE_URL is not usable.', error);
+  process.exit(1);
+});
+
+const db = connect(settings.DATABASE_URL);
+const server = await buildServer(
+  { db, codeDelivery: createSmtpDelivery(settings), now: Date.now, settings },
+  process.stdout,
+);
+server.addHook('onClose', () => db.$client.end());
+
+// Requests under way are answered first.
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+
+await server.listen({ host: settings.HOST, port: settings.PORT });
