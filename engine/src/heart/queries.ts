@@ -5,7 +5,7 @@ import {
   type DateRange,
   type PressureReading,
 } from '@abt/core';
-import { between, desc, min, sql } from 'drizzle-orm';
+import { and, between, desc, min, sql } from 'drizzle-orm';
 import { alias, QueryBuilder, unionAll, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { duplicateRule, HIDING } from '../readings/duplicates';
 import type { Page } from '../store/page';
@@ -63,4 +63,14 @@ export async function firstHeartDate(db: Db): Promise<CalendarDate | null> {
     db.select({ date: min(heartRateDays.date) }).from(heartRateDays),
   );
   return firsts.flatMap(({ date }) => date ?? []).sort()[0] ?? null;
+}
+
+/** Hidden ones are the same measurements from a less trusted source. */
+export async function countReadingsWithin(db: Db, { from, to }: DateRange) {
+  const inRange = between(pressureReadings.date, from, to);
+  const [stored, visible] = await Promise.all([
+    db.$count(pressureReadings, inRange),
+    db.$count(pressureReadings, and(inRange, pressureDuplicates.isVisible)),
+  ]);
+  return { visible, hidden: stored - visible };
 }
