@@ -1,1 +1,3 @@
 export * from './device';
+export * from './deviceClock';
+export * from './household';

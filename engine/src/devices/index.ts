@@ -1,6 +1,8 @@
 import type { Context } from '../context';
 import { devices } from './tables';
 
+export * as packets from './decoders';
+
 export interface DevicesPorts {}
 
 export function createDevices({ db }: Context, _ports: DevicesPorts) {

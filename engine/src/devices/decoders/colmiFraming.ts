@@ -1,0 +1,55 @@
+import { sum } from '@abt/core';
+import { readFields, u16Bytes } from './fields';
+
+const COMMAND_LENGTH = 16;
+const BULK_START = 0xbc;
+
+const checksum = (packet: Uint8Array) => sum([...packet.subarray(0, COMMAND_LENGTH - 1)]) & 0xff;
+
+/** Pads a command and ends it with its checksum. */
+export function colmiCommand(...bytes: number[]): Uint8Array {
+  const packet = new Uint8Array(COMMAND_LENGTH);
+  packet.set(bytes);
+  packet[COMMAND_LENGTH - 1] = checksum(packet);
+  return packet;
+}
+
+export const isColmiReply = (command: number, packet: Uint8Array) =>
+  packet.length === COMMAND_LENGTH &&
+  packet[0] === command &&
+  packet[COMMAND_LENGTH - 1] === checksum(packet);
+
+function crc16Modbus(bytes: Iterable<number>): number {
+  let crc = 0xffff;
+  for (const byte of bytes) {
+    crc ^= byte;
+    for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? (crc >> 1) ^ 0xa001 : crc >> 1;
+  }
+  return crc;
+}
+
+export const colmiBulkMessage = (type: number, payload: readonly number[]) =>
+  Uint8Array.from([
+    BULK_START,
+    type,
+    ...u16Bytes(payload.length),
+    ...u16Bytes(crc16Modbus(payload)),
+    ...payload,
+  ]);
+
+/** Takes notifications in turn, and returns the payload that one completes if it is of `type`. */
+export function createColmiBulkJoiner(type: number) {
+  let joined = new Uint8Array();
+  return (fragment: Uint8Array): Uint8Array | null => {
+    if (joined.length === 0 && fragment[0] !== BULK_START) return null;
+    joined = Uint8Array.from([...joined, ...fragment]);
+    const message = readFields(joined.subarray(1), (read) => {
+      const header = { type: read.u8(), length: read.u16(), crc: read.u16() };
+      return { ...header, payload: read.take(header.length) };
+    });
+    if (!message) return null;
+    joined = new Uint8Array();
+    const isWanted = message.type === type && message.crc === crc16Modbus(message.payload);
+    return isWanted ? message.payload : null;
+  };
+}
