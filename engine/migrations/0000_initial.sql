@@ -35,6 +35,10 @@ CREATE TABLE `body_measurements` (
 CREATE INDEX `body_measurements_time` ON `body_measurements` (`takenAt`,`source`);--> statement-breakpoint
 CREATE INDEX `body_measurements_date` ON `body_measurements` (`date`,`takenAt`);--> statement-breakpoint
 CREATE INDEX `body_measurements_dirty` ON `body_measurements` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE TABLE `declined_readings` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `devices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -42,6 +46,30 @@ CREATE TABLE `devices` (
 	`dirty` integer NOT NULL,
 	`type` text NOT NULL,
 	`name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `held_readings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`bleId` text NOT NULL,
+	`slot` integer,
+	`record` text NOT NULL,
+	`isUndated` integer NOT NULL,
+	`isUnclaimed` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pairings` (
+	`bleId` text PRIMARY KEY NOT NULL,
+	`deviceId` text NOT NULL,
+	`name` text NOT NULL,
+	`driver` text NOT NULL,
+	`slot` integer,
+	`foreignSlots` text NOT NULL,
+	`consentCode` integer,
+	`correctedClock` text,
+	`memory` text NOT NULL,
+	`batteryPct` integer,
+	`lastContactAt` integer,
+	`lastSyncAt` integer
 );
 --> statement-breakpoint
 CREATE TABLE `habit_checks` (
