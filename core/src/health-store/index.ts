@@ -1,0 +1,2 @@
+export * from './bodyFat';
+export * from './nights';
