@@ -2,7 +2,8 @@ import { subScores, type CompanionInputs } from '../companion/subScores';
 import { sorted } from '../lists';
 import { clamp } from '../numbers/limits';
 import { mean } from '../numbers/statistics';
-import { HABIT_TARGET_LIMITS } from './targets';
+import { catalogueHabit, type CatalogueHabit } from './catalogue';
+import { HABIT_TARGET_LIMITS, hasTarget } from './targets';
 
 /** How far back a person's usual steps and sleep are taken from. */
 export const SUGGESTION_BASELINE_DAYS = 14;
@@ -15,7 +16,7 @@ export type SuggestionReason =
   | { kind: 'starter' };
 
 export interface HabitSuggestion {
-  habitId: string;
+  habit: CatalogueHabit;
   target?: number;
   reason: SuggestionReason;
 }
@@ -47,15 +48,21 @@ function usualScores(inputs: SuggestionInputs) {
   });
 }
 
+const offersOf = (
+  habitIds: string[],
+  reason: SuggestionReason,
+  target?: number,
+): HabitSuggestion[] =>
+  habitIds
+    .flatMap((habitId) => catalogueHabit(habitId) ?? [])
+    .map((habit) => ({ habit, reason, target: hasTarget(habit.metric) ? target : undefined }));
+
 /** Each area with room to improve, and its habits in the order in which they are offered. */
 function weakAreas(inputs: SuggestionInputs) {
   const { steps, sleep, pressure, bmi } = usualScores(inputs);
   const areas: { score: number; offers: HabitSuggestion[] }[] = [];
   const add = (score: number, reason: SuggestionReason, habitIds: string[], target?: number) => {
-    const offers = habitIds.map((habitId, place) =>
-      place === 0 ? { habitId, target, reason } : { habitId, reason },
-    );
-    if (score < 100) areas.push({ score, offers });
+    if (score < 100) areas.push({ score, offers: offersOf(habitIds, reason, target) });
   };
 
   if (steps.value !== null) {
@@ -95,17 +102,16 @@ function weakAreas(inputs: SuggestionInputs) {
 }
 
 /**
- * The weakest area comes first, but each area has its turn before any has a second. Someone with
- * fewer than three habits is offered enough to make three, anyone else one at a time.
+ * The weakest area comes first, but each area has its turn before any has a second. Easy starters
+ * follow for someone with few habits. Three are offered at first, and then one at a time.
  */
 export function suggestHabits(inputs: SuggestionInputs): HabitSuggestion[] {
-  const isOpen = ({ habitId }: HabitSuggestion) => !inputs.decidedIds.has(habitId);
+  const isOpen = ({ habit }: HabitSuggestion) => !inputs.decidedIds.has(habit.id);
   const turns = weakAreas(inputs).map((area) => ({ ...area, turn: area.offers.findIndex(isOpen) }));
   const fromData = sorted(turns, (a, b) => a.turn - b.turn || a.score - b.score).flatMap(
     ({ offers, turn }) => offers[turn] ?? [],
   );
-  const missing = STARTERS.length - inputs.adoptedCount;
-  if (missing <= 0) return fromData.slice(0, 1);
-  const starters = STARTERS.map((habitId) => ({ habitId, reason: { kind: 'starter' as const } }));
-  return [...fromData, ...starters.filter(isOpen)].slice(0, missing);
+  const starters =
+    inputs.adoptedCount < STARTERS.length ? offersOf(STARTERS, { kind: 'starter' }) : [];
+  return [...fromData, ...starters.filter(isOpen)].slice(0, inputs.adoptedCount === 0 ? 3 : 1);
 }

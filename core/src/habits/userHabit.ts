@@ -11,6 +11,9 @@ export const HABIT_TITLE_MAX_LENGTH = 60;
 /** How many plans, and how many pauses, a habit can hold: one a week for nineteen years. */
 export const MAX_HABIT_CHANGES = 1000;
 
+/** Streaks are counted day by day from the start, so it cannot lie just anywhere. */
+export const EARLIEST_HABIT_START = '2000-01-01';
+
 const planSchema = z.object({
   from: calendarDateSchema,
   weekdays: isoWeekdaysSchema.min(1),
@@ -32,7 +35,7 @@ export const userHabitSchema = z.object({
   habitId: idSchema,
   ownTitle: z.string().min(1).max(HABIT_TITLE_MAX_LENGTH).nullable(),
   ownCategory: z.enum(HABIT_CATEGORIES).nullable(),
-  startedOn: calendarDateSchema,
+  startedOn: calendarDateSchema.refine((date) => date >= EARLIEST_HABIT_START),
   removedOn: calendarDateSchema.nullable(),
   /** Earliest first. Each holds until the next. */
   plans: z.array(planSchema).min(1).max(MAX_HABIT_CHANGES),

@@ -3,6 +3,7 @@ import {
   ageOn,
   catalogueHabit,
   defaultTarget,
+  EARLIEST_HABIT_START,
   EVERY_DAY,
   HABIT_TARGET_LIMITS,
   habitCheckId,
@@ -62,6 +63,7 @@ function validPlan({ from, weekdays, target }: HabitPlan, metric?: HabitMetric |
 async function start(tx: Transaction, habitId: string, plan: HabitPlan, own?: OwnHabit) {
   const startedOn = plan.from;
   if (startedOn > tx.today) throw new Refusal('inFuture');
+  if (startedOn < EARLIEST_HABIT_START) throw new Refusal('habitStart');
   const id = userHabitId(habitId, startedOn);
   const fresh = { ownTitle: null, ownCategory: null, removedOn: null, pauses: [] };
   await saveHabit(tx, { ...fresh, ...own, id, habitId, startedOn, plans: [plan] }, startedOn);

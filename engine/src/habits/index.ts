@@ -20,7 +20,7 @@ import { countStreaks, dropOutdatedCheckpoints, saveCheckpoints } from './streak
 import { dismissSuggestion, suggestions } from './suggestions';
 
 export type { LearnMoreRecord } from './learnMore';
-export type { TodaysHabit } from './queries';
+export { dueToday, type TodaysHabit } from './queries';
 export type { HabitProgress } from './streaks';
 
 export function createHabits({ db, time, commit, beforeCommit, spawn, randomId }: Context) {

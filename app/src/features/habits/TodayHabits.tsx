@@ -1,3 +1,115 @@
-export function TodayHabits() {
-  return null;
+import { hasTarget } from '@abt/core';
+import { dueToday, type TodaysHabit } from '@abt/engine';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import { Icon, IconBadge } from '../../ui/Icon';
+import { List, ListRow } from '../../ui/List';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { space, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useToggleDay } from './commands';
+import { DayMark } from './DayMark';
+import { useHabits } from './queries';
+import { useLanguage } from './useLanguage';
+import { useTargetText } from './useTargetText';
+
+function useProgressText({ metric, target, measured, method }: TodaysHabit): string | null {
+  const { t } = useTranslation();
+  const targetText = useTargetText();
+  if (method === 'auto') return t('habits.checkedByData');
+  if (method || !hasTarget(metric) || measured === null || target === null) return null;
+  return metric === 'steps'
+    ? t('habits.toGo', { amount: targetText(metric, target - measured) })
+    : t('habits.asleep', { amount: targetText(metric, measured) });
 }
+
+function HabitRow({ habit }: { habit: TodaysHabit }) {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { habitId, method, streak } = habit;
+  const toggle = useToggleDay(habitId);
+  const title = habit.title[useLanguage()];
+  const streakText = streak > 0 ? t('habits.streak', { count: streak }) : t('habits.noStreak');
+  const progress = useProgressText(habit);
+  const detail = format.facts(progress, isLargeText && streak > 0 && streakText);
+
+  return (
+    <Row gap="sm" align="stretch">
+      <Touchable
+        role="checkbox"
+        aria-label={title}
+        aria-checked={method !== null}
+        accessibilityHint={progress ?? undefined}
+        onPress={() => toggle(habit)}
+        style={styles.checkbox}
+      >
+        <DayMark state={method ? 'done' : 'open'} size={30} />
+        <Stack fill>
+          <Text variant="label">{title}</Text>
+          {detail !== '' && (
+            <Text variant="note" color="muted">
+              {detail}
+            </Text>
+          )}
+        </Stack>
+      </Touchable>
+      <Touchable
+        aria-label={t('habits.details', { title, streak: streakText })}
+        onPress={() => navigation.navigate('Habit', { habitId })}
+        style={styles.streak}
+      >
+        {streak > 0 && !isLargeText && (
+          <Text variant="note" color="muted">
+            {format.text({
+              value: format.number(streak),
+              unit: t('habits.dayUnit', { count: streak }),
+            })}
+          </Text>
+        )}
+        <Icon glyph={ChevronRight} size={18} color="muted" />
+      </Touchable>
+    </Row>
+  );
+}
+
+export function TodayHabits() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const habits = useHabits();
+  const due = dueToday(habits);
+  const invitation = habits.length === 0 ? 'first' : 'restDay';
+  return (
+    <List>
+      {due.map((habit) => (
+        <HabitRow key={habit.id} habit={habit} />
+      ))}
+      {due.length === 0 && (
+        <ListRow
+          title={t(`habits.${invitation}.title`)}
+          detail={t(`habits.${invitation}.detail`)}
+          leading={<IconBadge glyph={CircleCheck} tone="green" />}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Habits' })}
+        />
+      )}
+    </List>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingVertical: space.sm,
+  },
+  streak: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+});

@@ -1,1 +1,4 @@
-export const habitsRoutes = {};
+import { HabitScreen } from './HabitScreen';
+import { TipScreen } from './TipScreen';
+
+export const habitsRoutes = { Habit: HabitScreen, Tip: TipScreen };
