@@ -22,6 +22,8 @@ export interface SleepBlock extends SleepSpan {
   totalMin: number;
   asleepMin: number;
   stages: SleepStages | null;
+  /** A part of the light sleep. 0 where it is not known. */
+  remMin: number;
   sessions: SleepSession[];
 }
 
@@ -37,12 +39,16 @@ export interface SleepDay {
 export const recommendedSleepHours = (age: number): Limits =>
   age < ADULT_AGE ? { min: 8, max: 10 } : { min: 7, max: 9 };
 
-/** Where sessions overlap, the time counts once, for the most trusted and then the longest. */
+/**
+ * Where sessions overlap, the time counts once: for the most trusted, then for one with stages (a
+ * watch knows more than the phone beside the bed), then for the longest.
+ */
 function countedShares(sessions: readonly SleepSession[]) {
   const ranked = sorted(
     sessions,
     (a, b) =>
       sourceRank(a.source) - sourceRank(b.source) ||
+      Number(!sleepStages(a)) - Number(!sleepStages(b)) ||
       elapsedMin(b) - elapsedMin(a) ||
       (a.id < b.id ? -1 : 1),
   );
@@ -70,9 +76,13 @@ function blockOf({ start, end, members: sessions }: Cluster<SleepSession>): Slee
     endOffsetMin: sessions.reduce((a, b) => (b.end > a.end ? b : a)).endOffsetMin,
     totalMin,
     asleepMin,
-    stages: sessions.some(sleepStages)
+    stages: shares.some(({ session, share }) => share > 0 && sleepStages(session))
       ? { deepMin, lightMin: asleepMin - deepMin, awakeMin }
       : null,
+    remMin: Math.min(
+      asleepMin - deepMin,
+      minutes((session) => session.remMin),
+    ),
     sessions,
   };
 }

@@ -1,18 +1,17 @@
 import { z } from 'zod';
 import { integerIn } from '../numbers/limits';
 import { correctableShape } from '../records/origin';
-import { addDays, MINUTE_MS, type CalendarDate } from '../time/calendar';
+import { MINUTE_MS, type CalendarDate } from '../time/calendar';
 import {
   instantSchema,
   localDate,
   offsetMinSchema,
   type Instant,
   type Moment,
-  type TimeOfDay,
 } from '../time/moment';
-import { momentOn } from '../time/zone';
 
 export const MAX_SLEEP_MIN = 16 * 60;
+export const STAGE_MIN_LIMITS = { min: 0, max: MAX_SLEEP_MIN };
 
 export interface Span {
   start: Instant;
@@ -51,7 +50,7 @@ export function sleepFault(session: Span & MeasuredStages): SleepFault | null {
   return stagedMin > elapsedMin(session) ? 'stagesExceedSession' : null;
 }
 
-const stageMinSchema = integerIn({ min: 0, max: MAX_SLEEP_MIN }).nullable();
+const stageMinSchema = integerIn(STAGE_MIN_LIMITS).nullable();
 
 /** Stages are stored as they were given. `sleepStages` fills the gap. */
 export const sleepSessionSchema = z
@@ -81,19 +80,4 @@ export function sleepStages(session: Span & MeasuredStages): SleepStages | null 
   const deepMin = session.deepMin ?? 0;
   const awakeMin = session.awakeMin ?? 0;
   return { deepMin, lightMin: elapsedMin(session) - deepMin - awakeMin, awakeMin };
-}
-
-/** A bed time later than the wake time is on the day before. */
-export function sleepSpanOn(
-  { date, bedTime, wakeTime }: { date: CalendarDate; bedTime: TimeOfDay; wakeTime: TimeOfDay },
-  timeZone: string,
-): SleepSpan {
-  const bed = momentOn(bedTime > wakeTime ? addDays(date, -1) : date, bedTime, timeZone);
-  const wake = momentOn(date, wakeTime, timeZone);
-  return {
-    start: bed.at,
-    startOffsetMin: bed.offsetMin,
-    end: wake.at,
-    endOffsetMin: wake.offsetMin,
-  };
 }

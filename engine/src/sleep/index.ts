@@ -1,10 +1,26 @@
-import { hidesSession, overlapMs, type DateRange, type Entry, type SleepSession } from '@abt/core';
+import {
+  correctedSession,
+  hidesSession,
+  overlapMs,
+  type DateRange,
+  type Entry,
+  type SleepSession,
+} from '@abt/core';
 import type { Context } from '../context';
 import { refuseFuture, typedOrigin } from '../readings/commands';
 import { Refusal } from '../refusal';
+import type { Page } from '../store/page';
 import type { Transaction } from '../writes/commit';
 import { deleteWithUndo, requireRecord, saveRecords } from '../writes/edit';
-import { sessionsAround, sleepDaysWithin } from './queries';
+import {
+  firstSleepDate,
+  latestSleepDay,
+  sessionsAround,
+  sleepDaysWithin,
+  sleepEntriesPage,
+} from './queries';
+
+export type { SleepEntries } from './queries';
 
 async function save(tx: Transaction, session: SleepSession) {
   refuseFuture(tx, session.end);
@@ -26,12 +42,15 @@ export function createSleep(context: Context) {
   const { db, commit } = context;
   return {
     daysWithin: (range: DateRange) => sleepDaysWithin(db, range),
+    firstDate: () => firstSleepDate(db),
+    latestDay: () => latestSleepDay(db),
+    entries: (page: Page) => sleepEntriesPage(db, page),
 
     add: (entry: Entry<SleepSession>) =>
       commit((tx) => save(tx, { ...entry, ...typedOrigin(context) })),
     edit: (id: string, changes: Partial<Entry<SleepSession>>) =>
       commit(async (tx) =>
-        save(tx, { ...(await requireRecord(tx, 'sleepSession', id)), ...changes, edited: true }),
+        save(tx, correctedSession(await requireRecord(tx, 'sleepSession', id), changes)),
       ),
     remove: (id: string) => deleteWithUndo(commit, 'sleepSession', id, hiddenBy),
   };

@@ -1,14 +1,20 @@
 import {
   DAY_MS,
   dayNumber,
+  groupBy,
   isWithin,
+  lastDays,
   sleepDays,
+  visibleSessions,
+  wakeDate,
+  type CalendarDate,
   type DateRange,
   type SleepDay,
   type SleepSession,
   type Span,
 } from '@abt/core';
-import { between } from 'drizzle-orm';
+import { between, desc, sql } from 'drizzle-orm';
+import type { Page } from '../store/page';
 import type { Db } from '../store/store';
 import { sleepSessions } from './tables';
 
@@ -23,8 +29,50 @@ export const sessionsAround = (db: Db, { start, end }: Span): Promise<SleepSessi
     .where(between(sleepSessions.end, start - MARGIN_MS, end + MARGIN_MS))
     .all();
 
+const spanOf = ({ from, to }: DateRange): Span => ({
+  start: dayNumber(from) * DAY_MS,
+  end: (dayNumber(to) + 1) * DAY_MS,
+});
+
 /** The dates that have sleep, earliest first. */
 export async function sleepDaysWithin(db: Db, range: DateRange): Promise<SleepDay[]> {
-  const span = { start: dayNumber(range.from) * DAY_MS, end: (dayNumber(range.to) + 1) * DAY_MS };
-  return sleepDays(await sessionsAround(db, span)).filter(({ date }) => isWithin(date, range));
+  const sessions = await sessionsAround(db, spanOf(range));
+  return sleepDays(sessions).filter(({ date }) => isWithin(date, range));
+}
+
+function selectWakeDates(db: Db) {
+  const { end, endOffsetMin } = sleepSessions;
+  const date = sql<CalendarDate>`date(${end} / 1000 + ${endOffsetMin} * 60, 'unixepoch')`;
+  return db.selectDistinct({ date }).from(sleepSessions);
+}
+
+async function wakeDatesPage(db: Db, { offset, limit }: Page): Promise<CalendarDate[]> {
+  const newestFirst = selectWakeDates(db).orderBy(desc(sleepSessions.end));
+  return (await newestFirst.limit(limit).offset(offset)).map(({ date }) => date);
+}
+
+export async function firstSleepDate(db: Db): Promise<CalendarDate | null> {
+  const [first] = await selectWakeDates(db).orderBy(sleepSessions.end).limit(1);
+  return first?.date ?? null;
+}
+
+export async function latestSleepDay(db: Db): Promise<SleepDay | null> {
+  const [date] = await wakeDatesPage(db, { offset: 0, limit: 1 });
+  // The newest session may be hidden by one that ended before midnight.
+  return date ? ((await sleepDaysWithin(db, lastDays(2, date))).at(-1) ?? null) : null;
+}
+
+/** The visible sessions that ended on one date, newest first. */
+export interface SleepEntries {
+  id: CalendarDate;
+  sessions: SleepSession[];
+}
+
+export async function sleepEntriesPage(db: Db, page: Page): Promise<SleepEntries[]> {
+  const dates = await wakeDatesPage(db, page);
+  const [from, to] = [dates.at(-1), dates[0]];
+  if (!from || !to) return [];
+  const sessions = visibleSessions(await sessionsAround(db, spanOf({ from, to })));
+  const byDate = groupBy(sessions.toReversed(), wakeDate);
+  return dates.map((id) => ({ id, sessions: byDate.get(id) ?? [] }));
 }

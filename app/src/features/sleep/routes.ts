@@ -1,3 +1,4 @@
+import { SleepEntriesScreen } from './SleepEntries';
 import { SleepScreen } from './SleepScreen';
 
-export const sleepRoutes = { Sleep: SleepScreen };
+export const sleepRoutes = { Sleep: SleepScreen, SleepEntries: SleepEntriesScreen };
