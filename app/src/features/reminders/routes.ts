@@ -1,1 +1,3 @@
-export const remindersRoutes = {};
+import { AlarmsScreen } from './AlarmsScreen';
+
+export const remindersRoutes = { Alarms: AlarmsScreen };

@@ -3,11 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../data/profile';
 import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
 import { LatestEntries } from '../entries/LatestEntries';
 import { PeriodCard } from '../entries/PeriodCard';
 import { SUBJECTS } from '../entries/subjects';
 import { SubjectScreen } from '../entries/SubjectScreen';
 import { usePeriod } from '../entries/usePeriod';
+import { AlarmsRow } from '../reminders/AlarmsRow';
 import { NightCard, NightDetails } from './Night';
 import { useFirstSleepDate, useSleepDays } from './queries';
 import { SleepChart } from './SleepChart';
@@ -57,6 +59,9 @@ export function SleepScreen() {
         </PeriodCard>
       )}
       {lastDay && length === 'week' && <NightCard day={lastDay} />}
+      <List>
+        <AlarmsRow />
+      </List>
       {days.length > 1 && <SleepTotals days={days} />}
       <LatestEntries list={sleepEntries} onShowAll={showEntries} />
     </SubjectScreen>

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { least } from 'd3-array';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
+import { IconBadge } from '../../ui/Icon';
+import { ListRow } from '../../ui/List';
+import { useAlarms } from './queries';
+
+/** The next alarm, and the way to all of them. */
+export function AlarmsRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { alarms } = useAlarms();
+  const next = least(
+    alarms.flatMap(({ nextRing }) => nextRing ?? []),
+    ({ at }) => at,
+  );
+  const isHeldUp = alarms.some((alarm) => alarm.isHeldUp);
+  const summary = next ? format.moment(next) : t('reminders.alarm.noneOn');
+  return (
+    <ListRow
+      leading={
+        isHeldUp ? (
+          <IconBadge glyph={AlarmClockOff} tone="yellow" />
+        ) : (
+          <IconBadge glyph={AlarmClock} tone="violet" />
+        )
+      }
+      title={t('reminders.alarm.title')}
+      detail={isHeldUp ? t('reminders.alarm.heldUp') : summary}
+      onPress={() => navigation.navigate('Alarms')}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { TimeOfDay } from '@abt/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useEngine } from '../../data/engine';
+import { useDeleteCommand } from '../../data/useCommand';
+import { FormSheet } from '../../ui/form/FormSheet';
+import { TimeField } from '../../ui/form/TimeField';
+import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
+
+export function HabitReminderSheet({
+  userHabitId,
+  time,
+}: {
+  userHabitId: string;
+  time?: TimeOfDay;
+}) {
+  const { t } = useTranslation();
+  const { reminders } = useEngine();
+  const fields = useFieldSchemas();
+  const set = (to: TimeOfDay | null) => reminders.setHabitReminder(userHabitId, to);
+  const remove = useDeleteCommand(async (_, was: TimeOfDay) => {
+    await set(null);
+    return () => set(was);
+  }, t('reminders.habit.deleted'));
+  const form = useForm({
+    resolver: zodResolver(z.object({ time: fields.time })),
+    defaultValues: { time: time ?? '18:00' },
+  });
+  return (
+    <FormSheet
+      title={t('reminders.habit.title')}
+      form={form}
+      onSubmit={(typed) => set(typed.time)}
+      onDelete={time ? () => remove.mutate(time) : undefined}
+    >
+      <TimeField
+        control={form.control}
+        name="time"
+        label={t('entries.time')}
+        hint={t('reminders.habit.hint')}
+        autoFocus
+      />
+    </FormSheet>
+  );
+}
