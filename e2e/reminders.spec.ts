@@ -1,0 +1,68 @@
+import { addAlarm, deliveredNotifications, scheduledNotifications } from './support/reminders';
+import { expect, test } from './support/test';
+
+test.beforeEach(({ phone }) => phone.onboard());
+
+test(
+  'an alarm set for tomorrow 07:00 fires at 07:00',
+  { tag: '@acceptance' },
+  async ({ phone }) => {
+    await addAlarm(phone, '7:00');
+    await expect(phone.app.getByRole('switch')).toBeChecked();
+    await expect(phone.text(/^Tomorrow · in 1[23]\sh/)).toBeVisible();
+
+    await phone.setClock('2027-03-11T06:59');
+    await expect(scheduledNotifications(phone)).toHaveCount(1);
+    await expect(deliveredNotifications(phone)).toHaveCount(0);
+
+    await phone.setClock('2027-03-11T07:00');
+    await expect(deliveredNotifications(phone)).toContainText('2027-03-11 07:00 Time to wake up');
+    await expect(phone.app.getByRole('switch')).not.toBeChecked();
+  },
+);
+
+test('an alarm is off, with a way on, whenever the phone would not ring it on time', async ({
+  phone,
+}) => {
+  const alarm = phone.app.getByRole('switch', { name: 'Alarm at 06:45, Mon–Wed' });
+  await phone.panel.getByLabel('Deny exact alarms').check();
+  await addAlarm(phone, '645', ['Wednesday', 'Monday', 'Tuesday']);
+  await expect(phone.text('Android could ring up to an hour late')).toBeVisible();
+  await expect(alarm).not.toBeChecked();
+
+  await phone.tap('Open settings');
+  await expect(alarm).toBeChecked();
+  await expect(scheduledNotifications(phone)).toContainText(['03-15 06:45', '03-16', '03-17']);
+
+  await phone.tap('Test the alarm');
+  await expect(deliveredNotifications(phone)).toContainText('Test alarm');
+
+  await phone.panel.getByLabel('Deny notifications').check();
+  await expect(alarm).not.toBeChecked();
+  await alarm.click();
+  await phone.tap('Open settings');
+  await expect(phone.panel).toContainText('Open the phone’s settings');
+  await expect(phone.text('Notifications are off')).toBeVisible();
+  await expect(alarm).not.toBeChecked();
+
+  await phone.tap('Leave off');
+  await phone.panel.getByLabel('Deny notifications').uncheck();
+  await expect(phone.text('Notifications are off')).toBeHidden();
+  await expect(scheduledNotifications(phone)).toHaveCount(0);
+});
+
+test('“Measure again” closes the warning, and its reminder opens the form from a cold start', async ({
+  phone,
+}) => {
+  await phone.add('Blood pressure', { Systolic: 185, Diastolic: 95 });
+  await phone.tap('Measure again in 5 minutes');
+  await expect(phone.heading('Today')).toBeVisible();
+  await expect(scheduledNotifications(phone)).toHaveText([/Time to measure again/]);
+
+  await phone.operate('+5 min');
+  await phone.panel.getByRole('button', { name: 'Tap with the app closed' }).click();
+
+  await expect(phone.field('Systolic')).toBeVisible({ timeout: 60_000 });
+  await phone.tap('Close');
+  await expect(phone.heading('Heart')).toBeVisible();
+});
