@@ -121,6 +121,7 @@ test('a muted alarm stays on, and says so', async () => {
 test('an alarm that the phone failed to take is not shown as on, and its other days are set', async () => {
   const phone = await createTestPhone();
   const { reminders } = phone.engine;
+  await changeAccess(phone, { permission: 'granted' });
   vi.spyOn(phone.ports.notifications, 'schedule').mockRejectedValueOnce(new Error('busy'));
 
   await reminders.alarms.save(WORKDAYS);

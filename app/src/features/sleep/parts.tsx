@@ -13,7 +13,7 @@ export function usePartColors(): Record<SleepPart, string> {
   return {
     deep: colors.deepSleep,
     light: colors.lightSleep,
-    plain: colors.plainSleep,
+    plain: tones.grey.mark,
     naps: tones.blue.mark,
     awake: colors.awake,
   };
