@@ -84,6 +84,14 @@ test('a correction changes a tracker’s other stages only where they no longer 
   expect((await engine.sleep.latestDay()).night).toMatchObject({ stages: null, remMin: 0 });
 });
 
+test('saving tells when a tracker’s night hides the typed one', async () => {
+  const { engine } = await createTestPhone();
+  await engine.ingest({ sleepSession: [reported('device', sleep(TODAY, '23:00', '06:30'))] });
+
+  expect((await engine.sleep.add(sleep(TODAY, '22:30', '07:00'))).isHidden).toBe(true);
+  expect((await engine.sleep.add(sleep(TODAY, '14:00', '14:30'))).isHidden).toBe(false);
+});
+
 test('deleting a night deletes the copies that it hid, and undo hides them again', async () => {
   const { engine } = await createTestPhone();
   const night = reported('device', sleep('2027-03-09', '16:00', '23:55', STAGES));

@@ -24,13 +24,14 @@ export type { SleepEntries } from './queries';
 
 async function save(tx: Transaction, session: SleepSession) {
   refuseFuture(tx, session.end);
+  const others = (await sessionsAround(tx.db, session)).filter(({ id }) => id !== session.id);
   const clashes = (other: SleepSession) =>
-    other.source === 'manual' && other.id !== session.id && overlapMs(other, session) > 0;
-  if (session.source === 'manual' && (await sessionsAround(tx.db, session)).some(clashes)) {
+    other.source === 'manual' && overlapMs(other, session) > 0;
+  if (session.source === 'manual' && others.some(clashes)) {
     throw new Refusal('sleepOverlaps');
   }
   await saveRecords(tx, 'sleepSession', [session]);
-  return session;
+  return { ...session, isHidden: others.some((other) => hidesSession(other, session)) };
 }
 
 async function hiddenBy(tx: Transaction, id: string) {

@@ -17,7 +17,7 @@ export const en = {
     deleted: 'Alarm deleted',
     emptyTitle: 'No alarm yet',
     emptyMessage: 'Add one for tomorrow, or for the days on which you get up at the same time.',
-    noneOn: 'None is on',
+    noneOn: 'None set',
     switch: 'Alarm at {{time}}, {{days}}',
     once: 'Once',
     in: 'in {{duration}}',

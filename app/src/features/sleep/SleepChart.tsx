@@ -51,7 +51,7 @@ export function SleepChart({ days, range, byMonth, recommended }: Props) {
 
   type Column = (typeof columns)[number];
   const partsOf = (...some: Column[]) =>
-    BOTTOM_UP.filter((part) => some.some(({ parts }) => parts[part] > 0));
+    BOTTOM_UP.filter((part) => some.some(({ parts }) => parts[part] >= 1));
 
   const barsOf = (column: Column) =>
     partsOf(column).map((part, index, stack) => {
@@ -89,7 +89,7 @@ export function SleepChart({ days, range, byMonth, recommended }: Props) {
         readouts={columns.map((column) => ({ x: column.x, describe: () => describe(column) }))}
       >
         <ReferenceBand from={recommended.min} to={recommended.max} color={tones.green.mark} />
-        <Bars slot={byMonth ? MONTH_SLOT : 1} radius={3} bars={columns.flatMap(barsOf)} />
+        <Bars slot={byMonth ? MONTH_SLOT : 1} radius={1.5} bars={columns.flatMap(barsOf)} />
       </Chart>
       <Row aria-hidden wrap style={{ columnGap: space.md }}>
         {partsOf(...columns).map((part) => (

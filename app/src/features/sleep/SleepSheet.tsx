@@ -19,6 +19,8 @@ import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { TimeField } from '../../ui/form/TimeField';
+import type { Submit } from '../../ui/form/useSubmit';
+import { useToast } from '../../ui/overlay/Toast';
 import { Columns } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useSourceLabel } from '../entries/useSourceLabel';
@@ -58,6 +60,7 @@ function Preview({ entry }: { entry: Entry<SleepSession> | undefined }) {
 export function SleepSheet({ session, date }: { session?: SleepSession; date?: CalendarDate }) {
   const { t } = useTranslation();
   const { sleep, time } = useEngine();
+  const toast = useToast();
   const sourceLabel = useSourceLabel();
   const remove = useDeleteCommand((_, id: string) => sleep.remove(id));
   const suggested = suggestedSleepTimes(useLatestSleepDay()?.night, time.moment(), time.timeZone());
@@ -74,19 +77,22 @@ export function SleepSheet({ session, date }: { session?: SleepSession; date?: C
   const { data: typedSoFar } = schema.safeParse(useWatch({ control }));
   const minutes = { control, unit: t('common.unit.minute'), inputMode: 'numeric' } as const;
 
+  const save: Submit<z.input<typeof schema>, Typed> = async (typed, wasChanged) => {
+    const changes = {
+      ...(wasChanged('date', 'bedTime', 'wakeTime') && typed.span),
+      ...(wasChanged('deepMin') && { deepMin: typed.deepMin }),
+      ...(wasChanged('awakeMin') && { awakeMin: typed.awakeMin }),
+    };
+    if (session && Object.keys(changes).length === 0) return;
+    const saved = await (session ? sleep.edit(session.id, changes) : sleep.add(entryOf(typed)));
+    if (saved.isHidden) toast({ message: t('sleep.savedButHidden') });
+  };
+
   return (
     <FormSheet
       title={t(session ? 'sleep.edit' : 'sleep.add')}
       form={form}
-      onSubmit={async (typed, wasChanged) => {
-        if (!session) return sleep.add(entryOf(typed));
-        const changes = {
-          ...(wasChanged('date', 'bedTime', 'wakeTime') && typed.span),
-          ...(wasChanged('deepMin') && { deepMin: typed.deepMin }),
-          ...(wasChanged('awakeMin') && { awakeMin: typed.awakeMin }),
-        };
-        return Object.keys(changes).length > 0 && sleep.edit(session.id, changes);
-      }}
+      onSubmit={save}
       onDelete={session && (() => remove.mutate(session.id))}
     >
       <Columns>
