@@ -1,9 +1,9 @@
-import { canUndoCheck, habitCheckId, dayKindOn, pausedFrom, type CalendarDate } from '@abt/core';
+import { canUndoCheck, dayKindOn, habitCheckId, type CalendarDate } from '@abt/core';
 import { Refusal } from '../refusal';
 import { findRecords } from '../store/records';
 import type { Transaction } from '../writes/commit';
 import { deleteRecords, saveRecords } from '../writes/edit';
-import { requireHabit, saveHabit } from './commands';
+import { beginPause, requireHabit } from './commands';
 
 /** A date that is checked already keeps its check, with the day on which that was made. */
 export async function checkHabit(tx: Transaction, habitId: string, dates: readonly CalendarDate[]) {
@@ -29,6 +29,6 @@ export async function uncheckHabit(tx: Transaction, habitId: string, date: Calen
 
   // The pause waited until tomorrow for this check. Without it, today would break the streak.
   if (habit.status === 'paused' && date === tx.today && dayKindOn(habit, date) === 'due') {
-    await saveHabit(tx, pausedFrom(habit, date));
+    await beginPause(tx, habit);
   }
 }

@@ -17,6 +17,7 @@ import {
   suitsAge,
   userHabitId,
   withPlan,
+  type AdoptedHabit,
   type HabitCategory,
   type HabitMetric,
   type HabitPlan,
@@ -43,7 +44,7 @@ export async function requireHabit(tx: Transaction, habitId: string) {
 }
 
 /** For a change that leaves the days before `from` as they were, and their streaks with them. */
-export async function saveHabit(tx: Transaction, habit: UserHabit, from = tx.today) {
+async function saveHabit(tx: Transaction, habit: UserHabit, from = tx.today) {
   if (Math.max(habit.plans.length, habit.pauses.length) > MAX_HABIT_CHANGES) {
     throw new Refusal('habitChangedTooOften');
   }
@@ -104,11 +105,14 @@ export async function changeHabit(tx: Transaction, habitId: string, changes: Hab
 }
 
 /** A day that is done already stays in the streak, so the pause then begins tomorrow. */
-export async function pauseHabit(tx: Transaction, habitId: string) {
-  const habit = await requireHabit(tx, habitId);
-  if (habit.status === 'paused') return;
+export async function beginPause(tx: Transaction, habit: AdoptedHabit) {
   const [day] = await daysOfHabit(tx.db, habit, lastDays(1, tx.today));
   await saveHabit(tx, pausedFrom(habit, addDays(tx.today, day?.method ? 1 : 0)));
+}
+
+export async function pauseHabit(tx: Transaction, habitId: string) {
+  const habit = await requireHabit(tx, habitId);
+  if (habit.status === 'active') await beginPause(tx, habit);
 }
 
 export async function resumeHabit(tx: Transaction, habitId: string) {

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../data/today';
 import { useFormat } from '../../i18n/useFormat';
-import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { MIN_TOUCH, space } from '../../ui/theme';
+import { MIN_TOUCH, radius, space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useToggleDay } from './commands';
 import { DayMark, dayState } from './DayMark';
@@ -16,7 +15,7 @@ const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
 
 /** On the narrowest phones it reaches into the margin, so that seven thumbs still fit. */
 export function DaysCard({ children }: PropsWithChildren) {
-  return <Card style={styles.card}>{children}</Card>;
+  return <View style={[styles.card, { backgroundColor: useTheme().colors.card }]}>{children}</View>;
 }
 
 interface Props {
@@ -82,7 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs / 2,
     paddingTop: space.xs,
     paddingBottom: space.sm,
-    gap: 0,
+    borderRadius: radius.card,
   },
   column: { width: '14.28%', alignItems: 'center', justifyContent: 'center' },
 });

@@ -9,13 +9,13 @@ export const fitnessHabits: HabitArticle[] = [
     texts: {
       en: {
         title: 'Walk {target} steps',
-        purpose: 'Adds up the movement that is already in your day.',
+        purpose: 'Keeps your heart and muscles working, without a workout.',
         background:
           'Across 15 studies with 47,000 adults, people who walked more lived longer. The benefit levelled off at 8,000 to 10,000 steps a day, and at 6,000 to 8,000 from age 60. The biggest difference was between very few steps and a few more, so any target above your usual day is a good one.',
       },
       de: {
         title: '{target} Schritte gehen',
-        purpose: 'Macht mehr aus der Bewegung, die schon in deinem Tag steckt.',
+        purpose: 'Hält Herz und Muskeln in Schwung, ganz ohne Sport.',
         background:
           'In 15 Studien mit 47.000 Erwachsenen lebte länger, wer mehr ging. Der Nutzen flachte bei 8.000 bis 10.000 Schritten am Tag ab, ab 60 Jahren schon bei 6.000 bis 8.000. Am größten war der Unterschied zwischen sehr wenigen Schritten und etwas mehr. Jedes Ziel über deinem üblichen Tag ist also ein gutes.',
       },

@@ -220,4 +220,25 @@ export const wellbeingHabits: HabitArticle[] = [
       },
     },
   },
+  {
+    id: 'close-the-workday',
+    moment: 'evening',
+    minutes: 2,
+    weekdays: [1, 2, 3, 4, 5],
+    infoCode: 'stress',
+    texts: {
+      en: {
+        title: 'Put work out of sight when you finish',
+        purpose: 'Draws a line between work and your evening.',
+        background:
+          'Across many studies, people who switch off from work in their free time are less exhausted and sleep better. A small closing routine marks the moment: note where you will pick up, put the laptop or the schoolbooks away, and mute work messages until the morning.',
+      },
+      de: {
+        title: 'Zum Feierabend die Arbeit wegräumen',
+        purpose: 'Zieht einen Strich zwischen Arbeit und Abend.',
+        background:
+          'Wer in der Freizeit von der Arbeit abschaltet, ist laut vielen Studien weniger erschöpft und schläft besser. Ein kleines Ritual markiert den Moment: Notiere, wo du weitermachst, räum Laptop oder Schulsachen weg und schalte berufliche Nachrichten bis zum Morgen stumm.',
+      },
+    },
+  },
 ];
