@@ -7,6 +7,7 @@ import Backpack from 'lucide-react-native/icons/backpack';
 import Bean from 'lucide-react-native/icons/bean';
 import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
 import Blinds from 'lucide-react-native/icons/blinds';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Carrot from 'lucide-react-native/icons/carrot';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
@@ -79,6 +80,7 @@ const GLYPHS: Record<string, Glyph> = {
   'three-good-things': Sparkles,
   'message-a-friend': MessageCircleHeart,
   'window-break': Blinds,
+  'close-the-workday': Briefcase,
 };
 
 /** A tip, or a habit that the person wrote, has the picture of its category. */
