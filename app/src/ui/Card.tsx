@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, useTheme, type ToneName } from './theme';
 import { Touchable } from './Touchable';
 
@@ -13,10 +13,9 @@ interface Props extends PropsWithChildren {
 export function Card({ tone, gap = 'sm', onPress, style, children }: Props) {
   const { colors, tones } = useTheme();
   const surface = [
+    styles.card,
     {
       backgroundColor: tone ? tones[tone].soft : colors.card,
-      borderRadius: radius.card,
-      padding: space.lg,
       gap: space[gap],
     },
     style,
@@ -29,3 +28,5 @@ export function Card({ tone, gap = 'sm', onPress, style, children }: Props) {
     <View style={surface}>{children}</View>
   );
 }
+
+const styles = StyleSheet.create({ card: { borderRadius: radius.card, padding: space.lg } });

@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 export interface Amount {
@@ -15,13 +15,15 @@ export function Quantity({
   size?: 'value' | 'hero';
 }) {
   return (
-    <Text variant={size}>
+    <Row accessible wrap align="baseline" style={{ flexShrink: 1 }}>
       {[amounts].flat().map(({ value, unit }, index) => (
-        <Fragment key={index}>
-          {value}
-          {unit !== undefined && <Text variant="noteStrong" color="muted">{` ${unit} `}</Text>}
-        </Fragment>
+        <Row key={index} wrap align="baseline" style={{ flexShrink: 1 }}>
+          <Text variant={size}>{value}</Text>
+          {unit !== undefined && (
+            <Text variant="noteStrong" color="muted">{`\u00A0${unit}\u00A0`}</Text>
+          )}
+        </Row>
       ))}
-    </Text>
+    </Row>
   );
 }

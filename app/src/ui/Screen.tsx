@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
@@ -40,7 +40,7 @@ export function Screen({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTab = use(TabBarLayoutContext) !== undefined;
   const hasBack = !isTab && onBack !== null;
   const [isTopInSight, setTopInSight] = useState(true);
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -54,7 +54,7 @@ export function Screen({
         style={[
           styles.column,
           {
-            paddingTop: insets.top + space.sm,
+            paddingTop: Math.max(insets.top, space.md) + space.sm,
             paddingLeft: insets.left,
             paddingRight: insets.right,
           },

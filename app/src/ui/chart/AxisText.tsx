@@ -1,8 +1,15 @@
-import { Text as SvgText, type TextProps } from 'react-native-svg';
+import { Text as SvgText } from 'react-native-svg';
 import { useTextStyle } from '../Text';
 import { useTheme } from '../theme';
 
-export function AxisText(props: TextProps) {
+interface Props {
+  x: number;
+  y: number;
+  textAnchor?: 'start' | 'middle' | 'end';
+  children: string;
+}
+
+export function AxisText(props: Props) {
   const { fontFamily, fontSize } = useTextStyle('axis');
   return (
     <SvgText

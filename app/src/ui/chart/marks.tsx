@@ -1,8 +1,10 @@
 import { clamp, groupBy } from '@abt/core';
 import { curveMonotoneX, line } from 'd3-shape';
-import { Line, Path, Rect } from 'react-native-svg';
+import { Line, Path } from 'react-native-svg';
+import { useTextStyle } from '../Text';
 import { useTheme } from '../theme';
 import { AxisText } from './AxisText';
+import { textWidth } from './labelLayout';
 import { usePlot } from './plot';
 
 // Marks of one colour share one path: every SVG element is a native view on the phone.
@@ -102,7 +104,7 @@ export function Curve({
 export function ReferenceLine({ value, label }: { value: number; label?: string }) {
   const { colors } = useTheme();
   const { y, width } = usePlot();
-  const place = { x: 0, y: y(value) - 5 };
+  const { fontSize } = useTextStyle('axis');
   return (
     <>
       <Line
@@ -115,10 +117,24 @@ export function ReferenceLine({ value, label }: { value: number; label?: string 
       />
       {label !== undefined && (
         <>
-          <AxisText {...place} stroke={colors.card} strokeWidth={5} strokeLinejoin="round">
+          <Path
+            d={roundedRect(
+              0,
+              y(value) - 0.75 * fontSize,
+              textWidth(label, fontSize) + 8,
+              1.5 * fontSize,
+              6,
+            )}
+            fill={colors.card}
+            stroke={colors.line}
+          />
+          <AxisText
+            x={textWidth(label, fontSize) / 2 + 4}
+            y={y(value) + fontSize / 3}
+            textAnchor="middle"
+          >
             {label}
           </AxisText>
-          <AxisText {...place}>{label}</AxisText>
         </>
       )}
     </>
@@ -128,7 +144,5 @@ export function ReferenceLine({ value, label }: { value: number; label?: string 
 /** A pale range behind the other marks. */
 export function ReferenceBand({ from, to, color }: { from: number; to: number; color: string }) {
   const { y, width } = usePlot();
-  return (
-    <Rect x={0} width={width} y={y(to)} height={y(from) - y(to)} fill={color} opacity={0.14} />
-  );
+  return <Path d={roundedRect(0, y(to), width, y(from) - y(to), 0)} fill={color} opacity={0.14} />;
 }
