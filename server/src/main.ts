@@ -18,7 +18,12 @@ const server = await buildServer(
 );
 server.addHook('onClose', () => db.$client.end());
 
-// Requests under way are answered first.
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+/** Requests under way are answered first, for as long as a phone would wait. */
+function shutDown() {
+  server.server.keepAliveTimeout = 1;
+  setTimeout(() => server.server.closeAllConnections(), 15_000).unref();
+  void server.close();
+}
+process.once('SIGINT', shutDown).once('SIGTERM', shutDown);
 
 await server.listen({ host: settings.HOST, port: settings.PORT });

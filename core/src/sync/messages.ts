@@ -24,3 +24,5 @@ export const pullReplySchema = z.object({
   remaining: z.int(),
 });
 export type PullReply = z.infer<typeof pullReplySchema>;
+
+export const erasureReplySchema = z.object({ erased: z.literal(true) });

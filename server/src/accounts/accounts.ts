@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { asUser, type Database, type Queries } from '../database/connect';
 import { CONSENT_VERSION } from '../sign-in/privacyNotice';
+import { signIns } from '../sign-in/tables';
 import { newTag } from '../sync/cursor';
 import { pastTags, recordTables, tombstones } from '../sync/tables';
 import { accounts, erasedSessions, sessions } from './tables';
@@ -24,7 +25,8 @@ export const findAccount = (tx: Queries, email: string) =>
 export const eraseAccount = (db: Database, userId: string): Promise<boolean> =>
   asUser(db, userId, async (tx) => {
     const isThisAccount = eq(accounts.userId, userId);
-    const found = await tx.select(ID).from(accounts).where(isThisAccount).for('update');
+    const [account] = await tx.select().from(accounts).where(isThisAccount).for('update');
+    if (!account) return false;
 
     for (const table of [...Object.values(recordTables), tombstones, pastTags]) {
       await tx.delete(table).where(eq(table.userId, userId));
@@ -34,6 +36,7 @@ export const eraseAccount = (db: Database, userId: string): Promise<boolean> =>
       .where(eq(sessions.userId, userId))
       .returning({ keyHash: sessions.keyHash });
     if (ended.length > 0) await tx.insert(erasedSessions).values(ended);
+    await tx.delete(signIns).where(eq(signIns.email, account.email));
     await tx.delete(accounts).where(isThisAccount);
-    return found.length > 0;
+    return true;
   });

@@ -58,11 +58,11 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (server, servic
     },
   );
 
-  server.delete('/account', async (request, reply) => {
+  server.delete('/account', async (request) => {
     const { userId } = callerOf(request);
     // Logged first, so that no erasure is missing from those to repeat after a restore.
     request.log.info({ accountId: userId }, 'erasing account');
     await eraseAccount(db, userId);
-    return reply.code(204).send();
+    return { erased: true };
   });
 };
