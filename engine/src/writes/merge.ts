@@ -21,7 +21,9 @@ export async function mergeVersions<Kind extends RecordKind>(
     candidates
       .filter((candidate) => {
         const stored = versions.stampOf(candidate.id);
-        return !stored || isNewer(candidate, stored);
+        if (!stored) return true;
+        // A version that the server turns out to have need not be sent.
+        return stored.dirty && !dirty ? !isNewer(stored, candidate) : isNewer(candidate, stored);
       })
       .map((version) => ({ ...version, dirty }));
 

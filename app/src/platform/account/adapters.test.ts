@@ -1,0 +1,104 @@
+import { APP_REDIRECT_URI } from '@abt/core';
+import { expect, test } from 'vitest';
+import { createAuthBrowser } from './authBrowser';
+import { createKeychain } from './keychain';
+import { createNetwork } from './network';
+import { secureServerUrl } from './serverUrl';
+
+const REDIRECT = `${APP_REDIRECT_URI}?code=c&state=s`;
+
+function browserThat(behave, initialUrl = null) {
+  const strays = [];
+  let sendLink;
+  const browser = createAuthBrowser(
+    { openAuthSessionAsync: async (...call) => behave(sendLink, call) },
+    {
+      getInitialURL: async () => initialUrl,
+      addEventListener: (_, listener) => (sendLink = (url) => listener({ url })),
+    },
+  );
+  browser.onRedirect((url) => strays.push(url));
+  return { open: () => browser.open('https://example.org/sign-in'), strays, sendLink };
+}
+
+test('only an HTTPS server is accepted', () => {
+  expect(secureServerUrl('https://sync.example.org')).toBe('https://sync.example.org');
+  for (const setting of [
+    'http://sync.example.org',
+    'http://localhost',
+    'example.org',
+    '',
+    undefined,
+  ]) {
+    expect(secureServerUrl(setting)).toBeNull();
+  }
+});
+
+test('the session is stored so that a locked iPhone can read it and no other phone gets it', async () => {
+  const items = new Map();
+  const keychain = createKeychain({
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    setItemAsync: async (key, value, options) => void items.set(key, { value, ...options }),
+    getItemAsync: async (key) => items.get(key)?.value ?? null,
+    deleteItemAsync: async (key) => void items.delete(key),
+  });
+
+  await keychain.write('tokens');
+  expect([...items.values()]).toEqual([{ value: await keychain.read(), keychainAccessible: 1 }]);
+  await keychain.remove();
+  expect(await keychain.read()).toBeNull();
+});
+
+test('the page gives its redirect once, although Android also sends it as a link', async () => {
+  const { open, strays } = browserThat((sendLink, [, redirectUrl, options]) => {
+    expect([redirectUrl, options]).toEqual([APP_REDIRECT_URI, { preferEphemeralSession: true }]);
+    sendLink(REDIRECT);
+    return { type: 'success', url: REDIRECT };
+  });
+
+  expect(await open()).toBe(REDIRECT);
+  expect(strays).toEqual([]);
+});
+
+test('a link counts even if the library then reports the page as closed', async () => {
+  const { open } = browserThat((sendLink) => {
+    sendLink(REDIRECT);
+    return { type: 'dismiss' };
+  });
+
+  expect(await open()).toBe(REDIRECT);
+});
+
+test.for(['cancel', 'dismiss'])(
+  'after %s, a late redirect is passed on, as is one that launched the app',
+  async (type) => {
+    const { open, strays, sendLink } = browserThat(() => ({ type }), `${REDIRECT}1`);
+    await Promise.resolve();
+
+    expect(await open()).toBeNull();
+    sendLink('de.activitybodytracker.app://elsewhere');
+    sendLink(`${REDIRECT}2`);
+
+    expect(strays).toEqual([`${REDIRECT}1`, `${REDIRECT}2`]);
+  },
+);
+
+test('only going offline or online is a change of network, and an unknown state counts as online', async () => {
+  const listeners = new Set();
+  const network = createNetwork({
+    getNetworkStateAsync: () => Promise.reject(new Error('Unable to access network information')),
+    addNetworkStateListener(listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  });
+  let changes = 0;
+  const stop = network.onChange(() => changes++);
+
+  for (const isInternetReachable of [false, false, true, true]) {
+    for (const listener of listeners) listener({ isConnected: true, isInternetReachable });
+  }
+  stop();
+
+  expect([changes, listeners.size, await network.isOnline()]).toEqual([2, 0, true]);
+});
