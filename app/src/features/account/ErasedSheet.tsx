@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../data/useCommand';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/overlay/Sheet';
+import { useCloseSheet, useOpenSheet } from '../../ui/overlay/sheets';
+import { Text } from '../../ui/Text';
+import { WipeSheet } from '../settings/WipeSheet';
+import { useAccountStatus } from './queries';
+
+export function ErasedSheet() {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const close = useCloseSheet();
+  const { email } = useAccountStatus();
+  const keep = useCommand(({ account }) => account.signOut().then(close));
+
+  return (
+    <Sheet
+      title={t('account.erased.title')}
+      onDismiss={keep.mutate}
+      footer={
+        <>
+          <Button label={t('account.erased.keep')} onPress={keep.mutate} />
+          <Button
+            label={t('account.erased.wipe')}
+            variant="plainDestructive"
+            onPress={() => openSheet(<WipeSheet />)}
+          />
+        </>
+      }
+    >
+      <Text>{t('account.erased.message', { email })}</Text>
+    </Sheet>
+  );
+}
