@@ -1,0 +1,7 @@
+<!doctype html>
+<html lang="en">
+  <title>Back to the app</title>
+  <script>
+    opener.postMessage(location.href, location.origin);
+  </script>
+</html>
