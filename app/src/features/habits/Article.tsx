@@ -1,19 +1,15 @@
 import type { Article, HabitCategory } from '@abt/core';
-import type { LearnMoreRecord } from '@abt/engine';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../data/engine';
-import { useShell } from '../../shell';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Sheet } from '../../ui/overlay/Sheet';
 import { useOpenSheet } from '../../ui/overlay/sheets';
-import { useToast } from '../../ui/overlay/Toast';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { HabitBadge } from './HabitBadge';
+import { LearnMoreSheet } from './LearnMoreSheet';
 import { useLanguage } from './useLanguage';
 
 interface HeadProps {
@@ -35,26 +31,6 @@ export function ArticleHead({ id, category, title, facts }: HeadProps) {
         <Text color="muted">{facts}</Text>
       </Stack>
     </Row>
-  );
-}
-
-function LearnMoreSheet({ record: { title, summary, url } }: { record: LearnMoreRecord }) {
-  const { t } = useTranslation();
-  const shell = useShell();
-  const toast = useToast();
-  const link = url !== undefined && (
-    <Button
-      glyph={ExternalLink}
-      label={t('habits.readOn', { site: new URL(url).hostname.replace(/^www\./, '') })}
-      onPress={() =>
-        void shell.openWebPage(url).catch(() => toast({ message: t('habits.noBrowser') }))
-      }
-    />
-  );
-  return (
-    <Sheet title={title} footer={link}>
-      <Text>{summary}</Text>
-    </Sheet>
   );
 }
 

@@ -8,6 +8,7 @@ import { SectionTitle } from '../../ui/List';
 import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
+import { useTheme } from '../../ui/theme';
 import { HabitCard } from './HabitCard';
 import { HabitLibrary, TipLibrary } from './Library';
 import { OwnHabitSheet } from './OwnHabitSheet';
@@ -18,6 +19,7 @@ const SECTIONS = ['mine', 'library', 'tips'] as const;
 
 export function HabitsScreen() {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const openSheet = useOpenSheet();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('mine');
   const habits = useHabits();
@@ -27,18 +29,16 @@ export function HabitsScreen() {
       .filter((habit) => habit.status === status)
       .map((habit) => <HabitCard key={habit.id} habit={habit} />);
   const paused = cards('paused');
+  const writeOwn = {
+    glyph: Plus,
+    label: t('habits.writeOwn'),
+    onPress: () => openSheet(<OwnHabitSheet onCreated={() => setSection('mine')} />),
+  };
 
   return (
     <Screen
       title={t('common.tabs.Habits')}
-      actions={
-        <IconButton
-          variant="primary"
-          glyph={Plus}
-          label={t('habits.writeOwn')}
-          onPress={() => openSheet(<OwnHabitSheet onCreated={() => setSection('mine')} />)}
-        />
-      }
+      actions={!isLargeText && <IconButton variant="primary" {...writeOwn} />}
     >
       <Segmented
         label={t('habits.show')}
@@ -72,6 +72,7 @@ export function HabitsScreen() {
           {cards('active')}
           {paused.length > 0 && <SectionTitle>{t('habits.paused')}</SectionTitle>}
           {paused}
+          {isLargeText && <Button {...writeOwn} />}
         </>
       )}
       {section === 'library' && <HabitLibrary adopted={habits} />}

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { Icon, IconBadge } from '../../ui/Icon';
 import { List, ListRow } from '../../ui/List';
-import { Row, Stack } from '../../ui/Stack';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -38,34 +38,33 @@ function HabitRow({ habit }: { habit: TodaysHabit }) {
   const title = habit.title[useLanguage()];
   const streakText = streak > 0 ? t('habits.streak', { count: streak }) : t('habits.noStreak');
   const progress = useProgressText(habit);
-  const detail = format.facts(progress, isLargeText && streak > 0 && streakText);
 
   return (
-    <Row gap="sm" align="stretch">
+    <Stack style={!isLargeText && styles.sideBySide}>
       <Touchable
         role="checkbox"
         aria-label={title}
         aria-checked={method !== null}
         accessibilityHint={progress ?? undefined}
         onPress={() => toggle(habit)}
-        style={styles.checkbox}
+        style={[styles.checkbox, !isLargeText && { flex: 1 }]}
       >
         <DayMark state={method ? 'done' : 'open'} size={30} />
         <Stack fill>
           <Text variant="label">{title}</Text>
-          {detail !== '' && (
+          {progress !== null && (
             <Text variant="note" color="muted">
-              {detail}
+              {progress}
             </Text>
           )}
         </Stack>
       </Touchable>
       <Touchable
-        aria-label={t('habits.details', { title, streak: streakText })}
+        aria-label={`${t('habits.details')}: ${title}, ${streakText}`}
         onPress={() => navigation.navigate('Habit', { habitId })}
         style={styles.streak}
       >
-        {streak > 0 && !isLargeText && (
+        {(streak > 0 || isLargeText) && (
           <Text variant="note" color="muted">
             {format.text({
               value: format.number(streak),
@@ -75,7 +74,7 @@ function HabitRow({ habit }: { habit: TodaysHabit }) {
         )}
         <Icon glyph={ChevronRight} size={18} color="muted" />
       </Touchable>
-    </Row>
+    </Stack>
   );
 }
 
@@ -103,8 +102,8 @@ export function TodayHabits() {
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', gap: space.sm },
   checkbox: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -7,13 +7,13 @@ export const fitnessTips: Article[] = [
     texts: {
       en: {
         title: 'Every minute of movement counts',
-        purpose: 'No time for a workout? Take the two minutes that you do have.',
+        purpose: 'Even two spare minutes do something for your health.',
         background:
           'Guidelines used to count activity only in bouts of ten minutes or more. The World Health Organization dropped that rule in 2020. Stairs, a dash to the station and carrying the shopping all add to your week.',
       },
       de: {
         title: 'Jede Minute Bewegung zählt',
-        purpose: 'Keine Zeit für Sport? Nimm die zwei Minuten, die du hast.',
+        purpose: 'Schon mit zwei freien Minuten tust du etwas für deine Gesundheit.',
         background:
           'Früher zählte in den Empfehlungen nur Bewegung ab zehn Minuten am Stück. 2020 hat die Weltgesundheitsorganisation diese Regel gestrichen. Die Treppe, der Spurt zum Bahnhof und das Tragen der Einkäufe zahlen alle auf deine Woche ein.',
       },
@@ -25,13 +25,13 @@ export const fitnessTips: Article[] = [
     texts: {
       en: {
         title: 'You don’t need 10,000 steps',
-        purpose: 'Aim for about a thousand more than on your usual day.',
+        purpose: 'A thousand more than usual is within reach, and worth having.',
         background:
           'In a large analysis, people who took around 5,800 steps a day had a 40 percent lower risk of dying during the study than those who took around 3,500. More steps added more, but less and less. Such studies show a link and not a cause, yet they suggest that the first extra steps matter most.',
       },
       de: {
         title: 'Es müssen keine 10.000 Schritte sein',
-        purpose: 'Nimm dir etwa tausend mehr vor als an einem üblichen Tag.',
+        purpose: 'Tausend mehr als sonst sind machbar und lohnen sich schon.',
         background:
           'In einer großen Auswertung hatten Menschen mit rund 5.800 Schritten am Tag ein 40 Prozent geringeres Sterberisiko als Menschen mit rund 3.500. Weitere Schritte brachten mehr, aber immer weniger. Solche Studien zeigen einen Zusammenhang, keine Ursache. Sie legen aber nahe, dass die ersten zusätzlichen Schritte am meisten zählen.',
       },
@@ -61,13 +61,13 @@ export const fitnessTips: Article[] = [
     texts: {
       en: {
         title: 'Evening exercise rarely spoils sleep',
-        purpose: 'If the evening is your only free time, use it.',
+        purpose: 'That frees your evenings for the movement that the day had no room for.',
         background:
           'A review of 23 studies with healthy adults found that exercise in the evening did not harm sleep overall, and slightly increased deep sleep. The exception was hard training that ended within an hour of bedtime, so leave yourself time to wind down.',
       },
       de: {
         title: 'Sport am Abend stört den Schlaf selten',
-        purpose: 'Wenn du nur abends Zeit hast, nutze den Abend.',
+        purpose: 'So bleibt der Abend für die Bewegung, die tagsüber keinen Platz hatte.',
         background:
           'Laut einer Auswertung von 23 Studien mit gesunden Erwachsenen schadet Sport am Abend dem Schlaf insgesamt nicht. Der Tiefschlaf nahm sogar leicht zu. Die Ausnahme war hartes Training, das weniger als eine Stunde vor dem Zubettgehen endete. Lass dir also Zeit zum Runterkommen.',
       },
@@ -114,13 +114,13 @@ export const fitnessTips: Article[] = [
     texts: {
       en: {
         title: 'Your own weight is enough to start',
-        purpose: 'Strength training needs neither a gym nor equipment.',
+        purpose: 'Get stronger without a gym or any equipment.',
         background:
           'Muscles respond to effort, wherever it comes from. Standing up from a chair, push-ups against a table and heel raises cover a good part of the body. Repeat each until the last few feel hard, on two days a week or more.',
       },
       de: {
         title: 'Dein Körpergewicht reicht für den Anfang',
-        purpose: 'Krafttraining braucht weder Studio noch Geräte.',
+        purpose: 'So wirst du kräftiger, ohne Studio und ohne Geräte.',
         background:
           'Muskeln reagieren auf Anstrengung, egal woher sie kommt. Aufstehen vom Stuhl, Liegestütze am Tisch und Fersenheben decken schon viel ab. Wiederhole jede Übung, bis die letzten Male schwerfallen, und das an mindestens zwei Tagen pro Woche.',
       },
@@ -132,13 +132,13 @@ export const fitnessTips: Article[] = [
     texts: {
       en: {
         title: 'Standing is good, strolling is better',
-        purpose: 'When you get up, take a few steps as well.',
+        purpose: 'A few steps get more out of every break from sitting.',
         background:
           'A review of seven trials compared long sitting with short, frequent breaks. Standing up lowered blood sugar after a meal a little. Easy walking lowered it clearly more, and insulin too. So even at a standing desk, a lap of the room is worth it.',
       },
       de: {
         title: 'Stehen ist gut, Schlendern ist besser',
-        purpose: 'Wenn du aufstehst, geh auch gleich ein paar Schritte.',
+        purpose: 'Mit ein paar Schritten holst du mehr aus jeder Sitzpause.',
         background:
           'Eine Auswertung von sieben Studien verglich langes Sitzen mit kurzen, häufigen Pausen. Stehen senkte den Blutzucker nach dem Essen ein wenig. Lockeres Gehen senkte ihn deutlich stärker und das Insulin dazu. Auch am Stehtisch lohnt sich also eine Runde durchs Zimmer.',
       },

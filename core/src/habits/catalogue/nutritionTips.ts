@@ -7,13 +7,13 @@ export const nutritionTips: Article[] = [
     texts: {
       en: {
         title: 'Frozen vegetables count too',
-        purpose: 'Keep a bag in the freezer for days without time.',
+        purpose: 'A bag in the freezer gets you vegetables on days without time.',
         background:
           'Laboratory comparisons of eight fruits and vegetables found that frozen ones held about as many vitamins as fresh ones overall, and sometimes more. They come washed and chopped, and they keep. Choose plain ones, because ready-made sauces add salt and fat.',
       },
       de: {
         title: 'Tiefkühlgemüse zählt auch',
-        purpose: 'Halte einen Beutel für Tage ohne Zeit bereit.',
+        purpose: 'Mit einem Beutel im Eisfach gibt es auch an hektischen Tagen Gemüse.',
         background:
           'In Laborvergleichen von acht Obst- und Gemüsesorten enthielt Tiefkühlware insgesamt etwa so viele Vitamine wie frische, manchmal mehr. Sie ist geputzt, geschnitten und lange haltbar. Nimm sie am besten pur, denn fertige Soßen bringen Salz und Fett mit.',
       },
@@ -25,13 +25,13 @@ export const nutritionTips: Article[] = [
     texts: {
       en: {
         title: 'Most salt is in the food already',
-        purpose: 'Compare the labels of two things that you buy every week.',
+        purpose: 'Comparing labels cuts down on salt without changing how you cook.',
         background:
           'About three quarters of the salt we eat comes with bought food such as bread, cheese, sausage and ready meals. More than 1.5 grams per 100 grams is a lot, and up to 0.3 grams is little. Changing one everyday product saves salt every day.',
       },
       de: {
         title: 'Das meiste Salz ist schon im Essen',
-        purpose: 'Vergleich die Etiketten von zwei Dingen, die du jede Woche kaufst.',
+        purpose: 'Wer Etiketten vergleicht, spart Salz, ohne anders zu kochen.',
         background:
           'Rund drei Viertel unseres Salzes stecken in Gekauftem wie Brot, Käse, Wurst und Fertiggerichten. Mehr als 1,5 Gramm pro 100 Gramm sind viel, bis 0,3 Gramm wenig. Tauschst du ein Alltagsprodukt aus, sparst du jeden Tag Salz.',
       },
@@ -61,13 +61,13 @@ export const nutritionTips: Article[] = [
     texts: {
       en: {
         title: 'Reach for the oil before the butter',
-        purpose: 'Change the kind of fat without changing the meal.',
+        purpose: 'A small swap in the pan is good for your cholesterol.',
         background:
           'Rapeseed and olive oil consist mostly of unsaturated fat. Butter, lard and coconut oil hold much more saturated fat, which raises LDL cholesterol. That is why nutrition guidelines favour the first two. Keep the bottle next to the cooker.',
       },
       de: {
         title: 'Erst zum Öl greifen, dann zur Butter',
-        purpose: 'Ändere die Art des Fetts, nicht das Gericht.',
+        purpose: 'Ein kleiner Tausch in der Pfanne tut deinem Cholesterin gut.',
         background:
           'Raps- und Olivenöl bestehen überwiegend aus ungesättigten Fettsäuren. Butter, Schmalz und Kokosöl enthalten viel mehr gesättigte, und die erhöhen das LDL-Cholesterin. Deshalb raten Ernährungsempfehlungen zu den ersten beiden. Stell die Flasche griffbereit in die Küche.',
       },
@@ -134,13 +134,13 @@ export const nutritionTips: Article[] = [
     texts: {
       en: {
         title: 'An overnight kilo is mostly water',
-        purpose: 'Go by the trend, and not by one morning.',
+        purpose: 'Going by the trend spares you worry over a single morning.',
         background:
           'A kilogram of body fat stores roughly 7,000 kilocalories, about three days’ food. A jump on the scale after a feast is therefore mostly water, which salt and carbohydrates hold back, and the meal itself. It usually settles within a few days.',
       },
       de: {
         title: 'Ein Kilo über Nacht ist vor allem Wasser',
-        purpose: 'Richte dich nach dem Trend, nicht nach einem Morgen.',
+        purpose: 'Der Blick auf den Trend erspart dir Sorgen wegen eines einzelnen Morgens.',
         background:
           'Ein Kilo Körperfett speichert ungefähr 7.000 Kilokalorien, also das Essen von etwa drei Tagen. Ein Sprung auf der Waage nach einem Festessen ist deshalb vor allem Wasser, das Salz und Kohlenhydrate binden, und die Mahlzeit selbst. Meist legt sich das in wenigen Tagen.',
       },

@@ -8,13 +8,13 @@ export const wellbeingTips: Article[] = [
         title: 'One missed day undoes nothing',
         purpose: 'A streak starts again, but your practice stays.',
         background:
-          'A London study followed 96 people who were building a daily habit. It typically took 66 days to feel automatic, with a range from 18 to 254. Missing a day now and then made no measurable difference. What counts is picking it up again.',
+          'A London study followed 96 people who were building a daily habit. By its estimate, that typically takes 66 days, with a range from 18 to 254. Missing a single day made hardly any difference. What counts is picking it up again.',
       },
       de: {
         title: 'Ein verpasster Tag macht nichts kaputt',
         purpose: 'Die Serie beginnt von vorn, deine Übung bleibt.',
         background:
-          'Eine Londoner Studie begleitete 96 Menschen beim Aufbau einer täglichen Gewohnheit. Bis sie von selbst lief, dauerte es typischerweise 66 Tage, je nach Person 18 bis 254. Ein gelegentlich verpasster Tag machte keinen messbaren Unterschied. Entscheidend ist, wieder einzusteigen.',
+          'Eine Londoner Studie begleitete 96 Menschen beim Aufbau einer täglichen Gewohnheit. Bis sie von selbst läuft, dauert es demnach geschätzt 66 Tage, je nach Person 18 bis 254. Ein einzelner verpasster Tag machte kaum einen Unterschied. Entscheidend ist, wieder einzusteigen.',
       },
     },
   },
@@ -23,13 +23,13 @@ export const wellbeingTips: Article[] = [
     texts: {
       en: {
         title: 'Give a new habit a fixed cue',
-        purpose: 'Finish the sentence “When I …, then I will …”.',
+        purpose: 'With a when-then plan, you need not rely on remembering.',
         background:
           'Many experiments show that people follow through more often when they have decided exactly when and where to act. The situation then does the remembering. Choose something that happens every day: “When I close my laptop, then I will walk round the block.”',
       },
       de: {
         title: 'Gib einer Gewohnheit einen festen Auslöser',
-        purpose: 'Vervollständige den Satz „Wenn ich …, dann …“.',
+        purpose: 'Mit einem Wenn-dann-Plan musst du nicht ständig daran denken.',
         background:
           'Viele Experimente zeigen: Vorsätze gelingen öfter, wenn feststeht, wann und wo du handelst. Dann übernimmt die Situation das Erinnern. Wähle etwas, das jeden Tag passiert: „Wenn ich den Laptop zuklappe, dann gehe ich einmal um den Block.“',
       },
@@ -41,13 +41,13 @@ export const wellbeingTips: Article[] = [
     texts: {
       en: {
         title: 'Collect two hours of green a week',
-        purpose: 'Short visits to a park add up.',
+        purpose: 'Short visits to a park add up, and may do you good.',
         background:
           'In a survey of almost 20,000 people in England, those who spent at least two hours a week in nature more often reported good health and well-being. It made no difference whether that was one long outing or several short ones. Twenty minutes a day gets you there.',
       },
       de: {
         title: 'Sammle zwei Stunden Grün pro Woche',
-        purpose: 'Auch kurze Besuche im Park summieren sich.',
+        purpose: 'Kurze Besuche im Park summieren sich und können dir guttun.',
         background:
           'In einer Befragung von fast 20.000 Menschen in England fühlten sich diejenigen häufiger gesund und wohl, die mindestens zwei Stunden pro Woche in der Natur waren. Ob am Stück oder in mehreren kurzen Runden, spielte keine Rolle. Zwanzig Minuten am Tag reichen dafür.',
       },
@@ -95,13 +95,13 @@ export const wellbeingTips: Article[] = [
     texts: {
       en: {
         title: 'A warm shower helps you drop off',
-        purpose: 'Time it one to two hours before bed.',
+        purpose: 'One to two hours before bed, it prepares your body for sleep.',
         background:
           'Your core temperature falls as sleep approaches. Warm water sends blood to your hands and feet, which then give off heat and help that along. In a review of 13 studies, as little as ten minutes in a warm shower or bath shortened the time it took to fall asleep.',
       },
       de: {
         title: 'Eine warme Dusche hilft beim Einschlafen',
-        purpose: 'Am besten ein bis zwei Stunden vor dem Zubettgehen.',
+        purpose: 'Ein bis zwei Stunden vor dem Zubettgehen stimmt sie den Körper auf Schlaf ein.',
         background:
           'Vor dem Schlaf sinkt die Temperatur im Körperinneren. Warmes Wasser lenkt Blut in Hände und Füße, die dann Wärme abgeben und so nachhelfen. Laut einer Auswertung von 13 Studien verkürzten schon zehn Minuten unter der warmen Dusche oder in der Wanne die Einschlafzeit.',
       },
