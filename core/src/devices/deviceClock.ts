@@ -22,33 +22,22 @@ const OLDEST_BELIEVED_MS = 2 * 365 * DAY_MS;
 export const isClockWrong = ({ shown, moment }: ClockCheck): boolean =>
   Math.abs(shown - wallClockOf(moment)) > TOLERANCE_MS;
 
-export interface DeviceClock {
-  /** From this connection. Null if the clock cannot be read. */
-  current: ClockCheck | null;
-  /** The last wrong time that an earlier connection found and put right. */
-  corrected: ClockCheck | null;
-}
-
-/** A transfer that breaks off leaves records of the old clock behind on a device with a new one. */
-function clockThatStamped(stamp: WallClock, { current, corrected }: DeviceClock) {
-  const hadReached = (check: ClockCheck) => stamp <= check.shown + TOLERANCE_MS;
-  const isSinceCorrection = !corrected || stamp >= wallClockOf(corrected.moment) - TOLERANCE_MS;
-  if (current && hadReached(current) && (isSinceCorrection || isClockWrong(current))) {
-    return current;
-  }
-  return corrected && hadReached(corrected) ? corrected : null;
-}
-
-/** When a record was really taken, or null if its stamp cannot be believed. */
+/**
+ * When a record was really taken, or null if its stamp cannot be believed. `wrongClocks` are the
+ * times that the device was found to show before it was set, newest first: a transfer that breaks
+ * off leaves records of the old clock behind on a device that now shows the right time.
+ */
 export function momentOfStamp(
   stamp: WallClock,
-  clock: DeviceClock,
-  { now, timeZone }: { now: number; timeZone: string },
+  wrongClocks: readonly ClockCheck[],
+  { now, timeZone }: { now: Moment; timeZone: string },
 ): Moment | null {
-  const check = clockThatStamped(stamp, clock);
+  const isFromAfter = ({ moment }: ClockCheck) =>
+    stamp >= wallClockOf(moment) - MINUTE_MS && stamp <= wallClockOf(now) + MINUTE_MS;
+  const check = wrongClocks.find((each) => isFromAfter(each) || stamp <= each.shown + MINUTE_MS);
   const moment =
-    check && isClockWrong(check)
+    check && !isFromAfter(check)
       ? momentAt(check.moment.at - Math.max(0, check.shown - stamp), timeZone)
       : momentOfWallClock(stamp, timeZone);
-  return isInFuture(moment.at, now) || moment.at < now - OLDEST_BELIEVED_MS ? null : moment;
+  return isInFuture(moment.at, now.at) || moment.at < now.at - OLDEST_BELIEVED_MS ? null : moment;
 }

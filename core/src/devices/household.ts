@@ -1,17 +1,4 @@
-// Households share scales and cuffs, so not every reading that arrives is the user's.
-
-export type ReadingOwner = 'user' | 'someoneElse' | 'unknown';
-
-/** What the user has said about the user slots of one device. */
-export interface SlotClaims {
-  slot: number | null;
-  foreignSlots: number[];
-}
-
-export function ownerOfSlot(slot: number, claims: SlotClaims): ReadingOwner {
-  if (slot === claims.slot) return 'user';
-  return claims.slot !== null || claims.foreignSlots.includes(slot) ? 'someoneElse' : 'unknown';
-}
+// Households share scales, so not every weight that arrives is the user's.
 
 export const FAMILIAR_WEIGHT_DAYS = 14;
 const FAMILIAR_WITHIN_KG = 5;

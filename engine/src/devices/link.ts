@@ -73,8 +73,8 @@ export function createConnector(bluetooth: Bluetooth, appState: AppState) {
   }
 
   /** Null if the device was not reached. Only a `patient` attempt waits for more than 20 s. */
-  return async (bleId: string, { patient, signal }: { patient: boolean; signal: AbortSignal }) => {
-    const controller = childController(signal);
+  return async (bleId: string, { patient, signal }: { patient: boolean; signal?: AbortSignal }) => {
+    const controller = signal ? childController(signal) : new AbortController();
     try {
       const connection = await (patient
         ? bluetooth.connect(bleId, { patient, signal: controller.signal })

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../store/store';
-import { heldReadings, pairings } from './tables';
+import { declinedReadings, heldReadings, pairings } from './tables';
 
 /** In the order of pairing. */
 export const allPairings = (db: Db) =>
@@ -29,3 +29,6 @@ export const heldPressureReadings = async (db: Db) =>
   (await allHeldReadings(db)).flatMap(({ record, isUndated }) =>
     'systolic' in record ? { ...record, isUndated } : [],
   );
+
+export const wasDeclined = async (db: Db, id: string) =>
+  (await db.select().from(declinedReadings).where(eq(declinedReadings.id, id))).length > 0;

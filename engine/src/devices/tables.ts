@@ -21,13 +21,12 @@ export const pairings = sqliteTable('pairings', {
   deviceId: text().notNull(),
   name: text().notNull(),
   driver: text().$type<DriverId>().notNull(),
+  /** The user's slot, on a device that has several. */
   slot: integer(),
-  foreignSlots: text({ mode: 'json' }).$type<number[]>().notNull(),
   consentCode: integer(),
   correctedClock: text({ mode: 'json' }).$type<ClockCheck>(),
   memory: text({ mode: 'json' }).$type<DriverMemory>().notNull(),
   batteryPct: integer(),
-  lastContactAt: integer(),
   lastSyncAt: integer(),
 });
 export type Pairing = typeof pairings.$inferSelect;

@@ -1,0 +1,43 @@
+import { BluetoothError } from '@abt/engine';
+import type {
+  BleATTErrorCode,
+  BleAndroidErrorCode,
+  BleError,
+  BleErrorCode,
+} from 'react-native-ble-plx';
+
+// The types hold each number to its name in the library, which is not imported at run time.
+
+const ENDED: [
+  BleErrorCode.OperationCancelled,
+  BleErrorCode.BluetoothUnauthorized,
+  BleErrorCode.BluetoothPoweredOff,
+  BleErrorCode.DeviceDisconnected,
+  BleErrorCode.DeviceNotConnected,
+] = [2, 101, 102, 201, 205];
+const LOCATION_OFF: BleErrorCode.LocationServicesDisabled = 601;
+const PROTECTED: [
+  BleATTErrorCode.InsufficientAuthentication,
+  BleATTErrorCode.InsufficientEncryption,
+] = [5, 15];
+const BONDING_FAILED: BleAndroidErrorCode.AuthFail = 0x89;
+/** Android drops the reason when a subscription is turned down, and the usual one is bonding. */
+const NOT_SUBSCRIBED: BleErrorCode.CharacteristicNotifyChangeFailed = 403;
+
+function faultOf({ errorCode, attErrorCode, androidErrorCode }: Partial<BleError>) {
+  if (PROTECTED.some((code) => code === attErrorCode) || androidErrorCode === BONDING_FAILED) {
+    return 'notBonded';
+  }
+  if (errorCode === NOT_SUBSCRIBED && !attErrorCode) return 'notBonded';
+  if (ENDED.some((code) => code === errorCode)) return 'disconnected';
+  return errorCode === LOCATION_OFF ? 'locationOff' : 'failed';
+}
+
+export const asBluetoothError = (cause: unknown) =>
+  cause instanceof BluetoothError
+    ? cause
+    : new BluetoothError(faultOf(cause as Partial<BleError>), { cause });
+
+export function rethrow(cause: unknown): never {
+  throw asBluetoothError(cause);
+}

@@ -1,0 +1,84 @@
+import { isFamiliarWeight } from '@abt/core';
+import { eq } from 'drizzle-orm';
+import { refuseFuture } from '../readings/commands';
+import { Refusal } from '../refusal';
+import type { Commit, Transaction } from '../writes/commit';
+import { saveRecords, type Undo } from '../writes/edit';
+import { DEVICES_CHANGED, updatePairing } from './pairings';
+import { allHeldReadings, findHeldReading } from './queries';
+import { declinedReadings, heldReadings, type HeldReading } from './tables';
+
+export const kindOf = (reading: { systolic: number } | { weightKg: number }) =>
+  'systolic' in reading ? 'pressureReading' : 'bodyMeasurement';
+
+async function remove(tx: Transaction, id: string) {
+  await tx.db.delete(heldReadings).where(eq(heldReadings.id, id));
+  tx.touchLocal(DEVICES_CHANGED);
+}
+
+/** Holds a reading while a doubt remains. Then it becomes a record, without warning once more. */
+export async function holdOrRelease(tx: Transaction, held: HeldReading) {
+  if (held.isUndated || held.isUnclaimed) {
+    await tx.db
+      .insert(heldReadings)
+      .values(held)
+      .onConflictDoUpdate({ target: heldReadings.id, set: held });
+    tx.touchLocal(DEVICES_CHANGED);
+  } else {
+    await remove(tx, held.id);
+    await saveRecords(tx, kindOf(held.record), [held.record]);
+  }
+}
+
+async function requireHeld(tx: Transaction, id: string) {
+  const held = await findHeldReading(tx.db, id);
+  if (!held) throw new Refusal('gone');
+  return held;
+}
+
+function isSamePerson({ slot, record }: HeldReading, other: HeldReading) {
+  if (slot !== null || other.slot !== null) return slot === other.slot;
+  return 'weightKg' in record && 'weightKg' in other.record
+    ? isFamiliarWeight(other.record.weightKg, [record.weightKg])
+    : record.id === other.id;
+}
+
+/** "Mine" also settles the rest from that device: the same slot, or much the same weight. */
+export async function claimReading(tx: Transaction, id: string) {
+  const claimed = await requireHeld(tx, id);
+  const { bleId, slot } = claimed;
+  if (slot !== null) await updatePairing(tx, bleId, { slot });
+  for (const other of await allHeldReadings(tx.db)) {
+    if (other.bleId !== bleId || !other.isUnclaimed) continue;
+    if (isSamePerson(claimed, other)) await holdOrRelease(tx, { ...other, isUnclaimed: false });
+  }
+}
+
+export async function dateReading(
+  tx: Transaction,
+  id: string,
+  when: { takenAt: number; offsetMin: number },
+) {
+  refuseFuture(tx, when.takenAt);
+  const held = await requireHeld(tx, id);
+  await holdOrRelease(tx, { ...held, record: { ...held.record, ...when }, isUndated: false });
+}
+
+export async function declineReadings(commit: Commit, ids: readonly string[]): Promise<Undo> {
+  const declined = await commit(async (tx) => {
+    const wanted = new Set(ids);
+    const readings = (await allHeldReadings(tx.db)).filter(({ id }) => wanted.has(id));
+    for (const { id } of readings) {
+      await remove(tx, id);
+      await tx.db.insert(declinedReadings).values({ id });
+    }
+    return readings.toReversed();
+  });
+  return () =>
+    commit(async (tx) => {
+      for (const held of declined) {
+        await tx.db.delete(declinedReadings).where(eq(declinedReadings.id, held.id));
+        await holdOrRelease(tx, held);
+      }
+    });
+}

@@ -1,0 +1,133 @@
+import { MINUTE_MS } from '@abt/core';
+import type { Context } from '../context';
+import type { BasePorts } from '../ports';
+import { DRIVERS } from './drivers';
+import type { Connect, Link } from './link';
+import type { Pairing } from './tables';
+import { createTransfers, type TransferProblem } from './transfer';
+import { delay, delayWhileOpen } from './waiting';
+
+export type DeviceStatus = 'paired' | 'syncing' | 'unreachable' | TransferProblem;
+
+const TRACKER_INTERVAL_MS = 5 * MINUTE_MS;
+const SHORT_REST_MS = 1000;
+const QUICK_RETRIES = 2;
+
+/** Trying again unasked would only bring back the same dialog or the same answer. */
+const NEEDS_USER: readonly unknown[] = ['notBonded', 'noFreeSlot', 'consentRefused'];
+
+interface Services extends Pick<BasePorts, 'reportError'> {
+  connect: Connect;
+  announce: () => void;
+}
+
+/** Keeps one paired device in sync: waits for it, reads it, rests, and waits again. */
+export function createWatcher(context: Context, services: Services, { bleId, driver }: Pairing) {
+  const { appState } = context;
+  const { sleeps, type } = DRIVERS[driver];
+  const isPolled = type === 'tracker';
+  const transfers = createTransfers(context, services, bleId);
+  const awaitingOutcome: ((status: DeviceStatus) => void)[] = [];
+  let status: DeviceStatus = 'paired';
+  let openLink: Link | undefined;
+  let running: AbortController | undefined;
+  let ended = Promise.resolve();
+
+  const isWanted = () => sleeps || appState.isActive();
+
+  function setStatus(next: DeviceStatus) {
+    if (next === status) return;
+    status = next;
+    services.announce();
+    if (next !== 'syncing') for (const resolve of awaitingOutcome.splice(0)) resolve(next);
+  }
+
+  async function read(link: Link, signal: AbortSignal) {
+    const show = (next: DeviceStatus) => signal.aborted || setStatus(next);
+    openLink = link;
+    if (signal.aborted) void link.close();
+    show('syncing');
+    const problem = await transfers.run(link, (report) => {
+      show(report.type === 'caughtUp' ? 'paired' : 'syncing');
+      if (report.type === 'caughtUp' && !isWanted()) void link.close();
+    });
+    openLink = undefined;
+    return problem ?? 'paired';
+  }
+
+  /** Null if a patient attempt failed, which says nothing about the device. */
+  async function visit(patient: boolean, signal: AbortSignal): Promise<DeviceStatus | null> {
+    if (!(await transfers.saveLeftovers())) return 'notSaved';
+    const link = await services.connect(bleId, { patient, signal });
+    if (link) return read(link, signal);
+    return patient ? null : 'unreachable';
+  }
+
+  function rest(failures: number, signal: AbortSignal) {
+    if (failures === 0 && isPolled) return delay(TRACKER_INTERVAL_MS, signal);
+    const ms = Math.min(SHORT_REST_MS * 2 ** failures, MINUTE_MS * (isPolled ? 5 : 0.5));
+    // In the background the next attempt must be under way before the system suspends the app.
+    return failures <= QUICK_RETRIES ? delayWhileOpen(ms, signal, appState) : delay(ms, signal);
+  }
+
+  async function watch(first: Link | 'now' | 'whenAwake', signal: AbortSignal) {
+    const isStopped = () => signal.aborted;
+    let outcome = await (typeof first === 'string'
+      ? visit(first === 'whenAwake', signal)
+      : read(first, signal));
+    for (let failures = 0; !isStopped();) {
+      if (outcome) setStatus(outcome);
+      if (NEEDS_USER.includes(outcome) || !isWanted()) return;
+      failures = outcome === 'paired' ? 0 : failures + 1;
+      await rest(failures, signal);
+      if (isStopped()) return;
+      outcome = await visit(!isPolled || failures > 0, signal);
+    }
+  }
+
+  function start(first: Parameters<typeof watch>[0]) {
+    running?.abort();
+    void openLink?.close();
+    const controller = (running = new AbortController());
+    if (first !== 'whenAwake') setStatus('syncing');
+    ended = ended
+      .then(() => watch(first, controller.signal))
+      .catch((error: unknown) => {
+        services.reportError(error);
+        setStatus('interrupted');
+      })
+      .finally(() => controller.abort());
+  }
+
+  /** Resolves once what has arrived is saved. */
+  function stop() {
+    running?.abort();
+    void openLink?.close();
+    if (status === 'syncing') setStatus('paired');
+    return ended;
+  }
+
+  return {
+    start,
+    stop,
+    status: () => status,
+    isSettling: (id: string) => status === 'syncing' && !!openLink && transfers.hasJustHeld(id),
+
+    /** Call whenever the app comes to the front or leaves it. */
+    follow() {
+      if (status === 'syncing') return;
+      if (!isWanted()) void stop();
+      else if (isPolled) start('now');
+      else if (!running || running.signal.aborted) start('whenAwake');
+    },
+
+    /** Resolves with how it went. While the link is open and quiet, there is nothing to fetch. */
+    syncNow(): Promise<DeviceStatus> {
+      if (!openLink && status !== 'syncing') start('now');
+      if (status !== 'syncing') return Promise.resolve(status);
+      return new Promise((resolve) => awaitingOutcome.push(resolve));
+    },
+  };
+}
+
+export type Watcher = ReturnType<typeof createWatcher>;
