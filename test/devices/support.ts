@@ -36,6 +36,10 @@ export async function createPhoneAmongDevices(options = {}) {
     settled,
     search,
     find,
+    addDevice: (create, model) =>
+      phone.bluetooth.add(
+        create({ ...phone, storage: { getItem: () => null, setItem() {} } }, model),
+      ),
     pair: async (device, user?) => settled(phone.engine.devices.pair(await find(device), user)),
     sync: (device, ms?) => settled(phone.engine.devices.sync(device.bleId), ms),
     pairing: async (device) =>

@@ -20,7 +20,9 @@ export async function addPairing(
   // Not from the address, which differs from phone to phone.
   const deviceId = deriveId('device', driver, name);
   const [known] = await findRecords(tx, 'device', [deviceId]);
-  if (!known) await saveRecords(tx, 'device', [{ id: deviceId, type: DRIVERS[driver].type, name }]);
+  if (!known && name !== '') {
+    await saveRecords(tx, 'device', [{ id: deviceId, type: DRIVERS[driver].type, name }]);
+  }
   await removePairing(tx, bleId);
   await tx.db.insert(pairings).values({ bleId, name, driver, deviceId, memory: {}, ...user });
 }
