@@ -63,12 +63,10 @@ CREATE TABLE `pairings` (
 	`name` text NOT NULL,
 	`driver` text NOT NULL,
 	`slot` integer,
-	`foreignSlots` text NOT NULL,
 	`consentCode` integer,
 	`correctedClock` text,
 	`memory` text NOT NULL,
 	`batteryPct` integer,
-	`lastContactAt` integer,
 	`lastSyncAt` integer
 );
 --> statement-breakpoint
@@ -217,9 +215,4 @@ CREATE TABLE `tombstones` (
 	PRIMARY KEY(`kind`, `id`)
 );
 --> statement-breakpoint
-CREATE INDEX `tombstones_dirty` ON `tombstones` (`id`) WHERE dirty = 1;--> statement-breakpoint
-CREATE TABLE `imported_batches` (
-	`number` integer PRIMARY KEY NOT NULL,
-	`kind` text NOT NULL,
-	`versions` text NOT NULL
-);
+CREATE INDEX `tombstones_dirty` ON `tombstones` (`id`) WHERE dirty = 1;
