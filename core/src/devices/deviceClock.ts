@@ -33,7 +33,7 @@ export function momentOfStamp(
   { now, timeZone }: { now: Moment; timeZone: string },
 ): Moment | null {
   const isFromAfter = ({ moment }: ClockCheck) =>
-    stamp >= wallClockOf(moment) - MINUTE_MS && stamp <= wallClockOf(now) + MINUTE_MS;
+    stamp >= wallClockOf(moment) - MINUTE_MS && stamp <= wallClockOf(now) + TOLERANCE_MS;
   const check = wrongClocks.find((each) => isFromAfter(each) || stamp <= each.shown + MINUTE_MS);
   const moment =
     check && !isFromAfter(check)

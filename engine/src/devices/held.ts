@@ -5,7 +5,7 @@ import { Refusal } from '../refusal';
 import type { Commit, Transaction } from '../writes/commit';
 import { saveRecords, type Undo } from '../writes/edit';
 import { DEVICES_CHANGED, updatePairing } from './pairings';
-import { allHeldReadings, findHeldReading } from './queries';
+import { allHeldReadings, findHeldReading, findPairing } from './queries';
 import { declinedReadings, heldReadings, type HeldReading } from './tables';
 
 export const kindOf = (reading: { systolic: number } | { weightKg: number }) =>
@@ -47,7 +47,8 @@ function isSamePerson({ slot, record }: HeldReading, other: HeldReading) {
 export async function claimReading(tx: Transaction, id: string) {
   const claimed = await requireHeld(tx, id);
   const { bleId, slot } = claimed;
-  if (slot !== null) await updatePairing(tx, bleId, { slot });
+  const isUnbound = (await findPairing(tx.db, bleId))?.slot === null;
+  if (isUnbound) await updatePairing(tx, bleId, { slot });
   for (const other of await allHeldReadings(tx.db)) {
     if (other.bleId !== bleId || !other.isUnclaimed) continue;
     if (isSamePerson(claimed, other)) await holdOrRelease(tx, { ...other, isUnclaimed: false });

@@ -1,12 +1,12 @@
 import type { Context } from '../context';
 import type { BasePorts } from '../ports';
 import { Refusal } from '../refusal';
-import { DRIVERS, findDriver } from './drivers';
+import { DRIVERS, findDriver, traitsOf } from './drivers';
 import { claimReading, dateReading, declineReadings } from './held';
 import { addPairing, removePairing, updatePairing, type DeviceUser } from './pairings';
 import type { DevicesPorts } from './port';
 import { allHeldReadings, allPairings } from './queries';
-import { searchDevices, traitsOf, type DeviceSearch, type NearbyDevice } from './search';
+import { searchDevices, type DeviceSearch, type NearbyDevice } from './search';
 import { devices } from './tables';
 import { createWatchers } from './watchers';
 

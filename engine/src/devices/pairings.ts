@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { findRecords } from '../store/records';
 import type { Transaction } from '../writes/commit';
 import { saveRecords } from '../writes/edit';
-import { DRIVERS } from './drivers';
+import { traitsOf } from './drivers';
 import { pairings, type Pairing } from './tables';
 
 /** Named in `Change.local` when a pairing, its status or a held reading has changed. */
@@ -20,9 +20,8 @@ export async function addPairing(
   // Not from the address, which differs from phone to phone.
   const deviceId = deriveId('device', driver, name);
   const [known] = await findRecords(tx, 'device', [deviceId]);
-  if (!known && name !== '') {
-    await saveRecords(tx, 'device', [{ id: deviceId, type: DRIVERS[driver].type, name }]);
-  }
+  const { type, label } = traitsOf({ driver, name });
+  if (!known && label) await saveRecords(tx, 'device', [{ id: deviceId, type, name: label }]);
   await removePairing(tx, bleId);
   await tx.db.insert(pairings).values({ bleId, name, driver, deviceId, memory: {}, ...user });
 }

@@ -1,7 +1,6 @@
-import { DEVICE_NAME_MAX_LENGTH, type Device } from '@abt/core';
 import type { Context } from '../context';
-import { DRIVERS, findDriver } from './drivers';
-import type { DriverId, UserQuestion } from './drivers/driver';
+import { findDriver, traitsOf } from './drivers';
+import type { DriverId } from './drivers/driver';
 import { isFault } from './link';
 import type { Advert, Bluetooth, BluetoothState } from './port';
 import { allPairings } from './queries';
@@ -9,13 +8,10 @@ import { abortIfSlow, childController } from './waiting';
 
 const SEARCH_MS = 20_000;
 
-export interface NearbyDevice {
+export interface NearbyDevice extends ReturnType<typeof traitsOf> {
   bleId: string;
-  /** Empty if the device gives none. */
   name: string;
-  type: Device['type'];
   driver: DriverId;
-  userQuestion: UserQuestion | null;
 }
 
 export type BluetoothObstacle = Exclude<BluetoothState, 'on'> | 'locationOff' | 'failed';
@@ -25,14 +21,9 @@ export interface DeviceSearch {
   found: NearbyDevice[];
 }
 
-export const traitsOf = ({ driver, name }: { driver: DriverId; name: string }) => ({
-  type: DRIVERS[driver].type,
-  userQuestion: DRIVERS[driver].userQuestion?.(name) ?? null,
-});
-
 function nearbyDevice(advert: Advert): NearbyDevice | undefined {
   const driver = findDriver(({ matches }) => matches(advert));
-  const name = (advert.name ?? '').trim().slice(0, DEVICE_NAME_MAX_LENGTH);
+  const name = advert.name ?? '';
   return driver && { bleId: advert.bleId, name, driver, ...traitsOf({ driver, name }) };
 }
 

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { BasePorts } from '../ports';
 import { DRIVERS } from './drivers';
 import type { Connect, Link } from './link';
+import { updatePairing } from './pairings';
 import type { Pairing } from './tables';
 import { createTransfers, type TransferProblem } from './transfer';
 import { delay, delayWhileOpen } from './waiting';
@@ -122,9 +123,12 @@ export function createWatcher(context: Context, services: Services, { bleId, dri
     },
 
     /** Resolves with how it went. While the link is open and quiet, there is nothing to fetch. */
-    syncNow(): Promise<DeviceStatus> {
-      if (!openLink && status !== 'syncing') start('now');
-      if (status !== 'syncing') return Promise.resolve(status);
+    async syncNow(): Promise<DeviceStatus> {
+      if (openLink && status === 'paired') {
+        await context.commit((tx) => updatePairing(tx, bleId, { lastSyncAt: tx.now }));
+        return 'paired';
+      }
+      if (status !== 'syncing') start('now');
       return new Promise((resolve) => awaitingOutcome.push(resolve));
     },
   };

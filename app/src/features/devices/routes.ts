@@ -1,1 +1,4 @@
-export const devicesRoutes = {};
+import { AddDeviceScreen } from './AddDeviceScreen';
+import { HeldReadingsScreen } from './HeldReadingsScreen';
+
+export const devicesRoutes = { AddDevice: AddDeviceScreen, HeldReadings: HeldReadingsScreen };

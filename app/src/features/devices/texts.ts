@@ -1,3 +1,2 @@
-export const en = {};
-
-export const de: typeof en = {};
+export { de } from './texts.de';
+export { en } from './texts.en';

@@ -73,5 +73,3 @@ export function createCuff(surroundings: Surroundings, model: CuffModel) {
       measure({ systolic: NOT_A_NUMBER, diastolic: NOT_A_NUMBER, pulse: NOT_A_NUMBER }),
   };
 }
-
-export type Cuff = ReturnType<typeof createCuff>;

@@ -72,7 +72,7 @@ export function createHardware<Memory>(
     time,
     setTime,
     setInRange: (isInRange: boolean) => update({ isInRange }),
-    dropAfter: (packetCount: number) => update({ packetsUntilDrop: packetCount }),
+    dropAfter: (packetCount: number | null) => update({ packetsUntilDrop: packetCount }),
     changeBatteries() {
       update({ batteryPct: 100 });
       setTime(FACTORY_TIME);

@@ -99,5 +99,3 @@ export function createRing(surroundings: Surroundings) {
     },
   };
 }
-
-export type Ring = ReturnType<typeof createRing>;

@@ -3,6 +3,7 @@ import { readFields, u16Bytes } from './fields';
 
 const COMMAND_LENGTH = 16;
 const BULK_START = 0xbc;
+const BULK_HEADER_LENGTH = 6;
 
 const checksum = (packet: Uint8Array) => sum([...packet.subarray(0, COMMAND_LENGTH - 1)]) & 0xff;
 
@@ -39,17 +40,18 @@ export const colmiBulkMessage = (type: number, payload: readonly number[]) =>
 
 /** Takes notifications in turn, and returns the payload that one completes if it is of `type`. */
 export function createColmiBulkJoiner(type: number) {
-  let joined = new Uint8Array();
+  const joined: number[] = [];
   return (fragment: Uint8Array): Uint8Array | null => {
     if (joined.length === 0 && fragment[0] !== BULK_START) return null;
-    joined = Uint8Array.from([...joined, ...fragment]);
-    const message = readFields(joined.subarray(1), (read) => {
-      const header = { type: read.u8(), length: read.u16(), crc: read.u16() };
-      return { ...header, payload: read.take(header.length) };
-    });
-    if (!message) return null;
-    joined = new Uint8Array();
-    const isWanted = message.type === type && message.crc === crc16Modbus(message.payload);
-    return isWanted ? message.payload : null;
+    joined.push(...fragment);
+    const header = readFields(Uint8Array.from(joined.slice(1, BULK_HEADER_LENGTH)), (read) => ({
+      type: read.u8(),
+      length: read.u16(),
+      crc: read.u16(),
+    }));
+    if (!header || joined.length < BULK_HEADER_LENGTH + header.length) return null;
+    const payload = joined.splice(0).slice(BULK_HEADER_LENGTH, BULK_HEADER_LENGTH + header.length);
+    const isWanted = header.type === type && header.crc === crc16Modbus(payload);
+    return isWanted ? Uint8Array.from(payload) : null;
   };
 }

@@ -24,7 +24,7 @@ const channel = (service: string, write: string, notify: string) => ({
 const COMMANDS = channel('6e40fff0-b5a3-f393-e0a9-e50e24dcca9e', '6e400002', '6e400003');
 const BULK = channel('de5bf728-d711-4e47-af26-65e3012a5dc7', 'de5bf72a', 'de5bf729');
 
-/** The ring ignores requests that come straight after the subscription. */
+/** Nothing tells when a subscription is live, and a reply before then would be lost. */
 const SETTLE_MS = 2000;
 const DAYS_BACK = { min: 1, max: 7 };
 const ENGLISH = 0x01;
@@ -64,6 +64,7 @@ export const colmiRing: Driver = {
   type: 'tracker',
   sleeps: false,
   matches: ({ name }) => /^(R0[2369]_|COLMI R)/.test(name ?? ''),
+  label: (name) => `Colmi ${name.replace('COLMI ', '')}`,
   fits: (link) => link.has(COMMANDS.write) && link.has(COMMANDS.notify),
 
   async *read(link, { memory, now }) {

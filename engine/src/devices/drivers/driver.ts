@@ -59,6 +59,8 @@ export interface Driver {
   /** The radio is on only after a measurement, so waiting for it in the background is cheap. */
   sleeps: boolean;
   matches: (advert: Advert) => boolean;
+  /** What people call the device, where its advertised name would not tell them. */
+  label?: (name: string) => string;
   /** Confirms the match once connected. */
   fits: (link: Link) => boolean;
   userQuestion?: (name: string) => UserQuestion | null;

@@ -13,8 +13,12 @@ const HISTORY = { count: 0x01, send: 0x02, end: 0x03, acknowledge: 0x04 };
 const LIVE_WEIGHINGS_REMEMBERED = 20;
 
 const MODELS = {
-  v1: { name: /^(MI_SCALE|MI SCALE2)$/, live: gattAttribute(0x181d, 0x2a9d) },
-  v2: { name: /^MIB[CF]S/, live: gattAttribute(0x181b, 0x2a9c) },
+  v1: {
+    label: 'Xiaomi Mi Scale',
+    name: /^(MI_SCALE|MI SCALE2)$/,
+    live: gattAttribute(0x181d, 0x2a9d),
+  },
+  v2: { label: 'Xiaomi Mi Body Scale', name: /^MIB[CF]S/, live: gattAttribute(0x181b, 0x2a9c) },
 };
 
 const historyOf = ({ service }: GattAttribute) => ({ service, characteristic: HISTORY_UUID });
@@ -56,7 +60,7 @@ async function* fetchHistory(link: Link, history: GattAttribute, clientId: numbe
 }
 
 function miScale(version: MiScaleVersion): Driver {
-  const { name, live } = MODELS[version];
+  const { label, name, live } = MODELS[version];
   const history = historyOf(live);
   return {
     type: 'scale',
@@ -65,6 +69,7 @@ function miScale(version: MiScaleVersion): Driver {
       name.test(advert.name ?? '') ||
       (advert.companyId === HUAMI &&
         advert.serviceData[live.service]?.length === MI_LAYOUTS[version].length),
+    label: () => label,
     fits: (link) => link.has(live),
 
     async *read(link, { memory, now, randomNumber }) {

@@ -12,6 +12,7 @@ export const pineTime: Driver = {
   type: 'tracker',
   sleeps: false,
   matches: ({ name }) => name === 'InfiniTime',
+  label: () => 'PineTime',
   fits: (link) => link.has(STEP_COUNT),
 
   async *read(link, { now }) {
