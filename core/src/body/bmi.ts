@@ -1,15 +1,32 @@
 import { clamp } from '../numbers/limits';
 import { roundToTenths } from '../numbers/statistics';
-import type { Sex } from '../profile/profile';
+import { massIn, massToKg } from '../numbers/units';
+import type { Profile, Sex } from '../profile/profile';
+import { takenMoment } from '../records/origin';
+import { ageOn } from '../time/calendar';
+import { localDate } from '../time/moment';
+import type { BodyMeasurement } from './bodyMeasurement';
+
+const ceilToTenths = (value: number) => Math.ceil(value * 10 - 1e-9) / 10;
 
 /** Rounded to tenths, so that the number shown is the number classified. */
 export function bmi({ weightKg, heightCm }: { weightKg: number; heightCm: number }): number {
   return roundToTenths((weightKg * 10_000) / (heightCm * heightCm));
 }
 
-export type BmiCategory = 'underweight' | 'normal' | 'overweight' | 'obese';
+/** The lowest weight, in whole tenths of the person's unit, whose BMI is shown as `index`. */
+export function lowestKgWithBmi(
+  index: number,
+  { heightCm, units }: Pick<Profile, 'heightCm' | 'units'>,
+): number {
+  const exactKg = ((index - 0.05) * heightCm * heightCm) / 10_000;
+  return massToKg(units, ceilToTenths(massIn(units, exactKg)));
+}
 
-/** The BMI at which each category starts. */
+export const BMI_CATEGORIES = ['underweight', 'normal', 'overweight', 'obese'] as const;
+export type BmiCategory = (typeof BMI_CATEGORIES)[number];
+
+/** The lowest BMI of each category, in tenths like the BMI itself. */
 export type BmiCutoffs = Record<Exclude<BmiCategory, 'underweight'>, number>;
 
 export interface ReferencePerson {
@@ -17,6 +34,11 @@ export interface ReferencePerson {
   /** On the day of the measurement. */
   age: number;
 }
+
+export const personAt = (
+  measurement: Pick<BodyMeasurement, 'takenAt' | 'offsetMin'>,
+  { sex, birthDate }: Pick<Profile, 'sex' | 'birthDate'>,
+): ReferencePerson => ({ sex, age: ageOn(birthDate, localDate(takenMoment(measurement))) });
 
 // IOTF cut-offs (Cole and Lobstein 2012) by half year, from 13 to the adult values at 18.
 const CUTOFF_AGES = { min: 13, max: 18 };
@@ -37,7 +59,7 @@ export function bmiCutoffs({ sex, age }: ReferencePerson): BmiCutoffs {
   const position = 2 * (clamp(age, CUTOFF_AGES) - CUTOFF_AGES.min);
   const interpolate = (values: number[]) => {
     const [below = NaN, above = below] = values.slice(Math.floor(position));
-    return below + (above - below) * (position % 1);
+    return ceilToTenths(below + (above - below) * (position % 1));
   };
   const { normal, overweight, obese } = CUTOFFS[sex];
   return {

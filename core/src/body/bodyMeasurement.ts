@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { numberIn } from '../numbers/limits';
+import { massIn, type Units } from '../numbers/units';
 import { readingShape } from '../records/origin';
 
 /** What can be typed. */
@@ -16,6 +17,16 @@ export const REPORTED_MUSCLE_LIMITS = { min: 1, max: 95 };
 
 export const COMPOSITION_MEASURES = ['fatPct', 'musclePct', 'waterPct', 'boneKg'] as const;
 export type CompositionMeasure = (typeof COMPOSITION_MEASURES)[number];
+
+export const BODY_MEASURES = ['weightKg', ...COMPOSITION_MEASURES] as const;
+export type BodyMeasure = (typeof BODY_MEASURES)[number];
+
+export const isMass = (measure: BodyMeasure): boolean =>
+  measure === 'weightKg' || measure === 'boneKg';
+
+/** Kilograms, pounds or per cent. */
+export const measureIn = (units: Units, measure: BodyMeasure, value: number): number =>
+  isMass(measure) ? massIn(units, value) : value;
 
 export const bodyMeasurementSchema = z.object({
   ...readingShape,

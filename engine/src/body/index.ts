@@ -1,10 +1,22 @@
-import type { BodyMeasurement, DateRange, Entry } from '@abt/core';
+import {
+  ALL_TIME,
+  type BodyMeasure,
+  type BodyMeasurement,
+  type DateRange,
+  type Entry,
+} from '@abt/core';
 import type { Context } from '../context';
 import { refuseFuture, typedOrigin } from '../readings/commands';
 import type { Page } from '../store/page';
 import type { Transaction } from '../writes/commit';
 import { deleteWithUndo, requireRecord, saveRecords } from '../writes/edit';
-import { latestWeight, weightDuplicates, weightsPage, weightsWithin } from './queries';
+import { removeWeightGoal, setWeightGoal } from './goal';
+import { firstValueWithin, lastValueWithin, measureHistory } from './history';
+import { weightOverview } from './overview';
+import { weightDuplicates, weightsPage } from './queries';
+
+export type { MeasuredValue, MeasureHistory } from './history';
+export type { WeightOverview } from './overview';
 
 async function save(tx: Transaction, measurement: BodyMeasurement) {
   refuseFuture(tx, measurement.takenAt);
@@ -13,10 +25,12 @@ async function save(tx: Transaction, measurement: BodyMeasurement) {
 }
 
 export function createBody(context: Context) {
-  const { db, commit } = context;
+  const { db, commit, time } = context;
   return {
-    latest: () => latestWeight(db),
-    within: (range: DateRange) => weightsWithin(db, range),
+    overview: () => weightOverview(db, time.today()),
+    first: (measure: BodyMeasure) => firstValueWithin(db, measure, ALL_TIME),
+    latest: (measure: BodyMeasure) => lastValueWithin(db, measure, ALL_TIME),
+    history: (measure: BodyMeasure, range: DateRange) => measureHistory(db, measure, range),
     entries: (page: Page) => weightsPage(db, page),
 
     add: (entry: Entry<BodyMeasurement>) =>
@@ -27,5 +41,8 @@ export function createBody(context: Context) {
       ),
     remove: (id: string) =>
       deleteWithUndo(commit, 'bodyMeasurement', id, weightDuplicates.hiddenBy),
+
+    setGoal: (goalKg: number) => commit((tx) => setWeightGoal(tx, goalKg)),
+    removeGoal: () => removeWeightGoal(commit),
   };
 }
