@@ -1,0 +1,109 @@
+import {
+  measureIn,
+  type BodyMeasure,
+  type BodyPoint,
+  type DateRange,
+  type Limits,
+} from '@abt/core';
+import type { MeasureHistory } from '@abt/engine';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../data/profile';
+import { useFormat } from '../../i18n/useFormat';
+import { dateAxis, xOfDate } from '../../ui/chart/axes';
+import { Chart } from '../../ui/chart/Chart';
+import { Bars, Curve, Dots, ReferenceBand, ReferenceLine } from '../../ui/chart/marks';
+import { usePlot } from '../../ui/chart/plot';
+import { useTheme } from '../../ui/theme';
+import { chartDomain } from './chartDomain';
+import { ChartKey } from './ChartKey';
+import { useBodyFormat } from './useBodyFormat';
+
+interface Props {
+  measure: BodyMeasure;
+  range: DateRange;
+  history: MeasureHistory;
+  goal?: number;
+  band?: Limits;
+}
+
+/** Keeps a scale's last digit from filling the chart. */
+const minSpanOf = (measure: BodyMeasure) => (measure === 'boneKg' ? 0.6 : 2);
+
+const xOf = ({ from, to }: BodyPoint) => (xOfDate(from) + xOfDate(to)) / 2;
+
+/** The part of a band that lies on the plot. */
+function VisibleBand({ min, max }: Limits) {
+  const { y } = usePlot();
+  const [low = min, high = max] = y.domain();
+  const { tones } = useTheme();
+  return (
+    <ReferenceBand from={Math.max(min, low)} to={Math.min(max, high)} color={tones.green.mark} />
+  );
+}
+
+/** Readings as pale marks from the lowest to the highest, under the line of their trend or mean. */
+export function MeasureChart({ measure, range, history, goal, band }: Props) {
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const { units } = useProfile();
+  const format = useFormat();
+  const bodyFormat = useBodyFormat();
+  const { points, daysPerPoint, maxGapDays } = history;
+
+  const y = (value: number) => measureIn(units, measure, value);
+  const extremes = points.flatMap(({ low, high }) => [low, high]);
+  const references = [goal, band?.min, band?.max].filter((value) => value !== undefined);
+  const [low, high] = chartDomain(extremes, references, minSpanOf(measure));
+  const showsGoal = goal !== undefined && goal >= low && goal <= high;
+  const showsBand = band !== undefined && band.min <= high && band.max >= low;
+  const line = t(daysPerPoint === 1 ? 'body.chart.trend' : 'body.chart.mean');
+  const radius = points.length <= 10 ? 4.5 : points.length <= 40 ? 3 : 1.5;
+  const color = tones.blue.mark;
+
+  const summary = () =>
+    t('body.chart.summary', {
+      measure: t(`body.measure.${measure}`),
+      range: format.range(range),
+      lowest: bodyFormat.text(measure, Math.min(...extremes)),
+      highest: bodyFormat.text(measure, Math.max(...extremes)),
+    });
+  const describe = (point: BodyPoint) => ({
+    value: bodyFormat.span(measure, { min: point.low, max: point.high }),
+    detail: format.facts(format.range(point), `${line} ${bodyFormat.text(measure, point.smooth)}`),
+  });
+
+  return (
+    <>
+      <Chart
+        label={points.length === 0 ? t('entries.noneInPeriod') : summary()}
+        xAxis={dateAxis(range, format)}
+        yDomain={[y(low), y(high)]}
+        formatY={format.upToTenths}
+        readouts={points.map((point) => ({ x: xOf(point), describe: () => describe(point) }))}
+      >
+        {showsBand && <VisibleBand min={y(band.min)} max={y(band.max)} />}
+        {showsGoal && <ReferenceLine value={y(goal)} label={t('body.goal.short')} />}
+        <Bars
+          slot={daysPerPoint}
+          maxWidth={daysPerPoint === 1 ? 1.5 : 2 * radius}
+          bars={points
+            .filter((point) => point.low < point.high)
+            .map((point) => ({ x: xOf(point), from: y(point.low), to: y(point.high), color }))}
+        />
+        <Dots
+          color={color}
+          radius={radius}
+          points={points.flatMap((point) =>
+            [...new Set([point.low, point.high])].map((value) => ({ x: xOf(point), y: y(value) })),
+          )}
+        />
+        <Curve
+          color={colors.body}
+          maxGap={maxGapDays}
+          points={points.map((point) => ({ x: xOf(point), y: y(point.smooth) }))}
+        />
+      </Chart>
+      <ChartKey line={line} readingColor={color} showsBand={showsBand} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { isWithin, type WeeklyRate } from '@abt/core';
+import type { MeasureHistory, WeightOverview } from '@abt/engine';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../data/today';
+import { useFormat } from '../../i18n/useFormat';
+import type { Headline } from '../entries/PeriodCard';
+import type { PeriodControl } from '../entries/usePeriod';
+import { useBodyFormat } from './useBodyFormat';
+
+/** The current week or month says where the weight is heading; other periods, what changed. */
+export function useWeightHeadline(
+  { length, range }: PeriodControl,
+  { ends }: MeasureHistory,
+  { rate, goal }: WeightOverview,
+): Headline | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const format = useFormat();
+  const bodyFormat = useBodyFormat();
+  if (!ends) return null;
+
+  function rateSentence(current: WeeklyRate) {
+    if (current.direction) {
+      const amount = bodyFormat.weight(Math.abs(current.kgPerWeek));
+      return t(`body.rate.${current.direction}`, { amount });
+    }
+    const { missingDays: count, from } = current;
+    return from > today
+      ? t('body.rate.missingUntil', { count, date: format.date(from, 'dayMonth') })
+      : t('body.rate.missing', { count });
+  }
+
+  const isCurrent = (length === 'week' || length === 'month') && isWithin(today, range);
+  const arrival = goal?.arrival ? ` ${t('body.goal.inWeeks', { count: goal.arrival.weeks })}` : '';
+  return {
+    amounts: bodyFormat.amount('weightKg', ends.last.value),
+    sentence: isCurrent ? rateSentence(rate) + arrival : bodyFormat.change('weightKg', ends),
+  };
+}
