@@ -34,6 +34,10 @@ CREATE TABLE `body_measurements` (
 --> statement-breakpoint
 CREATE INDEX `body_measurements_time` ON `body_measurements` (`takenAt`,`source`);--> statement-breakpoint
 CREATE INDEX `body_measurements_date` ON `body_measurements` (`date`,`takenAt`);--> statement-breakpoint
+CREATE INDEX `body_measurements_fatPct` ON `body_measurements` (`date`,`takenAt`) WHERE fatPct IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `body_measurements_musclePct` ON `body_measurements` (`date`,`takenAt`) WHERE musclePct IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `body_measurements_waterPct` ON `body_measurements` (`date`,`takenAt`) WHERE waterPct IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `body_measurements_boneKg` ON `body_measurements` (`date`,`takenAt`) WHERE boneKg IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `body_measurements_dirty` ON `body_measurements` (`id`) WHERE dirty = 1;--> statement-breakpoint
 CREATE TABLE `declined_readings` (
 	`id` text PRIMARY KEY NOT NULL
