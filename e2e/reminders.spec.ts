@@ -1,3 +1,4 @@
+import { adoptHabit, checkbox } from './support/habits';
 import { addAlarm, deliveredNotifications, scheduledNotifications } from './support/reminders';
 import { expect, test } from './support/test';
 
@@ -65,4 +66,29 @@ test('“Measure again” closes the warning, and its reminder opens the form fr
   await expect(phone.field('Systolic')).toBeVisible({ timeout: 60_000 });
   await phone.tap('Close');
   await expect(phone.heading('Heart')).toBeVisible();
+});
+
+test('a habit’s reminder skips the day that is done, speaks the user’s language and opens the habit', async ({
+  phone,
+}) => {
+  const next = scheduledNotifications(phone).first();
+  await adoptHabit(phone, 'Take the stairs once');
+  await phone.open('Details: Take the stairs once');
+  await phone.open('Reminder');
+  await phone.fill({ Time: '1930' });
+  await phone.tap('Save');
+  await expect(next).toHaveText('2027-03-10 19:30 Take the stairs once');
+
+  await phone.tap('Back');
+  await checkbox(phone, 'Take the stairs once').click();
+  await expect(next).toContainText('2027-03-11 19:30');
+
+  await phone.tab('Settings');
+  await expect(phone.row('Take the stairs once')).toContainText('19:30');
+  await phone.choose('Deutsch');
+  await expect(next).toContainText('Treppe');
+
+  await phone.operate('Move the clock to the next');
+  await deliveredNotifications(phone).getByRole('button', { name: 'Tap', exact: true }).click();
+  await expect(phone.row('Erinnerung')).toContainText('19:30');
 });

@@ -20,7 +20,7 @@ export function useWeekdays() {
     const [first, last] = [Math.min(...days), Math.max(...days)];
     return days.length > 2 && last - first + 1 === days.length
       ? `${name(first, 'weekday')}–${name(last, 'weekday')}`
-      : days.map((day) => name(day, 'weekday')).join(', ');
+      : days.map((day) => name(day, days.length === 1 ? 'longWeekday' : 'weekday')).join(', ');
   }
   return { name, text };
 }

@@ -42,7 +42,7 @@ export function createAlarms(context: Context, notifications: Notifications, sch
     function trouble(): NotificationTrouble | null {
       if (alarms.some(({ isHeldUp }) => isHeldUp)) return obstacle ?? 'notAccepted';
       if (access.permission === 'denied') return 'denied';
-      return access.permission === 'granted' && access.alarms === 'muted' ? 'muted' : null;
+      return access.permission === 'granted' && access.alarms !== 'audible' ? access.alarms : null;
     }
     return { alarms, trouble: trouble(), now };
   }

@@ -62,11 +62,11 @@ export function AlarmCard({ alarm, now }: { alarm: AlarmStatus; now: Instant }) 
         />
       )}
       {alarm.isHeldUp && (
-        <Row wrap justify="space-between">
+        <Row wrap gap="sm" justify="space-between">
           <Status glyph={AlarmClockOff} tone="yellow" label={t('reminders.alarm.heldUp')} />
           <Button
             small
-            variant="plain"
+            variant="secondary"
             label={t('reminders.alarm.leaveOff')}
             onPress={() => setOn(false)}
           />

@@ -8,8 +8,11 @@ import { IconBadge } from '../../ui/Icon';
 import { ListRow } from '../../ui/List';
 import { useAlarms } from './queries';
 
+const READY = { glyph: AlarmClock, tone: 'violet' } as const;
+const HELD_UP = { glyph: AlarmClockOff, tone: 'yellow' } as const;
+
 /** The next alarm, and the way to all of them. */
-export function AlarmsRow() {
+export function AlarmsRow({ withBadge }: { withBadge?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -22,13 +25,7 @@ export function AlarmsRow() {
   const summary = next ? format.moment(next) : t('reminders.alarm.noneOn');
   return (
     <ListRow
-      leading={
-        isHeldUp ? (
-          <IconBadge glyph={AlarmClockOff} tone="yellow" />
-        ) : (
-          <IconBadge glyph={AlarmClock} tone="violet" />
-        )
-      }
+      leading={withBadge && <IconBadge {...(isHeldUp ? HELD_UP : READY)} />}
       title={t('reminders.alarm.title')}
       detail={isHeldUp ? t('reminders.alarm.heldUp') : summary}
       onPress={() => navigation.navigate('Alarms')}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/useCommand';
-import type { Language } from '../../i18n/language';
 import { useFormat } from '../../i18n/useFormat';
 import { List, ListRow } from '../../ui/List';
 import { useOpenSheet } from '../../ui/overlay/sheets';
+import { useLanguage } from '../habits/useLanguage';
 import { AlarmsRow } from './AlarmsRow';
 import { HabitReminderSheet } from './HabitReminderSheet';
 import { PermissionNotice } from './notices';
@@ -11,7 +11,8 @@ import { useHabitReminders, useNotificationAccess } from './queries';
 import { SittingRemindersToggle } from './SittingRemindersRow';
 
 export function NotificationSettings() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const format = useFormat();
   const openSheet = useOpenSheet();
   const { permission, isExact } = useNotificationAccess();
@@ -27,7 +28,7 @@ export function NotificationSettings() {
         {habits.map(({ userHabitId, title, status, time }) => (
           <ListRow
             key={userHabitId}
-            title={title[i18n.language as Language]}
+            title={title[language]}
             detail={t(status === 'active' ? 'reminders.habit.title' : 'reminders.habit.paused')}
             trailing={format.time(time)}
             onPress={() => openSheet(<HabitReminderSheet userHabitId={userHabitId} time={time} />)}

@@ -129,7 +129,7 @@ export const de: typeof en = {
   habit: {
     title: 'Erinnerung',
     all: 'Erinnerungen an Gewohnheiten',
-    none: 'Stellst du auf der Seite einer Gewohnheit ein',
+    none: 'Bei jeder Gewohnheit einstellbar',
     paused: 'Stumm, solange die Gewohnheit pausiert',
     hint: 'Sie bleibt stumm, wenn die Gewohnheit erledigt, pausiert oder nicht fällig ist.',
     deleted: 'Erinnerung gelöscht',

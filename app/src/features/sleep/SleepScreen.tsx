@@ -60,7 +60,7 @@ export function SleepScreen() {
       )}
       {lastDay && length === 'week' && <NightCard day={lastDay} />}
       <List>
-        <AlarmsRow />
+        <AlarmsRow withBadge />
       </List>
       {days.length > 1 && <SleepTotals days={days} />}
       <LatestEntries list={sleepEntries} onShowAll={showEntries} />
