@@ -12,7 +12,7 @@ test(
     await expect(phone.row('Sleep')).toContainText('7 h 30 min');
 
     await phone.open('Sleep');
-    await expect(phone.app).toContainText(/Last night7\sh 30\smin/);
+    await expect(phone.app).toContainText('Last night7 h 30 min');
     await expect(phone.text(/^Light340\smin$/)).toBeVisible();
     await expect(phone.text('23:00–06:30 · 7 h 10 min asleep')).toBeVisible();
   },
@@ -44,7 +44,7 @@ test('a night and a nap are read, corrected abroad, deleted and brought back', a
 }) => {
   await phone.add('Sleep', NIGHT);
   await phone.add('Sleep', { 'Bed time': '14:00', 'Wake time': '14:25' });
-  await expect(phone.row('Sleep')).toContainText(/7\sh 30\smin.*\+25\smin nap/);
+  await expect(phone.row('Sleep')).toContainText('7 h 10 min asleep · +25 min nap');
 
   await phone.open('Sleep');
   await phone.app.getByRole('img', { name: /^Sleep, 4 Mar – 10 Mar/ }).click();
