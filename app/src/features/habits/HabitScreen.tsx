@@ -1,6 +1,7 @@
 import { catalogueHabit, defaultTarget, habitTitle, type CatalogueHabit } from '@abt/core';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWeekdays } from '../../i18n/useWeekdays';
 import { Button } from '../../ui/Button';
@@ -39,7 +40,8 @@ function LibraryPage({ habit, target }: { habit: CatalogueHabit; target?: number
 export function HabitScreen({ route }: StaticScreenProps<{ habitId: string; target?: number }>) {
   const { t } = useTranslation();
   const { habitId, target } = route.params;
-  const adopted = useHabits().find((habit) => habit.habitId === habitId);
+  // Deferred, so that the page does not go blank while a new habit's calendar is read.
+  const adopted = useDeferredValue(useHabits()).find((habit) => habit.habitId === habitId);
   const listed = catalogueHabit(habitId);
   if (adopted) return <AdoptedHabitPage habit={adopted} listed={listed} />;
   if (listed) return <LibraryPage habit={listed} target={target} />;
