@@ -98,6 +98,18 @@ test('a device out of range is unreachable after 20 s, and syncs when it is back
   expect(await phone.readings()).toHaveLength(1);
 });
 
+test.each([
+  [2, 'paired'],
+  [3, 'unreachable'],
+])('after %i failures to connect, as Android has them, the device is %s', async (count, status) => {
+  const phone = await createPhoneAmongDevices();
+  await phone.pair(phone.cuff);
+  const connect = vi.spyOn(phone.ports.bluetooth, 'connect');
+  while (count-- > 0) connect.mockRejectedValueOnce(new BluetoothError('disconnected'));
+
+  expect(await phone.sync(phone.cuff)).toBe(status);
+});
+
 test('paired devices wait while permission is withdrawn', async () => {
   const phone = await createPhoneAmongDevices();
   await phone.pair(phone.cuff);

@@ -59,6 +59,7 @@ export function createWatcher(context: Context, services: Services, { bleId, dri
   /** Null if a patient attempt failed, which says nothing about the device. */
   async function visit(patient: boolean, signal: AbortSignal): Promise<DeviceStatus | null> {
     if (!(await transfers.saveLeftovers())) return 'notSaved';
+    if (status === 'notSaved') setStatus('paired');
     const link = await services.connect(bleId, { patient, signal });
     if (link) return read(link, signal);
     return patient ? null : 'unreachable';

@@ -21,7 +21,7 @@ export function createWatchers(
 
   /** Statuses live in memory, and screens learn of them as they do of any other change. */
   const announce = () =>
-    spawn(context.commit((tx) => Promise.resolve(tx.touchLocal(DEVICES_CHANGED))));
+    spawn(context.commit((tx) => Promise.resolve(DEVICES_CHANGED).then(tx.touchLocal)));
 
   function watcherOf(pairing: Pairing) {
     const watcher =

@@ -26,7 +26,7 @@ export function ScaleCodeSheet({ onEnter }: { onEnter: (user: DeviceUser) => voi
       title={t('devices.user.existing.title')}
       form={form}
       submitLabel={t('devices.user.connect')}
-      onSubmit={(user) => Promise.resolve(onEnter(user))}
+      onSubmit={(user) => Promise.resolve(user).then(onEnter)}
     >
       <Columns>
         <TextField

@@ -6,8 +6,8 @@ import type {
   BleErrorCode,
 } from 'react-native-ble-plx';
 
-// The types hold each number to its name in the library, which is not imported at run time.
-
+/* eslint-disable @typescript-eslint/no-unsafe-enum-assignment -- The library is not imported at
+   run time, and the compiler holds each number to its name. */
 const ENDED: [
   BleErrorCode.OperationCancelled,
   BleErrorCode.BluetoothUnauthorized,
@@ -23,6 +23,7 @@ const PROTECTED: [
 const BONDING_FAILED: BleAndroidErrorCode.AuthFail = 0x89;
 /** Android drops the reason when a subscription is turned down, and the usual one is bonding. */
 const NOT_SUBSCRIBED: BleErrorCode.CharacteristicNotifyChangeFailed = 403;
+/* eslint-enable @typescript-eslint/no-unsafe-enum-assignment */
 
 function faultOf({ errorCode, attErrorCode, androidErrorCode }: Partial<BleError>) {
   if (PROTECTED.some((code) => code === attErrorCode) || androidErrorCode === BONDING_FAILED) {

@@ -5,6 +5,7 @@ import { connectDevice } from './bleConnection';
 import { asBluetoothError } from './bleErrors';
 import type { BlePermission } from './blePermission';
 
+// eslint-disable-next-line @typescript-eslint/no-unsafe-enum-assignment -- imported as a type only
 const LOW_LATENCY: ScanMode.LowLatency = 2;
 
 const STATES: Record<`${State}`, BluetoothState | null> = {

@@ -19,6 +19,12 @@ const MODELS = {
   },
 } as const;
 
+interface Memory {
+  records: number[][];
+  /** How many records each client has acknowledged. */
+  bookmarks: Record<string, number>;
+}
+
 export function createMiScale(surroundings: Surroundings, version: keyof typeof MODELS) {
   const {
     name,
@@ -27,11 +33,7 @@ export function createMiScale(surroundings: Surroundings, version: keyof typeof 
   } = MODELS[version];
   const live = gattAttribute(service, characteristic);
   const history = { ...live, characteristic: HISTORY_UUID };
-  const hardware = createHardware(surroundings, name, {
-    records: [] as number[][],
-    /** How many records each client has acknowledged. */
-    bookmarks: {} as Record<string, number>,
-  });
+  const hardware = createHardware<Memory>(surroundings, name, { records: [], bookmarks: {} });
   const { state, update } = hardware;
   let connected: Central | undefined;
 

@@ -17,6 +17,13 @@ interface Frame {
   bytes: number[];
 }
 
+interface Memory {
+  frames: Frame[];
+  /** The consent code of each slot, from slot 1 on. */
+  codes: number[];
+  profile: Record<string, number[]>;
+}
+
 export interface Weighing {
   weightKg: number;
   /** Left out for someone in socks. */
@@ -46,11 +53,10 @@ export function createScale(
   surroundings: Surroundings,
   { name, hasUsers }: { name: string; hasUsers: boolean },
 ) {
-  const hardware = createHardware(surroundings, name, {
-    frames: [] as Frame[],
-    /** The consent code of each slot, from slot 1 on. */
-    codes: [] as number[],
-    profile: { changeCount: u32Bytes(0) } as Record<string, number[]>,
+  const hardware = createHardware<Memory>(surroundings, name, {
+    frames: [],
+    codes: [],
+    profile: { changeCount: u32Bytes(0) },
   });
   const { state, update } = hardware;
 
