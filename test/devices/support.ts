@@ -45,7 +45,7 @@ export async function createPhoneAmongDevices(options = {}) {
     pairing: async (device) =>
       (await phone.engine.devices.paired()).find(({ bleId }) => bleId === device.bleId),
     readings: () => phone.engine.heart.within(ALL_TIME),
-    weights: () => phone.engine.body.within(ALL_TIME),
+    weights: async () => (await phone.engine.body.entries({ offset: 0, limit: 10_000 })).reverse(),
 
     /** Lets a device measure with no phone near, then brings it back. */
     async whileAway(device, measure) {
