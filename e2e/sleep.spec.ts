@@ -57,7 +57,7 @@ test('a night and a nap are read, corrected abroad, deleted and brought back', a
   await expect(phone.text('Nap · 14:00–14:25')).toBeVisible();
 
   await phone.tap('All entries');
-  await phone.open('7\\sh 30');
+  await phone.open('7\\sh\\s30');
   await phone.fill({ 'Wake time': '7' });
   await phone.tap('Save');
   await expect(phone.row('8\\sh')).toContainText('10 Mar · 23:00–07:00 · Typed');

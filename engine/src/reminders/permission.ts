@@ -8,7 +8,10 @@ export async function askPermission({ db, commit }: Context, notifications: Noti
   if ((await permission()) === 'askable') {
     await notifications.requestPermission((await storedPreferences.read(db)).language);
     // The scheduler and the screens learn of the answer as of any other change.
-    await commit((tx) => Promise.resolve(tx.touchLocal('reminders.permission')));
+    await commit((tx) => {
+      tx.touchLocal('reminders.permission');
+      return Promise.resolve();
+    });
   }
   return (await permission()) === 'granted';
 }

@@ -29,18 +29,23 @@ export function NotificationRouter() {
     if (!isOnboarded) return;
     switch (topic.kind) {
       case 'alarm':
-        return navigation.navigate('Sleep', undefined, ONCE);
+        navigation.navigate('Sleep', undefined, ONCE);
+        break;
       case 'alarmTest':
-        return navigation.navigate('Alarms', undefined, ONCE);
+        navigation.navigate('Alarms', undefined, ONCE);
+        break;
       case 'habit':
-        return navigation.navigate('Habit', { habitId: topic.habitId }, ONCE);
+        navigation.navigate('Habit', { habitId: topic.habitId }, ONCE);
+        break;
       case 'sitting':
-        return navigation.navigate('Sitting', undefined, ONCE);
+        navigation.navigate('Sitting', undefined, ONCE);
+        break;
       case 'warning':
-        return navigation.navigate('Heart', undefined, ONCE);
+        navigation.navigate('Heart', undefined, ONCE);
+        break;
       case 'measureAgain':
         navigation.navigate('Heart', undefined, ONCE);
-        return openSheet(<PressureSheet />);
+        openSheet(<PressureSheet />);
     }
   });
 

@@ -5,7 +5,7 @@ import { useFormat } from '../../i18n/useFormat';
 export function useSleepFormat() {
   const { t } = useTranslation();
   const format = useFormat();
-  const duration = (minutes: number) => format.text(format.duration(minutes));
+  const duration = (minutes: number) => format.duration(minutes).map(format.text).join('\u00A0');
   const asleep = (minutes: number) => t('sleep.asleep', { duration: duration(minutes) });
 
   function span(slept: SleepSpan) {
