@@ -9,11 +9,6 @@ export const HOME_MINIMUM = { readings: 12, days: 3 };
 
 export type HomeVerdict = 'under' | 'reached';
 
-export const stillNeeded = ({ readings, days }: typeof HOME_MINIMUM) => ({
-  readings: Math.max(0, HOME_MINIMUM.readings - readings),
-  days: Math.max(0, HOME_MINIMUM.days - days),
-});
-
 /** Either number reaches the limit. Null with too few readings or days. */
 export function compareWithHomeLimit(mean: MeanPressure, days: number): HomeVerdict | null {
   if (mean.count < HOME_MINIMUM.readings || days < HOME_MINIMUM.days) return null;

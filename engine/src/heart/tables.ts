@@ -11,7 +11,7 @@ export const pressureReadings = sqliteTable(
     irregularPulse: flag(),
   },
   (table) => [
-    index('pressure_readings_time').on(table.takenAt, table.source),
+    index('pressure_readings_time').on(table.takenAt, table.updatedAt, table.source),
     index('pressure_readings_date').on(table.date, table.takenAt),
     dirtyIndex('pressure_readings', table),
   ],

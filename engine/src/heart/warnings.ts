@@ -2,10 +2,12 @@ import {
   chunked,
   criticalReason,
   raisesWarning,
+  sorted,
   type CriticalReason,
   type PressureReading,
 } from '@abt/core';
-import { desc, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
+import { heldPressureReadings } from '../devices/queries';
 import type { Db } from '../store/store';
 import type { Transaction } from '../writes/commit';
 import { pendingWarnings, pressureReadings } from './tables';
@@ -15,7 +17,8 @@ export const WARNING_QUEUED = 'warningQueued';
 
 /** One warning stands for all the critical readings that wait. */
 export interface Warning {
-  reading: PressureReading;
+  /** A cuff whose clock was never set leaves it undated. */
+  reading: PressureReading & { isUndated?: boolean };
   reason: CriticalReason;
   readingIds: string[];
 }
@@ -30,15 +33,23 @@ export async function queueWarnings(tx: Transaction, readings: readonly Pressure
   }
 }
 
-/** About the newest very high pressure, or failing that the newest critical pulse. */
-export async function pendingWarning(db: Db): Promise<Warning | null> {
-  const readings = await db
+/** Newest first. A cuff's reading warns while it is still held back from the diary. */
+async function waitingReadings(db: Db): Promise<Warning['reading'][]> {
+  const pending = db.select().from(pendingWarnings);
+  const ids = new Set((await pending).map(({ readingId }) => readingId));
+  if (ids.size === 0) return [];
+  const stored = await db
     .select()
     .from(pressureReadings)
-    .where(inArray(pressureReadings.id, db.select().from(pendingWarnings)))
-    .orderBy(desc(pressureReadings.takenAt));
-  const reading =
-    readings.find((each) => criticalReason(each) === 'pressure') ?? readings.find(criticalReason);
+    .where(inArray(pressureReadings.id, pending));
+  const held = (await heldPressureReadings(db)).filter(({ id }) => ids.has(id));
+  return sorted([...stored, ...held].filter(criticalReason), (a, b) => b.takenAt - a.takenAt);
+}
+
+/** About the newest very high pressure, or failing that the newest critical pulse. */
+export async function pendingWarning(db: Db): Promise<Warning | null> {
+  const readings = await waitingReadings(db);
+  const reading = readings.find((each) => criticalReason(each) === 'pressure') ?? readings[0];
   const reason = reading && criticalReason(reading);
   return reason ? { reading, reason, readingIds: readings.map(({ id }) => id) } : null;
 }

@@ -34,7 +34,7 @@ function CriticalReading({ reading, reason, readingIds }: Warning) {
       </Text>
       <Text color="onCritical">
         {format.facts(
-          format.moment(takenMoment(reading)),
+          reading.isUndated ? t('heart.warning.undated') : format.moment(takenMoment(reading)),
           isPressure ? pulseText(t, reading) : pressureText(reading),
         )}
       </Text>

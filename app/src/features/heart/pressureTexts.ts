@@ -5,6 +5,7 @@ import {
   type Pressure,
   type PressureCategory,
   type PressureReading,
+  type PressureSummary,
 } from '@abt/core';
 import type { TFunction } from 'i18next';
 
@@ -24,6 +25,12 @@ export function remarksOn(t: TFunction, reading: PressureReading): string[] {
     ...(reading.irregularPulse ? [t('heart.irregular')] : []),
   ];
 }
+
+/** A reassuring mean never stands alone over very high readings. */
+export const withVeryHigh = (t: TFunction, sentence: string, { categories }: PressureSummary) =>
+  categories.crisis === 0
+    ? sentence
+    : `${sentence} ${t('heart.veryHigh', { count: categories.crisis })}`;
 
 export function categoryRanges(t: TFunction): Record<PressureCategory, string> {
   const { elevated, stage1, stage2, crisis } = PRESSURE_THRESHOLDS;

@@ -8,7 +8,7 @@ export const en = {
   withPulse: 'pulse\u00A0{{pulse}}',
   irregular: 'Irregular pulse',
   irregularHint: 'If your monitor showed it',
-  order: 'Must be lower than systolic.',
+  order: 'Diastolic must be lower than systolic.',
   beyondLimits:
     'If your monitor really shows this, call {{number}} now if you have {{symptoms}} Without symptoms, rest and measure again. If it stays like this, contact a doctor now.',
   emptyTitle: 'No readings yet',
@@ -23,6 +23,8 @@ export const en = {
     under: 'Mean of {{readings}}, under the home limit of {{limit}}.',
     reached: 'Mean of {{readings}}, at or above the home limit of {{limit}}.',
   },
+  veryHigh_one: 'One reading was very high.',
+  veryHigh_other: '{{count}} readings were very high.',
   chart:
     'Blood pressure, {{range}}. {{readings}}; the highest systolic is {{highest}}, the lowest diastolic {{lowest}}.',
   legend: {
@@ -46,7 +48,7 @@ export const en = {
     normal: 'Under {{systolic}} and under {{diastolic}}',
     elevated: '{{systolic}} and under {{diastolic}}',
     stage: '{{systolic}} or {{diastolic}}',
-    crisis: 'Crisis range: from {{systolic}} or from {{diastolic}}',
+    crisis: 'From {{systolic}} or {{diastolic}} (crisis range)',
     numbers:
       'The first number, systolic, is the pressure while the heart beats. The second, diastolic, is the pressure between two beats. The one in the higher category decides.',
     single:
@@ -59,8 +61,9 @@ export const en = {
       lowPulse: 'This pulse is very slow',
       highPulse: 'This pulse is very fast',
     },
-    others_one: 'One more critical reading is in your diary.',
-    others_other: '{{count}} more critical readings are in your diary.',
+    undated: 'Time unknown',
+    others_one: 'One more critical reading has arrived.',
+    others_other: '{{count}} more critical readings have arrived.',
     callIf: 'Call {{number}} now if you have',
     symptoms: {
       pressure:
@@ -93,7 +96,7 @@ export const de: typeof en = {
   withPulse: 'Puls\u00A0{{pulse}}',
   irregular: 'Unregelmäßiger Puls',
   irregularHint: 'Falls dein Messgerät das anzeigt',
-  order: 'Muss unter systolisch liegen.',
+  order: 'Diastolisch muss unter systolisch liegen.',
   beyondLimits:
     'Zeigt dein Messgerät das wirklich an, ruf sofort die {{number}} an bei {{symptoms}} Ohne Beschwerden: Ruh dich aus und miss erneut. Bleibt es so, hol dir jetzt ärztlichen Rat.',
   emptyTitle: 'Noch keine Messungen',
@@ -108,6 +111,8 @@ export const de: typeof en = {
     under: 'Mittel aus {{readings}}, unter dem Grenzwert {{limit}} für zu Hause.',
     reached: 'Mittel aus {{readings}}, am oder über dem Grenzwert {{limit}} für zu Hause.',
   },
+  veryHigh_one: 'Eine Messung war sehr hoch.',
+  veryHigh_other: '{{count}} Messungen waren sehr hoch.',
   chart:
     'Blutdruck, {{range}}. {{readings}}; systolisch höchstens {{highest}}, diastolisch mindestens {{lowest}}.',
   legend: {
@@ -131,7 +136,7 @@ export const de: typeof en = {
     normal: 'Unter {{systolic}} und unter {{diastolic}}',
     elevated: '{{systolic}} und unter {{diastolic}}',
     stage: '{{systolic}} oder {{diastolic}}',
-    crisis: 'Krisenbereich: ab {{systolic}} oder ab {{diastolic}}',
+    crisis: 'Ab {{systolic}} oder {{diastolic}} (Krisenbereich)',
     numbers:
       'Die erste Zahl, systolisch, ist der Druck beim Herzschlag. Die zweite, diastolisch, ist der Druck zwischen zwei Schlägen. Es zählt die Zahl in der höheren Kategorie.',
     single:
@@ -144,8 +149,9 @@ export const de: typeof en = {
       lowPulse: 'Dieser Puls ist sehr langsam',
       highPulse: 'Dieser Puls ist sehr schnell',
     },
-    others_one: 'In deinem Tagebuch steht eine weitere kritische Messung.',
-    others_other: 'In deinem Tagebuch stehen {{count}} weitere kritische Messungen.',
+    undated: 'Zeitpunkt unbekannt',
+    others_one: 'Es gibt eine weitere kritische Messung.',
+    others_other: 'Es gibt {{count}} weitere kritische Messungen.',
     callIf: 'Ruf sofort die {{number}} an bei',
     symptoms: {
       pressure:

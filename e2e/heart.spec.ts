@@ -1,0 +1,110 @@
+import { expect, test } from './support/test';
+
+test(
+  '185/95 opens the full-screen warning and is coloured as crisis',
+  { tag: '@acceptance' },
+  async ({ phone }) => {
+    await phone.onboard();
+    await phone.add('Blood pressure', { Systolic: 185, Diastolic: 95 });
+
+    const warning = phone.app.getByRole('alertdialog', { name: 'This reading is very high' });
+    await expect(warning).toContainText(/185\/95.*Today 18:0\d.*chest or back pain.*measure again/);
+    expect(await warning.boundingBox()).toEqual(await phone.app.boundingBox());
+    await expect(phone.button('Add entry')).toHaveCount(0);
+    await phone.tap('Call 112');
+    await expect(phone.panel).toContainText('Dial 112');
+    await phone.tap('I have read this');
+
+    await phone.open('Heart');
+    await expect(phone.row('185/95')).toContainText('Very high');
+    await expect(phone.app.locator('path[fill="#A51D2D"]')).toBeVisible();
+  },
+);
+
+test('110/120 is not saved, and the form says why', { tag: '@acceptance' }, async ({ phone }) => {
+  await phone.onboard();
+  await phone.add('Blood pressure', { Systolic: 110, Diastolic: 120 });
+
+  await expect(phone.sheet.getByRole('alert')).toHaveText('Diastolic must be lower than systolic.');
+  await expect(phone.field('Diastolic')).toHaveValue('120');
+  await phone.tap('Close');
+  await phone.tap('Discard');
+  await expect(phone.row('Heart')).toContainText('No data yet');
+});
+
+test('a reading takes ten touches from Today, and can be edited, deleted and brought back', async ({
+  phone,
+  page,
+}) => {
+  await phone.onboard();
+  await phone.tap('Add entry');
+  await phone.tap('Blood pressure');
+  for (const [field, digits] of Object.entries({ Systolic: '128', Diastolic: '82', Pulse: '64' })) {
+    for (const digit of digits) {
+      await expect(phone.field(field)).toBeFocused();
+      await page.keyboard.press(digit);
+    }
+  }
+  await phone.tap('Save');
+  await expect(phone.row('Heart')).toContainText(/128\/82.*Stage 1/);
+
+  await phone.open('Heart');
+  await phone.app.getByRole('img', { name: /^Blood pressure, .* highest systolic is 128/ }).click();
+  await expect(phone.app.getByRole('status')).toContainText('128/82 · Stage 1');
+  await expect(phone.app.getByRole('img', { name: /^Pulse, .* to 64/ })).toBeVisible();
+
+  await phone.tap('All entries');
+  await phone.open('128/82');
+  await phone.fill({ Systolic: 270 });
+  await phone.tap('Save');
+  await expect(phone.sheet.getByRole('alert')).toContainText([
+    'Enter a whole number from 60 to 260.',
+    'call 112 now if you have chest or back pain',
+  ]);
+  await phone.fill({ Systolic: 88, Diastolic: 58, 'Note (optional)': 'After the sauna' });
+  await phone.tap('Save');
+  await expect(phone.row('88/58')).toContainText(/Typed.*Low.*After the sauna.*Normal/);
+
+  await phone.open('88/58');
+  await phone.tap('Delete');
+  await expect(phone.heading('No entries')).toBeVisible();
+  await phone.tap('Undo');
+  await expect(phone.row('88/58')).toBeVisible();
+});
+
+test('categories differ by word and shape, and a warning returns until its dismissal is stored', async ({
+  phone,
+  page,
+}) => {
+  await phone.onboard();
+  await phone.add('Blood pressure', { Systolic: 115, Diastolic: 75, Pulse: 38 });
+  await expect(phone.heading('This pulse is very slow')).toBeVisible();
+  await phone.panel.getByLabel('Storage is full').check();
+  await phone.tap('I have read this');
+  await expect(phone.heading('Today')).toBeVisible();
+  await page.reload();
+  await phone.tap('I have read this');
+
+  const words = {
+    115: 'Normal',
+    125: 'Elevated',
+    135: 'Stage 1',
+    145: 'Stage 2',
+    185: 'Very high',
+  };
+  for (const Systolic of Object.keys(words).slice(1)) {
+    await phone.add('Blood pressure', { Systolic, Diastolic: 75 });
+  }
+  await phone.tap('I have read this');
+  await phone.open('Heart');
+  await phone.tap('All entries');
+
+  const shapes = new Set();
+  for (const [systolic, word] of Object.entries(words)) {
+    const row = phone.row(`${systolic}/75`);
+    await expect(row).toContainText(word);
+    const paths = row.locator('svg').first().locator('path');
+    shapes.add(await paths.evaluateAll((all) => all.map((path) => path.getAttribute('d')).join()));
+  }
+  expect(shapes.size).toBe(5);
+});
