@@ -145,7 +145,7 @@ CREATE TABLE `pressure_readings` (
 	`irregularPulse` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `pressure_readings_time` ON `pressure_readings` (`takenAt`,`source`);--> statement-breakpoint
+CREATE INDEX `pressure_readings_time` ON `pressure_readings` (`takenAt`,`updatedAt`,`source`);--> statement-breakpoint
 CREATE INDEX `pressure_readings_date` ON `pressure_readings` (`date`,`takenAt`);--> statement-breakpoint
 CREATE INDEX `pressure_readings_dirty` ON `pressure_readings` (`id`) WHERE dirty = 1;--> statement-breakpoint
 CREATE TABLE `measuring_weeks` (
