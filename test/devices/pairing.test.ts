@@ -47,7 +47,7 @@ test.each([
   expect([search.phase, phone.bluetooth.scanCount()]).toEqual(['searching', 1]);
   phone.bluetooth[set](false);
   await phone.settle(0);
-  expect(search.phase).toBe(phase);
+  expect(search).toMatchObject({ phase, found: [] });
 });
 
 test('the connection, not the advertisement, has the last word on the driver', async () => {

@@ -68,6 +68,7 @@ export function searchDevices(
       if (state !== 'on') show(state);
       else if (phase !== 'searching') await scan();
     } catch (error) {
+      found.clear();
       const state = await bluetooth.state().catch(() => 'failed' as const);
       if (state !== 'on') show(state);
       else show(isFault(error, 'locationOff') ? 'locationOff' : 'failed');

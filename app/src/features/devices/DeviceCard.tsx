@@ -8,7 +8,7 @@ import { Card } from '../../ui/Card';
 import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { space, useTheme } from '../../ui/theme';
 import { DeviceRow, useDeviceName } from './DeviceRow';
 import { DeviceSheet } from './DeviceSheet';
 import { useChangeUser } from './DeviceUserSheet';
@@ -18,6 +18,7 @@ import { useSyncDevice } from './useSyncDevice';
 export function DeviceCard({ device, canSync }: { device: PairedDevice; canSync: boolean }) {
   const { t } = useTranslation();
   const { time } = useEngine();
+  const { textScale } = useTheme();
   const format = useFormat();
   const openSheet = useOpenSheet();
   const problem = useDeviceProblem(device);
@@ -32,22 +33,19 @@ export function DeviceCard({ device, canSync }: { device: PairedDevice; canSync:
   return (
     <Stack role="group" aria-label={useDeviceName(device)}>
       <Card style={{ paddingTop: space.xs }}>
-        <DeviceRow
-          device={device}
-          trailing={<DeviceStatusPill status={status} />}
-          onPress={() => openSheet(<DeviceSheet bleId={bleId} />)}
-        />
+        <DeviceRow device={device} onPress={() => openSheet(<DeviceSheet bleId={bleId} />)} />
+        <Row wrap gap="gap">
+          <DeviceStatusPill status={status} />
+          {batteryPct !== null && <BatteryStatus percent={batteryPct} />}
+        </Row>
         {problem !== null && <Text aria-live="polite">{problem}</Text>}
         {(status === 'consentRefused' || status === 'noFreeSlot') && (
           <Button small label={t('devices.user.choose')} onPress={changeUser} />
         )}
-        <Row wrap gap="sm" justify="space-between">
-          <Stack gap="xs" style={{ flexShrink: 1 }}>
-            {batteryPct !== null && <BatteryStatus percent={batteryPct} />}
-            <Text variant="note" color="muted">
-              {lastSync}
-            </Text>
-          </Stack>
+        <Row wrap gap="sm">
+          <Text variant="note" color="muted" style={{ flexGrow: 1, flexBasis: 100 * textScale }}>
+            {lastSync}
+          </Text>
           <Button
             small
             variant="secondary"

@@ -1,5 +1,4 @@
 import type { NearbyDevice } from '@abt/engine';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../ui/Icon';
 import { ListRow } from '../../ui/List';
@@ -20,21 +19,14 @@ export function DeviceBadge({ type }: Pick<Named, 'type'>) {
   return useTheme().isLargeText ? null : <IconBadge {...LOOKS[type]} />;
 }
 
-export function DeviceRow({
-  device,
-  ...row
-}: {
-  device: Named;
-  trailing?: ReactNode;
-  onPress?: () => void;
-}) {
+export function DeviceRow({ device, onPress }: { device: Named; onPress?: () => void }) {
   const { t } = useTranslation();
   return (
     <ListRow
       leading={<DeviceBadge type={device.type} />}
       title={useDeviceName(device)}
       detail={t(`devices.type.${device.type}`)}
-      {...row}
+      onPress={onPress}
     />
   );
 }

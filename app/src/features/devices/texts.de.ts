@@ -152,7 +152,7 @@ export const de: typeof en = {
     confirm: 'Entfernen',
   },
   held: {
-    title: 'Messwerte prüfen',
+    title: 'Werte prüfen',
     isYours: 'Sind {{value}} von dir?',
     whenWas: 'Wann hast du {{value}} gemessen?',
     waiting: '{{number}} Messwerte warten auf dich',
