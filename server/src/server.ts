@@ -23,6 +23,8 @@ export async function buildServer(services: Services, stream: { write: (line: st
   const server = Fastify({
     logger: { serializers, stream },
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs one line at most, so it needs no logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     bodyLimit: 4096,
     requestTimeout: 30_000,

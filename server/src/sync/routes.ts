@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { eraseAccount } from '../accounts/accounts';
-import { createAuthenticate, type Caller } from '../accounts/sessions';
+import { authenticate, type Caller } from '../accounts/sessions';
 import { limit } from '../limits/rateLimits';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -22,13 +22,16 @@ const callerOf = (request: FastifyRequest) => request.getDecorator<Caller>('call
 /** All that needs a session. It is checked before a body is read. */
 export const syncRoutes: FastifyPluginAsyncZod<Services> = async (server, services) => {
   const { db } = services;
-  const authenticate = createAuthenticate(services);
 
-  await server.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'] });
+  await server.register(compress, {
+    globalCompression: false,
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+  });
   server.decorateRequest('caller', null);
   server.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    request.setDecorator('caller', await authenticate(token));
+    request.setDecorator('caller', await authenticate(services, token));
   });
 
   server.get('/sync', { schema: { querystring } }, async (request, reply) => {
@@ -39,7 +42,8 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (server, servic
       return pullReply([], head.revision, head);
     }
     await limit(services, 'pagesPerAccount', userId);
-    return pull(db, userId, since);
+    reply.compress(await pull(db, userId, since));
+    return reply;
   });
 
   server.post(

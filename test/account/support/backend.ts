@@ -40,11 +40,6 @@ export async function startBackend() {
     await database.drop();
   });
 
-  const userTables = async () =>
-    (await database.tables())
-      .filter(({ name, hasUser }) => hasUser && !['accounts', 'sessions'].includes(name))
-      .map(({ name }) => name);
-
   async function begin(statement) {
     const client = await database.pool.connect();
     await client.query(statement);
@@ -57,7 +52,6 @@ export async function startBackend() {
     services: instances[0].services,
     mail,
     logs,
-    userTables,
     advance: (ms) => (aheadMs += ms),
 
     /** Holds up whoever needs the table in that way. Returns the function that lets them go on. */
@@ -79,7 +73,7 @@ export async function startBackend() {
       const userId = await database.accountIdOf(email);
       const copies = [];
       const reading = await begin('BEGIN ISOLATION LEVEL REPEATABLE READ');
-      for (const table of ['accounts', ...(await userTables())]) {
+      for (const table of ['accounts', ...(await database.userTables())]) {
         const { rows } = await reading.client.query(
           `SELECT json_agg(t)::text AS json FROM ${table} t WHERE user_id = $1`,
           [userId],

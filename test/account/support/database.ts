@@ -20,6 +20,12 @@ export async function createTestDatabase() {
     query,
     tables,
 
+    /** Those that hold what a user has synced. */
+    userTables: async () =>
+      (await tables())
+        .filter(({ name, hasUser }) => hasUser && !['accounts', 'sessions'].includes(name))
+        .map(({ name }) => name),
+
     /** The tables in which any column of any row contains one of the texts. */
     async tablesMentioning(...texts) {
       const found = [];
