@@ -11,9 +11,10 @@ export function SleepTotals({ days }: { days: SleepDay[] }) {
 
   function usual(momentOf: typeof bedMoment) {
     const time = usualTime(days.map(({ night }) => momentOf(night)));
-    return time
-      ? { amounts: { value: format.time(time) } }
-      : { amounts: { value: '–' }, note: t('sleep.varies') };
+    if (!time) return { amounts: { value: '–' }, note: t('sleep.varies') };
+    // AM or PM is set small, like a unit.
+    const [value = time, unit] = format.time(time).split(/\s/);
+    return { amounts: { value, unit } };
   }
 
   return (
