@@ -164,5 +164,6 @@ test.for([
       inAccount: await weightsOf(other.email),
       heightCm: (await phone.engine.profile.get()).heightCm,
     }).toEqual(outcome);
+    expect(await phone.engine.account.countUnsynced()).toBe(0);
   },
 );

@@ -50,6 +50,16 @@ test('a change goes out by itself, and arrives on opening or in the background',
   expect([await weightsOn(opened), await weightsOn(pocketed)]).toEqual([[80], [80]]);
 });
 
+test('leaving the app sends a change without the usual pause', async () => {
+  const [phone] = await signedIn({});
+  await weigh(phone, 80);
+
+  phone.appState.setActive(false);
+  await phone.engine.idle();
+
+  expect(await weightsOf(phone.email)).toEqual([80]);
+});
+
 test('offline shows at once, and reconnecting sends what has waited', async () => {
   const [phone] = await signedIn({});
   const { account, idle } = phone.engine;

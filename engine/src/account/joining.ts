@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { startOver, updateCheckpoint } from '../sync/checkpoint';
-import { countDirty } from '../sync/outbox';
+import { holdsRows } from '../sync/outbox';
 import type { Transaction } from '../writes/commit';
 import type { Identity } from './ports';
 import type { Session } from './session';
@@ -14,6 +14,7 @@ export function createJoining({ db, commit, spawn, wipe }: Context, { change, ru
     const { owner } = await storedState.read(tx.db);
     if (owner?.id !== account.id)
       await updateCheckpoint(tx, { adoptsProfile: true, lastSyncAt: null });
+    await startOver(tx);
     await change(tx, { mode: 'cloud', owner: account, newcomer: null });
   }
 
@@ -23,8 +24,7 @@ export function createJoining({ db, commit, spawn, wipe }: Context, { change, ru
       const account = { id: accountId, email, isErased: false };
       await commit(async (tx) => {
         const { owner } = await storedState.read(tx.db);
-        await startOver(tx);
-        const holdsAnothers = owner && owner.id !== account.id && (await countDirty(tx.sql)) > 0;
+        const holdsAnothers = owner && owner.id !== account.id && (await holdsRows(tx.sql));
         await (holdsAnothers
           ? change(tx, { mode: 'undecided', newcomer: account })
           : join(tx, account));

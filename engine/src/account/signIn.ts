@@ -13,9 +13,11 @@ const storedAttempt = localValue(
   null,
 );
 
-function refuseAsUnavailable(error: unknown): never {
-  throw error instanceof ServerFailure ? new Refusal('signInUnavailable') : error;
-}
+const UNAVAILABLE = { sync: 'signInUnavailable', erase: 'deletionUnavailable' };
+
+const refuseIfUnavailable = (purpose: SignInPurpose) => (error: unknown) => {
+  throw error instanceof ServerFailure ? new Refusal(UNAVAILABLE[purpose]) : error;
+};
 
 /** Returns the function that leads through the sign-in page. It gives false if the user cancels. */
 export function createSignIn(
@@ -35,7 +37,7 @@ export function createSignIn(
 
     const identity = await authClient
       .startSession(searchParams.get('code') ?? '', attempt.verifier)
-      .catch(refuseAsUnavailable);
+      .catch(refuseIfUnavailable(attempt.purpose));
     await onSignedIn[attempt.purpose](identity);
     return true;
   }
@@ -46,11 +48,11 @@ export function createSignIn(
     const [state, verifier] = [randomId(), randomId() + randomId()];
     const url = await authClient
       .signInUrl({ state, purpose, language, redirect_uri: authBrowser.redirectUri }, verifier)
-      .catch(refuseAsUnavailable);
+      .catch(refuseIfUnavailable(purpose));
     await commit((tx) => storedAttempt.write(tx, { state, verifier, purpose }));
 
     const redirect = await authBrowser.open(url).catch(() => {
-      throw new Refusal('signInUnavailable');
+      throw new Refusal(UNAVAILABLE[purpose]);
     });
     return redirect !== null && finish(redirect);
   };

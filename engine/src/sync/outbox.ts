@@ -18,27 +18,29 @@ export type Parcel = { kind: RecordKind } & (
   { deleted: false; rows: Stamped<RecordKind>[] } | { deleted: true; rows: Tombstone[] }
 );
 
-const SOURCES = [...RECORD_KINDS, null];
+const TABLE_KINDS = [...RECORD_KINDS, null];
 const tableNameOf = (kind: Place['kind']) => getTableName(kind ? recordTables[kind] : tombstones);
 
 export async function markAllDirty(sql: SqlDriver): Promise<void> {
-  for (const kind of SOURCES) {
+  for (const kind of TABLE_KINDS) {
     await sql.values(`UPDATE ${tableNameOf(kind)} SET dirty = 1 WHERE dirty = 0`, []);
   }
 }
 
-export async function countDirty(sql: SqlDriver): Promise<number> {
-  const counts = SOURCES.map(
-    (kind) => `(SELECT count(*) FROM ${tableNameOf(kind)} WHERE dirty = 1)`,
-  );
+async function count(sql: SqlDriver, clause: string): Promise<number> {
+  const counts = TABLE_KINDS.map((kind) => `(SELECT count(*) FROM ${tableNameOf(kind)} ${clause})`);
   const [row] = await sql.values(`SELECT ${counts.join(' + ')}`, []);
   return Number(row?.[0]);
 }
 
+export const countDirty = (sql: SqlDriver) => count(sql, 'WHERE dirty = 1');
+
+export const holdsRows = async (sql: SqlDriver) => (await count(sql, '')) > 0;
+
 /** In the order of writing, which packs better than that of the ids. */
 export async function listDirty(sql: SqlDriver): Promise<Place[]> {
   const places: Place[] = [];
-  for (const kind of SOURCES) {
+  for (const kind of TABLE_KINDS) {
     const [row] = await sql.values(
       `SELECT json_group_array(rowid ORDER BY rowid) FROM ${tableNameOf(kind)} WHERE dirty = 1`,
       [],

@@ -22,8 +22,11 @@ export function triggerSyncs(
     if (stopListening) timer = setTimeout(() => context.spawn(work()), delayMs);
   }
 
+  const isBackingOff = () => runner.activity().problem !== null && !runner.activity().isRunning;
+
   async function pushChanges() {
-    if ((await isSignedIn()) && (await countDirty(context.sql)) > 0) await runner.run();
+    if (isBackingOff() || !(await isSignedIn())) return;
+    if ((await countDirty(context.sql)) > 0) await runner.run();
   }
 
   context.onOpen(() => {
@@ -31,8 +34,11 @@ export function triggerSyncs(
     return runner.run();
   });
   context.onChange(({ records }) => {
-    const isBackingOff = runner.activity().problem !== null && !runner.activity().isRunning;
-    if (records.size > 0 && !isBackingOff) later(pushChanges, AFTER_CHANGE_MS);
+    if (records.size > 0 && !isBackingOff()) later(pushChanges, AFTER_CHANGE_MS);
+  });
+  // Timers stand still once the app has left the screen.
+  context.appState.onChange((isActive) => {
+    if (!isActive) context.spawn(pushChanges());
   });
   runner.onFailure((retryInMs) => later(runner.run, retryInMs));
   context.onBackgroundRun(runner.run);

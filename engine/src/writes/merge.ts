@@ -4,7 +4,8 @@ import type { Transaction } from './commit';
 
 /**
  * Takes valid versions that were stamped elsewhere, one per id, and keeps the newer of each. What
- * comes from a backup is `dirty`; what comes from the server is not. Returns how many it kept.
+ * comes from a backup is `dirty`; what comes from the server is not. It sets that flag on the versions
+ * that it keeps, and returns their number.
  */
 export async function mergeVersions<Kind extends RecordKind>(
   tx: Transaction,
@@ -25,7 +26,7 @@ export async function mergeVersions<Kind extends RecordKind>(
         // A version that the server turns out to have need not be sent.
         return stored.dirty && !dirty ? !isNewer(stored, candidate) : isNewer(candidate, stored);
       })
-      .map((version) => ({ ...version, dirty }));
+      .map((version) => Object.assign(version, { dirty }));
 
   const records = newer(incoming.records);
   const tombstones = newer(incoming.tombstones);

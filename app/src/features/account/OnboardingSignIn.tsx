@@ -14,7 +14,8 @@ function SignedIn() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { email, lastSyncAt } = useAccountStatus();
-  const { problem } = useSyncActivity();
+  const { problem, isRunning } = useSyncActivity();
+  const sync = useCommand(({ account }) => account.sync());
   const signOut = useCommand(({ account }) => account.signOut());
   const isLoading = lastSyncAt === null;
 
@@ -25,7 +26,10 @@ function SignedIn() {
       </Text>
       <SyncProgress />
       {isLoading && problem ? (
-        <SyncNotices />
+        <>
+          <SyncNotices />
+          <Button label={t('common.retry')} busy={isRunning} onPress={sync.mutate} />
+        </>
       ) : (
         <Button
           label={t(isLoading ? 'account.loading' : 'account.continue')}

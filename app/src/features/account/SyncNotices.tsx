@@ -1,7 +1,6 @@
 import { takenMoment, wakeMoment } from '@abt/core';
 import type { SyncActivity } from '@abt/engine';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -37,8 +36,7 @@ function Rejections({ rejected }: Pick<SyncActivity, 'rejected'>) {
 export function SyncNotices() {
   const { t } = useTranslation();
   const { mode, email } = useAccountStatus();
-  const { problem, rejected, isRunning } = useSyncActivity();
-  const sync = useCommand(({ account }) => account.sync());
+  const { problem, rejected } = useSyncActivity();
   const signIn = useSignIn();
 
   if (mode === 'expired') {
@@ -54,17 +52,7 @@ export function SyncNotices() {
   }
   return (
     <>
-      {problem && (
-        <Notice kind="attention" message={t(`account.problems.${problem}`)}>
-          <Button
-            small
-            variant="quiet"
-            label={t('common.retry')}
-            busy={isRunning}
-            onPress={sync.mutate}
-          />
-        </Notice>
-      )}
+      {problem && <Notice kind="attention" message={t(`account.problems.${problem}`)} />}
       {rejected.length > 0 && <Rejections rejected={rejected} />}
     </>
   );

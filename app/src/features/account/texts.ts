@@ -109,6 +109,7 @@ export const en = {
   },
   refusals: {
     signInUnavailable: 'Sign-in unavailable, continue locally',
+    deletionUnavailable: 'The server cannot be reached, so nothing was deleted. Try again later.',
     deletionPending: 'This has to wait until your deletion request has gone through.',
     otherAccount: 'That is not the address of this phone’s account. Nothing was deleted.',
   },
@@ -231,6 +232,8 @@ export const de: typeof en = {
   },
   refusals: {
     signInUnavailable: 'Anmeldung nicht verfügbar, mach lokal weiter',
+    deletionUnavailable:
+      'Der Server ist nicht erreichbar, deshalb wurde nichts gelöscht. Versuch es später wieder.',
     deletionPending: 'Das geht erst, wenn deine Löschanfrage erledigt ist.',
     otherAccount:
       'Das ist nicht die Adresse des Kontos auf diesem Handy. Es wurde nichts gelöscht.',
