@@ -25,7 +25,7 @@ export async function buildServer(services: Services, stream: { write: (line: st
     logController: new LogController({ disableRequestLogging: true }),
     // A request logs one line at most, so it needs no logger of its own.
     childLoggerFactory: (logger) => logger,
-    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: 4096,
     requestTimeout: 30_000,
   });

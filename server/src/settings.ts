@@ -19,7 +19,7 @@ const settingsSchema = z.object({
   MAIL_FROM: z.email({ error: 'the e-mail address that sends the codes' }).optional(),
   HOST: text('the interface to listen on').optional(),
   PORT: z.coerce.number({ error: 'the port to listen on' }).int().min(0).max(65_535),
-  TRUSTED_PROXIES: text('addresses or ranges, with commas between them').optional(),
+  TRUSTED_PROXIES: text('addresses or ranges, with commas between them').default('loopback'),
   WEB_REDIRECT_URI: secureUrl('the page that ends a sign-in in a browser build').optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -42,6 +42,7 @@ export async function limit(
 
 /** An IPv6 customer holds a whole /64. */
 export function clientOf({ ip }: { ip: string }): string {
+  if (!ipaddr.isValid(ip)) return ip;
   const address = ipaddr.process(ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }

@@ -120,6 +120,7 @@ button {
   padding: 0 14px;
   border: 1.5px solid var(--outline);
   border-radius: 14px;
+  outline-offset: -1px;
   background: none;
   color: inherit;
 }
