@@ -108,6 +108,40 @@ CREATE TABLE `user_habits` (
 	`pauses` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `health_store_cursors` (
+	`type` text PRIMARY KEY NOT NULL,
+	`token` text,
+	`earliestDate` text,
+	`readBackTo` text,
+	`passStartedAt` integer,
+	`hasUndatedDeletion` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `health_store_reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`start` integer NOT NULL,
+	`end` integer NOT NULL,
+	`steps` integer
+);
+--> statement-breakpoint
+CREATE INDEX `health_store_reports_start` ON `health_store_reports` (`type`,`start`);--> statement-breakpoint
+CREATE TABLE `health_store_samples` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`start` integer NOT NULL,
+	`json` text NOT NULL,
+	`isSkipped` integer NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);
+--> statement-breakpoint
+CREATE INDEX `health_store_samples_start` ON `health_store_samples` (`type`,`start`);--> statement-breakpoint
+CREATE INDEX `health_store_samples_skipped` ON `health_store_samples` (`isSkipped`) WHERE isSkipped = 1;--> statement-breakpoint
+CREATE TABLE `health_store_watches` (
+	`name` text PRIMARY KEY NOT NULL,
+	`lastReportAt` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `heart_rate_days` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

@@ -1,0 +1,10 @@
+import type { DateRange } from '@abt/core';
+import { useEngineQuery } from '../../data/engine';
+
+export const useStoreStatus = () =>
+  useEngineQuery(['healthStore', 'status'], ({ healthStore }) => healthStore.status());
+
+export const useHeartRateChart = (range: DateRange) =>
+  useEngineQuery(['healthStore', 'heartRate', range], ({ healthStore }) =>
+    healthStore.heartRate.chart(range),
+  );

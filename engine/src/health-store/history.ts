@@ -1,0 +1,67 @@
+import { addDays, DAY_MS, daysBetween, lastDays, sum, type CalendarDate } from '@abt/core';
+import { DAYS_PER_STEP, HEALTH_STORE, moveCursor, type Cursor } from './cursors';
+import { readDays } from './days';
+import { isDailyType } from './port';
+import { dateIn, type Run } from './run';
+import { readSamples } from './samples';
+
+// The pass through a type's history. It runs from today backwards, so Today fills first.
+
+/** Some apps delete and rewrite all day, so a deletion does not start a new pass each time. */
+const RECHECK_PAUSE_MS = 7 * DAY_MS;
+
+const readBackTo = (cursor: Cursor, today: CalendarDate) => cursor.readBackTo ?? addDays(today, 1);
+
+export const daysLeft = (cursor: Cursor, today: CalendarDate): number =>
+  cursor.earliestDate === null
+    ? 0
+    : Math.max(0, daysBetween(cursor.earliestDate, readBackTo(cursor, today)));
+
+/** From 0 to 1, or null when no history is left to read. */
+export function historyProgress(cursors: readonly Cursor[], today: CalendarDate): number | null {
+  const left = sum(cursors.map((cursor) => daysLeft(cursor, today)));
+  const all = sum(cursors.map((cursor) => daysLeft({ ...cursor, readBackTo: null }, today)));
+  return left === 0 ? null : 1 - left / all;
+}
+
+export const isRecheckDue = (run: Run, cursor: Cursor, isAskedFor: boolean): boolean =>
+  cursor.hasUndatedDeletion &&
+  (isAskedFor || run.now - (cursor.passStartedAt ?? 0) >= RECHECK_PAUSE_MS);
+
+/**
+ * Finds out how far back the store goes. It does so on every import, because neither system says
+ * when the user has allowed more history.
+ */
+export async function planHistory(run: Run, cursor: Cursor, { anew }: { anew: boolean }) {
+  const earliest = await run.store.earliest(cursor.type);
+  const earliestDate = earliest === null ? null : dateIn(run, earliest);
+  const reachesFurther =
+    earliestDate !== null && (cursor.earliestDate === null || earliestDate < cursor.earliestDate);
+  const pass = (anew || reachesFurther) && {
+    readBackTo: null,
+    passStartedAt: run.now,
+    hasUndatedDeletion: false,
+  };
+  if (!pass && earliestDate === cursor.earliestDate) return;
+  await run.commit(async (tx) => {
+    await moveCursor(tx, cursor.type, { token: cursor.token, earliestDate, ...pass });
+    tx.touchLocal(HEALTH_STORE);
+  });
+}
+
+/** Saves the next stretch together with the cursor, so an interruption loses at most one step. */
+export async function stepBack(run: Run, cursor: Cursor) {
+  const { type } = cursor;
+  const range = lastDays(
+    Math.min(DAYS_PER_STEP, daysLeft(cursor, run.today)),
+    addDays(readBackTo(cursor, run.today), -1),
+  );
+  const write = await (isDailyType(type)
+    ? readDays(run, type, range, range.from === cursor.earliestDate ? 'oldest' : 'history')
+    : readSamples(run, type, range));
+  await run.commit(async (tx) => {
+    await write(tx);
+    await moveCursor(tx, type, { readBackTo: range.from });
+    tx.touchLocal(HEALTH_STORE);
+  });
+}

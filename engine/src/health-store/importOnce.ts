@@ -1,0 +1,80 @@
+import type { Context } from '../context';
+import { takeChanges } from './changes';
+import { setToggles, storedConnection, updateConnection } from './connection';
+import { readCursors, type Cursor } from './cursors';
+import { daysLeft, isRecheckDue, planHistory, stepBack } from './history';
+import type { HealthStore, HealthType } from './port';
+import type { Run } from './run';
+import { noteWatches } from './watches';
+
+/** What a run's `commit` throws once a toggle or a wipe has called it off. */
+export class CalledOff extends Error {}
+
+interface Setting extends Pick<Context, 'db' | 'commit' | 'time' | 'appState'> {
+  store: HealthStore;
+  /** The user tapped for it. */
+  isAskedFor: boolean;
+}
+
+/** Applies revocations, and returns the types to read. None if the store cannot be read now. */
+async function readableTypes({ db, commit, appState, store }: Setting): Promise<HealthType[]> {
+  const wanted = (await readCursors(db)).map(({ type }) => type);
+  if (wanted.length === 0 || (await store.availability()) !== 'available') return [];
+  const { allowed, inBackground, history, isLocked } = await store.access(wanted);
+  if (isLocked || !(appState.isActive() || inBackground)) return [];
+
+  const revoked = wanted.filter((type) => allowed?.includes(type) === false);
+  await commit(async (tx) => {
+    await setToggles(tx, revoked, 'refused');
+    await updateConnection(tx, { inBackground, history, hasFailed: false });
+  });
+  return wanted.filter((type) => !revoked.includes(type));
+}
+
+async function catchUp(run: Run, { type, token }: Cursor, isAskedFor: boolean) {
+  const outcome = token === null ? 'expired' : await takeChanges(run, type, token);
+  const cursor = (await readCursors(run.db)).find((each) => each.type === type);
+  if (!cursor) throw new CalledOff();
+  if (outcome === 'expired') {
+    // Taken before the history is read, so that nothing written meanwhile is missed.
+    const fresh = { ...cursor, token: await run.store.startToken(type) };
+    await planHistory(run, fresh, { anew: true });
+  } else {
+    await planHistory(run, cursor, { anew: isRecheckDue(run, cursor, isAskedFor) });
+  }
+  if (outcome === 'news') await noteWatches(run, type);
+}
+
+/** Takes each type's changes, then what is left of its history. A type that fails stops no other. */
+export async function importOnce(setting: Setting): Promise<void> {
+  const { db, commit, time, store, isAskedFor } = setting;
+  const types = await readableTypes(setting);
+  if (types.length === 0) return;
+  const at = { now: time.now(), today: time.today(), timeZone: time.timeZone() };
+  const run: Run = { store, db, commit, types, ...at };
+
+  const failures = new Map<HealthType, unknown>();
+  const attempt = ({ type }: Cursor, work: Promise<void>) =>
+    work.catch((error: unknown) => {
+      if (error instanceof CalledOff) throw error;
+      failures.set(type, error);
+    });
+  const working = async () =>
+    (await readCursors(db)).filter(({ type }) => types.includes(type) && !failures.has(type));
+  const unfinished = async () =>
+    (await working()).filter((cursor) => daysLeft(cursor, run.today) > 0);
+
+  for (const cursor of await working()) await attempt(cursor, catchUp(run, cursor, isAskedFor));
+  for (let left = await unfinished(); left.length > 0; left = await unfinished()) {
+    for (const cursor of left) {
+      if (cursor.readBackTo === null) await attempt(cursor, noteWatches(run, cursor.type));
+      await attempt(cursor, stepBack(run, cursor));
+    }
+  }
+
+  if (failures.size > 0) throw [...failures.values()][0];
+  await commit(async (tx) => {
+    const { firstImportAt } = await storedConnection.read(tx.db);
+    await updateConnection(tx, { firstImportAt: firstImportAt ?? run.now, lastImportAt: tx.now });
+  });
+}

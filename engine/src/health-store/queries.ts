@@ -1,0 +1,65 @@
+import { chartSpans, SOURCES, sum, type DateRange, type HeartRateDay } from '@abt/core';
+import { and, between, count, desc, sql } from 'drizzle-orm';
+import { heartRateDays } from '../heart/tables';
+import type { Page } from '../store/page';
+import type { Db } from '../store/store';
+
+export interface HeartRateRange {
+  minBpm: number;
+  meanBpm: number;
+  maxBpm: number;
+}
+
+export interface HeartRateChart {
+  /** Earliest first. Days without a heart rate have none. */
+  columns: (HeartRateRange & { span: DateRange })[];
+  slotDays: number;
+  total: HeartRateRange;
+}
+
+const { date, source, minBpm, meanBpm, maxBpm } = heartRateDays;
+
+const RANKING = SOURCES.join();
+
+/** Of a date's rows, the one from the most trusted source counts. */
+const isCounted = sql`NOT EXISTS (SELECT 1 FROM ${heartRateDays} AS other WHERE other.date = ${date}
+  AND instr(${RANKING}, other.source) < instr(${RANKING}, ${source}))`;
+
+export const heartRatePage = (db: Db, { offset, limit }: Page): Promise<HeartRateDay[]> =>
+  db
+    .select()
+    .from(heartRateDays)
+    .where(isCounted)
+    .orderBy(desc(date))
+    .limit(limit)
+    .offset(offset)
+    .all();
+
+/** Null without any heart rate in the range. */
+export async function heartRateChart(db: Db, range: DateRange): Promise<HeartRateChart | null> {
+  const { days: slotDays, spans } = chartSpans(range);
+  const span = { from: sql<string>`span.value ->> 'from'`, to: sql<string>`span.value ->> 'to'` };
+  const columns = await db
+    .select({
+      span,
+      days: count(),
+      minBpm: sql<number>`min(${minBpm})`,
+      meanBpm: sql<number>`avg(${meanBpm})`,
+      maxBpm: sql<number>`max(${maxBpm})`,
+    })
+    .from(sql`json_each(${JSON.stringify(spans)}) AS span`)
+    .crossJoin(heartRateDays)
+    .where(and(between(date, span.from, span.to), isCounted))
+    .groupBy(sql`span.rowid`)
+    .orderBy(sql`span.rowid`);
+  if (columns.length === 0) return null;
+
+  const total = {
+    minBpm: Math.min(...columns.map((column) => column.minBpm)),
+    meanBpm:
+      sum(columns.map((column) => column.meanBpm * column.days)) /
+      sum(columns.map((column) => column.days)),
+    maxBpm: Math.max(...columns.map((column) => column.maxBpm)),
+  };
+  return { columns, slotDays, total };
+}
