@@ -5,7 +5,7 @@ import type { Link } from '../link';
 import type { Advert } from '../port';
 
 /** A user slot on a scale, and the code that opens it. */
-export interface ScaleConsent {
+interface ScaleConsent {
   slot: number;
   code: number;
 }
@@ -49,7 +49,7 @@ export interface DriverSession {
 }
 
 /** What to ask before pairing: which of these slots is the user's, or whether they have a code. */
-export type UserQuestion = { ask: 'slot'; slots: number[] } | { ask: 'consent' };
+type UserQuestion = { ask: 'slot'; slots: number[] } | { ask: 'consent' };
 
 export type DriverId =
   'bloodPressure' | 'standardScale' | 'miScaleV1' | 'miScaleV2' | 'colmiRing' | 'pineTime';

@@ -1,0 +1,122 @@
+import {
+  bluetoothPanel,
+  deviceCard,
+  measurePressure,
+  operateDevice,
+  pairCuff,
+  pairDevice,
+} from './support/devices';
+import { adoptHabit, expectHabit } from './support/habits';
+import { deliveredNotifications } from './support/reminders';
+import { expect, test } from './support/test';
+
+test(
+  '6: a tracker’s 8,200 steps check "Walk 8,000 steps"',
+  { tag: '@acceptance' },
+  async ({ phone }) => {
+    await phone.onboard();
+    await adoptHabit(phone, 'Walk 8,000 steps');
+    await expectHabit(phone, 'Walk 8,000 steps', { checked: false, streak: 0 });
+
+    await operateDevice(phone, 'ring', 'Walk', { Steps: 8200 });
+    await pairDevice(phone, 'Colmi R02 5A1C', 'Pair');
+
+    await phone.tab('Today');
+    await expectHabit(phone, 'Walk 8,000 steps', { checked: true, streak: 1 });
+  },
+);
+
+test(
+  '7: without permission, "Add device" explains and does not scan',
+  { tag: '@acceptance' },
+  async ({ phone }) => {
+    await phone.onboard();
+    await bluetoothPanel(phone).getByLabel('Bluetooth is allowed').uncheck();
+
+    await phone.tab('Devices');
+    await phone.tap('Add device');
+
+    await expect(phone.text('Bluetooth is not allowed')).toBeVisible();
+    await phone.tap('Open settings');
+    await expect(phone.panel).toContainText('Open the phone’s settings');
+    await expect(bluetoothPanel(phone)).toContainText('Scans: 0');
+
+    await bluetoothPanel(phone).getByLabel('Bluetooth is allowed').check();
+    await expect(bluetoothPanel(phone)).toContainText('Scans: 1');
+  },
+);
+
+test('a critical reading in the background notifies, and warns on opening', async ({ phone }) => {
+  await phone.onboard();
+  await pairCuff(phone);
+  const isAway = phone.panel.getByLabel('App is in the background');
+
+  await isAway.check();
+  await measurePressure(phone, { user: 2, systolic: 200, diastolic: 110 });
+  await measurePressure(phone, { systolic: 185, diastolic: 95 });
+  await expect(deliveredNotifications(phone)).toHaveText([/A reading needs your attention/]);
+
+  await phone.page.reload();
+  await phone.tap('I have read this');
+  await expect(phone.row('Heart')).toContainText('185/95');
+});
+
+test('doubtful readings count only once the user has decided', async ({ phone }) => {
+  await phone.onboard();
+  await pairDevice(phone, 'Xiaomi Mi Scale');
+  await pairDevice(phone, 'Basic BPM');
+  await phone.tab('Today');
+
+  await operateDevice(phone, 'miScaleV1', 'Step on', { kg: 100 });
+  await expect(phone.row('Body')).toContainText('100.0');
+  await operateDevice(phone, 'miScaleV1', 'Step on', { kg: 62 });
+  await expect(phone.text('Is 62.0 kg yours?').first()).toBeVisible();
+  await phone.tap('Not mine');
+  await expect(phone.row('Body')).toContainText('100.0');
+
+  await operateDevice(phone, 'basicCuff', 'New batteries (resets the clock)');
+  await bluetoothPanel(phone).getByLabel('In range').uncheck();
+  await operateDevice(phone, 'basicCuff', 'Take a reading', { Systolic: 190 });
+  await operateDevice(phone, 'basicCuff', 'Take a reading', { Systolic: 118 });
+  await bluetoothPanel(phone).getByLabel('In range').check();
+  await phone.tap('I have read this');
+  await expect(phone.row('Heart')).toContainText('118/79');
+
+  await phone.operate('+1 hour');
+  await operateDevice(phone, 'miScaleV1', 'Step on', { kg: 93 });
+  await phone.tap('Review');
+  await phone.tap('Mine');
+  await phone.tap('Set time');
+  await phone.tap('Save');
+  await phone.tap('Done');
+  await expect(phone.row('Body')).toContainText('93.0');
+  await expect(phone.row('Heart')).toContainText('190/79');
+});
+
+test('a device goes out of reach, comes back and is forgotten', async ({ phone }) => {
+  await phone.onboard();
+  await pairDevice(phone, 'BF720', 'Create a new user');
+  const card = deviceCard(phone, 'BF720');
+  const controls = bluetoothPanel(phone);
+  await expect(card).toContainText('Battery 86%');
+
+  await controls.getByLabel('Bluetooth is on').uncheck();
+  await expect(phone.text('Bluetooth is off')).toBeVisible();
+  await controls.getByLabel('Bluetooth is on').check();
+
+  await phone.page.clock.install();
+  await operateDevice(phone, 'analysingScale', 'Drain the battery');
+  await controls.getByLabel('In range').uncheck();
+  await phone.tap('Sync now');
+  await expect(card).toContainText('Syncing');
+  await phone.page.clock.fastForward(20_000);
+  await expect(card).toContainText('Unreachable');
+  await controls.getByLabel('In range').check();
+  await phone.tap('Try again');
+  await expect(card).toContainText('Battery low, 9%');
+
+  await phone.open('BF720');
+  await phone.tap('Forget this device');
+  await phone.tap('Forget');
+  await expect(phone.heading('Readings without typing')).toBeVisible();
+});
