@@ -14,7 +14,7 @@ export const bodyMeasurements = sqliteTable(
     waterPct: real(),
   },
   (table) => [
-    index('body_measurements_time').on(table.takenAt, table.source),
+    index('body_measurements_time').on(table.takenAt, table.updatedAt, table.source),
     index('body_measurements_date').on(table.date, table.takenAt),
     // The latest fat value may lie behind years of plain weights.
     ...COMPOSITION_MEASURES.map((measure) =>
