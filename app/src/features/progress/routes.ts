@@ -1,1 +1,3 @@
-export const progressRoutes = {};
+import { WeeklyReviewScreen } from './WeeklyReviewScreen';
+
+export const progressRoutes = { WeeklyReview: WeeklyReviewScreen };

@@ -1,0 +1,79 @@
+import { REVIEW_TOPICS } from '@abt/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useDeferredValue, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../data/useCommand';
+import { useFormat } from '../../i18n/useFormat';
+import { IconButton } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { REVIEW_LOOK } from './looks';
+import { useOfferedWeek, useWeeklyReview } from './queries';
+import { StepCard } from './StepCard';
+import { TopicRow } from './TopicRow';
+import { WeekSummary } from './WeekSummary';
+
+function useClosedOffer() {
+  const isOffered = useOfferedWeek() !== null;
+  const { mutate: closeOffer } = useCommand(({ progress }) => progress.closeOffer());
+  useEffect(() => {
+    if (isOffered) closeOffer();
+  }, [isOffered, closeOffer]);
+}
+
+export function WeeklyReviewScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [chosen, choose] = useState(0);
+  const weeksBack = useDeferredValue(chosen);
+  const { week, hasEarlier, comparisons, highlight, step, isStepAccepted } =
+    useWeeklyReview(weeksBack);
+  useClosedOffer();
+
+  return (
+    <Screen title={t('progress.title')}>
+      <Row justify="space-between">
+        <IconButton
+          glyph={ChevronLeft}
+          label={t('entries.earlier')}
+          disabled={!hasEarlier}
+          onPress={() => choose(weeksBack + 1)}
+        />
+        <Text aria-live="polite" variant="label" align="center">
+          {format.range(week)}
+        </Text>
+        <IconButton
+          glyph={ChevronRight}
+          label={t('entries.later')}
+          disabled={weeksBack === 0}
+          onPress={() => choose(weeksBack - 1)}
+        />
+      </Row>
+      {highlight ? (
+        <>
+          <WeekSummary comparisons={comparisons} highlight={highlight} />
+          <List>
+            {REVIEW_TOPICS.map((topic) => (
+              <TopicRow key={topic} topic={topic} comparisons={comparisons} />
+            ))}
+          </List>
+          {(step || weeksBack === 0) && <StepCard step={step} isAccepted={isStepAccepted} />}
+          <Text variant="note" color="muted" style={{ margin: space.xs }}>
+            {`${t('progress.method')} ${t('progress.whereToFind')}`}
+          </Text>
+        </>
+      ) : (
+        <EmptyState
+          {...REVIEW_LOOK}
+          title={t('progress.emptyTitle')}
+          message={t('progress.emptyMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
