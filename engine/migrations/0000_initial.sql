@@ -32,7 +32,7 @@ CREATE TABLE `body_measurements` (
 	`waterPct` real
 );
 --> statement-breakpoint
-CREATE INDEX `body_measurements_time` ON `body_measurements` (`takenAt`,`source`);--> statement-breakpoint
+CREATE INDEX `body_measurements_time` ON `body_measurements` (`takenAt`,`updatedAt`,`source`);--> statement-breakpoint
 CREATE INDEX `body_measurements_date` ON `body_measurements` (`date`,`takenAt`);--> statement-breakpoint
 CREATE INDEX `body_measurements_fatPct` ON `body_measurements` (`date`,`takenAt`) WHERE fatPct IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `body_measurements_musclePct` ON `body_measurements` (`date`,`takenAt`) WHERE musclePct IS NOT NULL;--> statement-breakpoint
