@@ -1,5 +1,5 @@
 import { isNewer, type RecordKind, type Tombstone, type Versions } from '@abt/core';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Column } from 'drizzle-orm';
 import type { Queries } from '../database/connect';
 import { recordTables, tombstones } from './tables';
 
@@ -8,7 +8,7 @@ export type VersionTable = (typeof recordTables)[RecordKind] | typeof tombstones
 /** The columns that phones see, by their names in a record. */
 export function syncedColumns(table: VersionTable) {
   const { userId, revision, ...columns } = getTableColumns(table);
-  return Object.entries(columns);
+  return Object.entries<Column>(columns);
 }
 
 /** PostgreSQL's text holds no NUL and no half of a surrogate pair. They become U+FFFD. */
