@@ -58,9 +58,9 @@ function compare(
   return { ...evidence, change: value > usual ? 'higher' : 'lower' };
 }
 
-/** The t that chance exceeds one time in a hundred, in either direction (Cornish-Fisher). */
+/** The t that chance exceeds one time in fifty, in either direction (Cornish-Fisher). */
 function criticalT(degreesOfFreedom: number): number {
-  const z = 2.576;
+  const z = 2.326;
   return z + (z ** 3 + z) / (4 * degreesOfFreedom);
 }
 
