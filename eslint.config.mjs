@@ -3,7 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**', '*.config.ts'];
 const ON_THE_PHONE = ['core/src/**', 'engine/src/**', 'app/src/**', 'app/index.ts'];
 
 // Node and the browser have all of these, so no test would notice.

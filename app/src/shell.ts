@@ -19,6 +19,8 @@ export interface Shell {
   openSettings: () => Promise<unknown>;
   /** Offers an HTML document as an A4 PDF through the share sheet. */
   sharePdf: (document: { html: string; fileName: string }) => Promise<unknown>;
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake: () => () => void;
   hideSplash: () => void;
 }
 

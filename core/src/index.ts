@@ -3,6 +3,7 @@ export * from './body';
 export * from './companion';
 export * from './devices';
 export * from './habits';
+export * from './health-store';
 export * from './heart';
 export * from './measuring-week';
 export * from './numbers';

@@ -13,6 +13,7 @@ import { createPreferences } from './preferences';
 import { createProfile } from './profile';
 import { createProgress } from './progress';
 import { createReminders } from './reminders';
+import { createReport } from './report';
 import { createSleep } from './sleep';
 import { createTransfer } from './transfer';
 import { ingest, type Drafts } from './writes/ingest';
@@ -32,6 +33,7 @@ export async function createEngine(ports: Ports) {
     habits: createHabits(context),
     measuringWeek: createMeasuringWeek(context),
     progress: createProgress(context),
+    report: createReport(context),
     devices: createDevices(context, ports),
     healthStore: createHealthStore(context, ports),
     transfer: createTransfer(context, ports),

@@ -22,5 +22,6 @@ export * from './preferences';
 export * from './profile';
 export * from './progress';
 export * from './reminders';
+export * from './report';
 export * from './sleep';
 export * from './transfer';

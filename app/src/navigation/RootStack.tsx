@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use } from 'react';
 import { ProfileContext } from '../data/profile';
-import { accountRoutes } from '../features/account/routes';
 import { activityRoutes } from '../features/activity/routes';
 import { bodyRoutes } from '../features/body/routes';
 import { companionRoutes } from '../features/companion/routes';
@@ -35,7 +34,6 @@ export const RootStack = createNativeStackNavigator({
       if: useIsOnboarded,
       screens: {
         Tabs,
-        ...accountRoutes,
         ...activityRoutes,
         ...bodyRoutes,
         ...companionRoutes,

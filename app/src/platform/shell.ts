@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { openBrowserAsync } from 'expo-web-browser';
@@ -22,5 +23,9 @@ export const shell: Shell = {
   dial: (phoneNumber) => Linking.openURL(`tel:${phoneNumber}`),
   openSettings: () => Linking.openSettings(),
   sharePdf,
+  keepAwake() {
+    void activateKeepAwakeAsync();
+    return () => void deactivateKeepAwake();
+  },
   hideSplash: SplashScreen.hide,
 };

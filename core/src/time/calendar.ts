@@ -7,7 +7,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 /** `YYYY-MM-DD`. It names a day in no particular zone, and sorts as text. */
 export type CalendarDate = string;
-export const calendarDateSchema = z.iso.date();
+export const calendarDateSchema = z.iso.date().regex(/^(19|2)/);
 
 /** Both ends are included. */
 export interface DateRange {

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, type CalendarDate } from './calendar';
-import type { Instant, Moment, TimeOfDay } from './moment';
+import { localDate, localTime, type Instant, type Moment, type TimeOfDay } from './moment';
 
 /** Reads numeric fields in a fixed locale: the only part of Intl's zones that Hermes gets right. */
 function createOffsetLookup(timeZone: string) {
@@ -61,3 +61,15 @@ export function momentOfWallClock(wallClockMs: number, timeZone: string): Moment
 
 export const momentOn = (date: CalendarDate, time: TimeOfDay, timeZone: string): Moment =>
   momentOfWallClock(Date.parse(`${date}T${time}Z`), timeZone);
+
+/** An untouched time keeps its seconds, and one from another zone is corrected on that zone's clock. */
+export function correctedMoment(
+  recorded: Moment,
+  { date, time }: { date: CalendarDate; time: TimeOfDay },
+  timeZone: string,
+): Moment {
+  if (date === localDate(recorded) && time === localTime(recorded)) return recorded;
+  const { at, offsetMin } = recorded;
+  if (momentAt(at, timeZone).offsetMin === offsetMin) return momentOn(date, time, timeZone);
+  return { at: Date.parse(`${date}T${time}Z`) - offsetMin * MINUTE_MS, offsetMin };
+}

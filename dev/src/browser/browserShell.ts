@@ -18,6 +18,10 @@ export function createBrowserShell() {
     dial: (phoneNumber) => tell(`Dial ${phoneNumber}`),
     openSettings: () => tell('Open the phone’s settings'),
     sharePdf: printDocument,
+    keepAwake() {
+      void tell('Keep the screen on');
+      return () => void tell('Let the screen sleep');
+    },
     hideSplash: () => void tell('Hide the splash screen'),
   };
   return { shell, onShellRequest: listeners.add };

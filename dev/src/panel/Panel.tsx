@@ -14,6 +14,7 @@ export function Panel({ phone, starting, onShellRequest }: BrowserPhone) {
   useEffect(() => onShellRequest(setShellRequest), [onShellRequest]);
 
   async function reset() {
+    await engine.account.withdrawDeletion();
     await engine.wipe();
     localStorage.clear();
     location.reload();

@@ -7,6 +7,8 @@ import { localValues } from './tables';
 /** A setting or a piece of state that belongs to this phone and never syncs. */
 export function localValue<T>(key: string, schema: z.ZodType<T>, initial: NoInfer<T>) {
   return {
+    key,
+    schema,
     async read(db: Db): Promise<T> {
       const [row] = await db.select().from(localValues).where(eq(localValues.key, key));
       return row ? schema.parse(row.value) : initial;

@@ -23,7 +23,7 @@ export type StoredTombstone = Tombstone & { dirty: boolean };
 const WITH_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
 const idsOf = (rows: readonly { id: string }[]) => JSON.stringify(rows.map(({ id }) => id));
 
-function datesOf(record: Fields<RecordKind> | undefined): CalendarDate[] {
+export function datesOf(record: Fields<RecordKind> | undefined): CalendarDate[] {
   if (!record) return [];
   if ('takenAt' in record) return [localDate(takenMoment(record))];
   if ('endOffsetMin' in record) return [wakeDate(record)];

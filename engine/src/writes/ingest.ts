@@ -32,7 +32,10 @@ const CIRCUMSTANCES = new Set([
   'deviceId',
 ]);
 
-function isPossible(tx: Transaction, draft: Fields<MeasurementKind>): boolean {
+export function isPossible(
+  tx: Pick<Transaction, 'now' | 'today'>,
+  draft: Fields<MeasurementKind>,
+): boolean {
   if ('date' in draft) return draft.date <= tx.today;
   return !isInFuture('end' in draft ? draft.end : draft.takenAt, tx.now);
 }
@@ -88,10 +91,10 @@ export async function planIngest<Kind extends MeasurementKind>(
 
   async function apply() {
     await versions.put(rows);
-    const added: Fields<MeasurementKind>[] = rows.filter(({ id }) => !versions.live.has(id));
+    const written: Fields<MeasurementKind>[] = rows;
     await queueWarnings(
       tx,
-      added.filter((record) => 'systolic' in record),
+      written.filter((record) => 'systolic' in record),
     );
     return outcome;
   }

@@ -20,7 +20,8 @@ export function useJoy(state: CompanionState, isInSight: boolean) {
     if (hops > 0) setJoy({ hops });
   }
   useEffect(() => {
-    if (joy) shell.haptic(joy.hops > 1 ? 'success' : 'tap');
+    // A check has given its own haptic already.
+    if (joy && joy.hops > 1) shell.haptic('success');
   }, [joy, shell]);
   return joy;
 }

@@ -17,7 +17,7 @@ const PAGE_SIZE = 100;
 
 /** `header` stays above the rows, as a table's does. */
 export function EntriesScreen<Entry extends { id: string }>({
-  list: { subject, read, Row },
+  list: { subject, name, read, Row },
   header,
 }: {
   list: EntryList<Entry>;
@@ -27,7 +27,7 @@ export function EntriesScreen<Entry extends { id: string }>({
   const engine = useEngine();
   const insets = useSafeAreaInsets();
   const { data, hasNextPage, fetchNextPage } = useSuspenseInfiniteQuery({
-    queryKey: [subject, 'allEntries'],
+    queryKey: [subject, name, 'allEntries'],
     queryFn: ({ pageParam: offset }) => read(engine, { offset, limit: PAGE_SIZE }),
     initialPageParam: 0,
     getNextPageParam: (page, _, offset) => (page.length < PAGE_SIZE ? null : offset + PAGE_SIZE),

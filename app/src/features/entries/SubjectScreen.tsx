@@ -10,16 +10,29 @@ interface Props extends PropsWithChildren {
   title: string;
   addLabel: string;
   addSheet: ReactElement;
+  actions?: ReactElement;
   onShowEntries: () => void;
 }
 
-export function SubjectScreen({ title, addLabel, addSheet, onShowEntries, children }: Props) {
+export function SubjectScreen({
+  title,
+  addLabel,
+  addSheet,
+  actions,
+  onShowEntries,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   return (
     <Screen
       title={title}
-      actions={<IconButton glyph={Table} label={t('entries.all')} onPress={onShowEntries} />}
+      actions={
+        <>
+          {actions}
+          <IconButton glyph={Table} label={t('entries.all')} onPress={onShowEntries} />
+        </>
+      }
       footer={<Button glyph={Plus} label={addLabel} onPress={() => openSheet(addSheet)} />}
     >
       {children}

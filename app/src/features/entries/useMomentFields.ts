@@ -1,14 +1,4 @@
-import {
-  isInFuture,
-  localDate,
-  localTime,
-  MINUTE_MS,
-  momentAt,
-  momentOn,
-  type CalendarDate,
-  type Moment,
-  type TimeOfDay,
-} from '@abt/core';
+import { correctedMoment, isInFuture, localDate, localTime, type Moment } from '@abt/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -23,18 +13,9 @@ export function useMomentFields(recorded: Moment | undefined) {
   const [initial] = useState(() => recorded ?? engine.time.moment());
   const defaults = { date: localDate(initial), time: localTime(initial) };
 
-  function momentOf({ date, time }: { date: CalendarDate; time: TimeOfDay }): Moment {
-    if (date === defaults.date && time === defaults.time) return initial;
-    const zone = engine.time.timeZone();
-    const { at, offsetMin } = initial;
-    if (momentAt(at, zone).offsetMin === offsetMin) return momentOn(date, time, zone);
-    // The record was taken in another zone, and its time is corrected on that zone's clock.
-    return { at: Date.parse(`${date}T${time}Z`) - offsetMin * MINUTE_MS, offsetMin };
-  }
-
   const schema = z
     .object({ date: z.string(), time: fields.time })
-    .transform(momentOf)
+    .transform((typed) => correctedMoment(initial, typed, engine.time.timeZone()))
     .refine(({ at }) => !isInFuture(at, engine.time.now()), {
       error: t('common.refusals.inFuture'),
       path: ['time'],

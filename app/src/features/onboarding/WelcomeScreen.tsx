@@ -34,13 +34,12 @@ export function WelcomeScreen() {
         />
       }
       footer={
-        <>
+        <OnboardingSignIn>
           <Button
             label={t('onboarding.useLocally')}
             onPress={() => navigation.navigate('AboutYou')}
           />
-          <OnboardingSignIn />
-        </>
+        </OnboardingSignIn>
       }
     >
       <Stack gap="lg" justify="center" style={{ flexGrow: 1 }}>

@@ -18,6 +18,7 @@ import { TodayTip } from '../habits/TodayTip';
 import { HeartTile } from '../heart/HeartTile';
 import { TodaySitting } from '../measuring-week/TodaySitting';
 import { WeeklyReviewCard } from '../progress/WeeklyReviewCard';
+import { HeldUpAlarmNotice } from '../reminders/HeldUpAlarmNotice';
 import { SleepTile } from '../sleep/SleepTile';
 import { BackupNudge } from '../transfer/BackupNudge';
 import { AddSheet } from './AddSheet';
@@ -47,6 +48,7 @@ export function TodayScreen() {
         <CompanionCard />
       </Touchable>
       <HeldReadingsNotice />
+      <HeldUpAlarmNotice />
       <TodaySitting />
       <Columns>
         <ActivityTile />

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useFailureText } from '../../data/useFailureText';
 
@@ -16,6 +16,16 @@ export function useSubmit<Values extends FieldValues, Parsed>(
   const failureText = useFailureText();
   const [failure, setFailure] = useState<string | null>(null);
   const isTaken = useRef(false);
+  const wasTried = useRef(false);
+
+  // An error about two fields must also go when the other one is corrected.
+  useEffect(
+    () =>
+      form.watch(() => {
+        if (wasTried.current) void form.trigger();
+      }).unsubscribe,
+    [form],
+  );
 
   const wasChanged = (...names: FieldPath<Values>[]) =>
     names.some(
@@ -36,6 +46,7 @@ export function useSubmit<Values extends FieldValues, Parsed>(
   }
 
   function submit() {
+    wasTried.current = true;
     setFailure(null);
     void form.handleSubmit(save)();
   }

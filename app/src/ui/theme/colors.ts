@@ -24,6 +24,7 @@ const light = {
 
   belowGoal: '#8CC7A8',
   deepSleep: '#5B50C8',
+  plainSleep: '#8E86D9',
   lightSleep: '#B4AEE8',
   awake: '#F3B46E',
 
@@ -55,6 +56,7 @@ const dark: typeof light = {
 
   belowGoal: '#41795E',
   deepSleep: '#ABA3FF',
+  plainSleep: '#8A84CE',
   lightSleep: '#67659C',
 };
 
