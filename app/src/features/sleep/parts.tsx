@@ -13,7 +13,8 @@ export function usePartColors(): Record<SleepPart, string> {
   return {
     deep: colors.deepSleep,
     light: colors.lightSleep,
-    plain: tones.grey.mark,
+    // Seven tenths opaque, which lies between deep and light in both themes.
+    plain: `${colors.deepSleep}B3`,
     naps: tones.blue.mark,
     awake: colors.awake,
   };
