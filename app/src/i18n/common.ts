@@ -39,6 +39,8 @@ export const en = {
     discardTitle: 'Discard what you typed?',
     discardMessage: 'It has not been saved yet.',
     discard: 'Discard',
+    confirmWord: 'DELETE',
+    confirmPrompt: 'Type {{word}} to confirm',
     keepEditing: 'Keep editing',
   },
   unit: {
@@ -101,6 +103,8 @@ export const de: typeof en = {
     discardTitle: 'Eingabe verwerfen?',
     discardMessage: 'Sie ist noch nicht gespeichert.',
     discard: 'Verwerfen',
+    confirmWord: 'LÖSCHEN',
+    confirmPrompt: 'Tippe zur Bestätigung {{word}}',
     keepEditing: 'Weiter bearbeiten',
   },
   unit: { ...en.unit, bpm: '/min' },

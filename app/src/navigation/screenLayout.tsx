@@ -1,9 +1,19 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { Boundary } from '../ui/Boundary';
+import { Layer } from '../ui/overlay/Layer';
 import { Screen } from '../ui/Screen';
 
-export const screenLayout = ({ children }: { children: ReactElement }) => (
-  <Boundary frame={(title, failure) => <Screen title={title}>{failure}</Screen>}>
-    {children}
-  </Boundary>
+function ScreenLayout({ children }: PropsWithChildren) {
+  return (
+    <Layer covered={!useIsFocused()}>
+      <Boundary frame={(title, failure) => <Screen title={title}>{failure}</Screen>}>
+        {children}
+      </Boundary>
+    </Layer>
+  );
+}
+
+export const screenLayout = ({ children }: PropsWithChildren) => (
+  <ScreenLayout>{children}</ScreenLayout>
 );

@@ -5,12 +5,10 @@ import { useProfile } from '../../data/profile';
 import { useFormat } from '../../i18n/useFormat';
 import { Columns } from '../../ui/Stack';
 import { StatCard } from '../entries/StatCard';
-import { useStepsFormat } from './useStepsFormat';
 
 export function ActivityTotals({ days, isOneDay }: { days: WalkedDay[]; isOneDay: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const steps = useStepsFormat();
   const { stepGoal } = useProfile();
   const total = (measure: 'steps' | 'distanceM' | 'kcal') => sum(days.map((day) => day[measure]));
   const goalDays = days.filter((day) => day.steps >= stepGoal).length;
@@ -27,7 +25,10 @@ export function ActivityTotals({ days, isOneDay }: { days: WalkedDay[]; isOneDay
       </Columns>
       {!isOneDay && (
         <Columns>
-          <StatCard label={t('activity.total')} amounts={steps.amount(total('steps'))} />
+          <StatCard
+            label={t('activity.total')}
+            amounts={{ value: format.number(total('steps')) }}
+          />
           <StatCard
             label={t('activity.goalDays')}
             amounts={{

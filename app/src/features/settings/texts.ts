@@ -15,8 +15,6 @@ export const en = {
     title: 'Delete all local data',
     message:
       'This removes your profile and all entries, habits, alarms and paired devices from this phone. It cannot be undone.',
-    word: 'DELETE',
-    prompt: 'Type {{word}} to confirm',
     confirm: 'Delete everything',
   },
   about: {
@@ -55,8 +53,6 @@ export const de: typeof en = {
     title: 'Alle lokalen Daten löschen',
     message:
       'Dein Profil und alle Einträge, Gewohnheiten, Wecker und gekoppelten Geräte werden von diesem Handy entfernt. Das lässt sich nicht rückgängig machen.',
-    word: 'LÖSCHEN',
-    prompt: 'Tippe zur Bestätigung {{word}}',
     confirm: 'Alles löschen',
   },
   about: {

@@ -15,8 +15,8 @@ interface Props extends PropsWithChildren {
 /** For a deletion that cannot be undone. Its children say what will be lost. */
 export function TypedConfirmSheet({ title, confirmLabel, onConfirm, children }: Props) {
   const { t } = useTranslation();
-  const word = t('settings.wipe.word');
-  const prompt = t('settings.wipe.prompt', { word });
+  const word = t('common.form.confirmWord');
+  const prompt = t('common.form.confirmPrompt', { word });
   const form = useForm({
     resolver: zodResolver(
       z.object({
