@@ -1,5 +1,5 @@
-import { addDays, type CalendarDate } from '../time/calendar';
-import { localDate, localTime, type Moment, type TimeOfDay } from '../time/moment';
+import { addDays, MINUTE_MS, type CalendarDate } from '../time/calendar';
+import { localDate, localTime, type Instant, type Moment, type TimeOfDay } from '../time/moment';
 
 export const DAY_PARTS = ['morning', 'evening'] as const;
 export type DayPart = (typeof DAY_PARTS)[number];
@@ -13,7 +13,16 @@ export const SITTING_HOURS = {
 export const READINGS_PER_SITTING = 2;
 
 /** The rest before a sitting's first reading, and the pause before its second. */
-export const restMinutes = (readingsTaken: number): number => (readingsTaken === 0 ? 5 : 1);
+export const WAIT_MINUTES = { rest: 5, pause: 1 };
+
+const STILL_SEATED_MS = 15 * MINUTE_MS;
+
+/** Whoever comes back much later for the second reading has to rest again. */
+export const waitBefore = (
+  previous: Instant | undefined,
+  now: Instant,
+): keyof typeof WAIT_MINUTES =>
+  previous !== undefined && now - previous <= STILL_SEATED_MS ? 'pause' : 'rest';
 
 /** Null in the afternoon, between the two sittings. */
 function dayPartAt(time: TimeOfDay): DayPart | null {
@@ -29,10 +38,10 @@ export function sittingAt(moment: Moment): { date: CalendarDate; part: DayPart |
   return { date: addDays(localDate(moment), isPastMidnight ? -1 : 0), part: dayPartAt(time) };
 }
 
-/** A reminder comes within its sitting's hours and on its date, so never after midnight. */
+/** A reminder comes on its sitting's date, and early enough for the rest and both readings. */
 export const REMINDER_HOURS = {
-  morning: SITTING_HOURS.morning,
-  evening: { ...SITTING_HOURS.evening, to: '23:59' },
+  morning: { ...SITTING_HOURS.morning, to: '11:30' },
+  evening: { ...SITTING_HOURS.evening, to: '23:30' },
 };
 
 export const suitsSitting = (part: DayPart, time: TimeOfDay): boolean =>

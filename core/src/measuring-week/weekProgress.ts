@@ -21,6 +21,8 @@ export interface Sitting {
 export interface WeekProgress {
   week: MeasuringWeek;
   sittings: Sitting[];
+  /** The sitting whose hours are running, done or not. */
+  current: Sitting | null;
   /** The sitting that is due, or else the next to come. Null once the week is over. */
   next: Sitting | null;
   /** All of the week's readings, in a sitting or not, earliest first. */
@@ -62,5 +64,6 @@ export function weekProgress(
       return { date, day: index + 1, part, time: week[`${part}Time`], readings: taken, state };
     }),
   );
-  return { week, sittings, next: sittings.find(isStillDue) ?? null, readings };
+  const current = sittings.find((sitting) => keyOf(sitting) === present) ?? null;
+  return { week, sittings, current, next: sittings.find(isStillDue) ?? null, readings };
 }

@@ -1,4 +1,4 @@
-import { compareWithHomeLimit, stillNeeded, type HomeVerdict } from '../heart/homeLimit';
+import { compareWithHomeLimit, type HomeVerdict } from '../heart/homeLimit';
 import type { PressureReading } from '../heart/pressureReading';
 import { meanPressure, summarisePressure, type MeanPressure } from '../heart/pressureSummary';
 import { takenMoment } from '../records/origin';
@@ -16,9 +16,8 @@ export interface PressureResult {
   /** By the reading's id. */
   leftOut: Map<string, Exclusion>;
   means: Record<'overall' | DayPart, MeanPressure | null>;
-  /** Null until `needed` is down to nothing. */
+  /** Null with too few readings or days. */
   verdict: HomeVerdict | null;
-  needed: { readings: number; days: number };
 }
 
 /** Outside a measuring week, every reading counts. */
@@ -34,7 +33,6 @@ export function periodResult(counted: PressureReading[]): PressureResult {
     leftOut: new Map(),
     means: { overall, morning: meanOf('morning'), evening: meanOf('evening') },
     verdict: overall && compareWithHomeLimit(overall, days),
-    needed: stillNeeded({ readings: counted.length, days }),
   };
 }
 

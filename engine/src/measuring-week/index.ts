@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import type { Transaction } from '../writes/commit';
 import { deleteRecords, deleteWithUndo, requireRecord, saveRecords } from '../writes/edit';
-import { allWeeks, findWeek, latestWeek } from './queries';
+import { earlierWeeks, findWeek, latestWeek } from './queries';
 
 async function saveWithTimes(tx: Transaction, week: MeasuringWeek) {
   if (!DAY_PARTS.every((part) => suitsSitting(part, week[`${part}Time`]))) {
@@ -25,7 +25,7 @@ export function createMeasuringWeek({ db, commit, time }: Context) {
   return {
     latest: () => latestWeek(db, time.moment()),
     find: (id: string) => findWeek(db, id, time.moment()),
-    all: () => allWeeks(db, time.moment()),
+    earlier: () => earlierWeeks(db, time.moment()),
 
     start: (plan: SittingTimes & { startDate: CalendarDate }) =>
       commit(async (tx) => {

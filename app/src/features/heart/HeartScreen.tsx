@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
 import { LatestEntries } from '../entries/LatestEntries';
 import { PeriodCard } from '../entries/PeriodCard';
 import { SUBJECTS } from '../entries/subjects';
 import { SubjectScreen } from '../entries/SubjectScreen';
 import { usePeriod } from '../entries/usePeriod';
 import { HeartRateCard } from '../health-store/HeartRateCard';
+import { MeasuringWeekRow } from '../measuring-week/MeasuringWeekRow';
+import { ReportRow } from '../report/ReportRow';
 import { CategoryShares } from './Categories';
 import { PressureBars } from './PressureBars';
 import { pressureEntries } from './PressureEntries';
@@ -42,6 +45,10 @@ export function HeartScreen() {
           <PressureBars chart={chart} range={period.range} />
         </PeriodCard>
       )}
+      <List>
+        <MeasuringWeekRow />
+        {firstDate !== null && <ReportRow scope={period.range} />}
+      </List>
       <PulseCard chart={chart} range={period.range} />
       <HeartRateCard range={period.range} />
       <CategoryShares summary={chart.total} />

@@ -49,10 +49,12 @@ function CriticalReading({ reading, reason, readingIds }: Warning) {
 
 function CallCard({ reason }: Pick<Warning, 'reason'>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { number, label, dial } = useEmergencyCall();
+  // Large text would push the button off the screen.
+  const flexDirection = isLargeText ? 'column-reverse' : 'column';
   return (
-    <Card gap="md" style={{ backgroundColor: colors.onCritical }}>
+    <Card gap="md" style={{ backgroundColor: colors.onCritical, flexDirection }}>
       <Stack gap="xs">
         <Text variant="subheading" color="inkOnWhite">
           {t('heart.warning.callIf', { number })}

@@ -1,3 +1,11 @@
-import type { Shell } from '../../shell';
+import * as fileSystem from 'expo-file-system';
+import * as print from 'expo-print';
+import * as sharing from 'expo-sharing';
+import { createPdfSharing } from './pdfSharing';
 
-export const sharePdf: Shell['sharePdf'] = () => Promise.reject(new Error('No printer'));
+const { sharePdf, removePdfs } = createPdfSharing({ print, sharing, fileSystem });
+
+// A file that cannot be removed must not keep the app from starting.
+Promise.resolve().then(removePdfs).catch(console.error);
+
+export { sharePdf };

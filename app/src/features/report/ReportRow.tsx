@@ -1,0 +1,21 @@
+import type { ReportScope } from '@abt/engine';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { IconBadge } from '../../ui/Icon';
+import { ListRow } from '../../ui/List';
+import { useOpenSheet } from '../../ui/overlay/sheets';
+import { useTheme } from '../../ui/theme';
+import { ReportSheet } from './ReportSheet';
+
+export function ReportRow({ scope }: { scope: ReportScope }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  return (
+    <ListRow
+      leading={!useTheme().isLargeText && <IconBadge glyph={FileText} tone="crimson" />}
+      title={t('report.title')}
+      detail={t('report.pitch')}
+      onPress={() => openSheet(<ReportSheet scope={scope} />)}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  criticalReason,
+  groupBy,
+  localDate,
+  pressureCategory,
+  takenMoment,
+  type PressureReading,
+} from '@abt/core';
+import type { Report } from '@abt/engine';
+import { pressureText, remarksOn } from '../../heart/pressureTexts';
+import { html } from './html';
+import type { Wording } from './wording';
+
+export function readingsTable({ readings, result }: Report, { t, format, date, timeOf }: Wording) {
+  function row(reading: PressureReading, day: string) {
+    const isCritical = criticalReason(reading) !== null;
+    const exclusion = result.leftOut.get(reading.id);
+    const source = t(`entries.source.${reading.source}`);
+    const remarks = format.facts(
+      isCritical && t('report.document.list.critical'),
+      ...remarksOn(t, reading),
+      exclusion && t(`report.document.list.${exclusion}`),
+    );
+    const note = reading.note !== null && html`<div class="note" dir="auto">${reading.note}</div>`;
+    return html`
+      <tr class="${isCritical && 'strong'}">
+        <td>${day}</td>
+        <td class="number">${timeOf(reading)}</td>
+        <td class="number strong">${pressureText(reading)}</td>
+        <td class="number">${reading.pulse ?? '–'}</td>
+        <td>${t(`heart.category.${pressureCategory(reading)}`)}</td>
+        <td>${reading.edited ? t('entries.edited', { source }) : source}</td>
+        <td class="prose">${remarks}${note}</td>
+      </tr>
+    `;
+  }
+  const days = [...groupBy(readings, (reading) => localDate(takenMoment(reading)))].map(
+    ([day, ofDay]) => {
+      const name = date(day);
+      return html`<tbody>
+        ${ofDay.map((reading) => row(reading, name))}
+      </tbody>`;
+    },
+  );
+
+  return html`
+    <section class="sheet">
+      <h2>${t('report.document.list.title')}</h2>
+      <table>
+        <thead>
+          <tr>
+            <th>${t('entries.date')}</th>
+            <th class="number">${t('entries.time')}</th>
+            <th class="number">${t('common.unit.mmHg')}</th>
+            <th class="number">${t('heart.pulse')}</th>
+            <th>${t('report.document.list.category')}</th>
+            <th>${t('report.document.list.source')}</th>
+            <th>${t('report.document.list.remarks')}</th>
+          </tr>
+        </thead>
+        ${days}
+      </table>
+    </section>
+  `;
+}

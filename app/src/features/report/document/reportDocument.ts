@@ -1,0 +1,65 @@
+import { isStillDue } from '@abt/core';
+import type { Report } from '@abt/engine';
+import { chart } from './chart';
+import { extrasTable } from './extrasTable';
+import { answer, categoryTable, meansTable, notableReadings } from './findings';
+import { html } from './html';
+import { leftOut, method } from './method';
+import { readingsTable } from './readingsTable';
+import { STYLESHEET } from './stylesheet';
+import { createWording, type DocumentSettings, type Wording } from './wording';
+
+function header(
+  { sittings, range }: Report,
+  { name, profile, today }: DocumentSettings,
+  wording: Wording,
+) {
+  const { t, format, date } = wording;
+  const person = format.facts(
+    name,
+    t('report.document.born', { date: date(profile.birthDate) }),
+    t(`report.document.sex.${profile.sex}`),
+  );
+  const kind =
+    sittings && t(`report.document.${sittings.some(isStillDue) ? 'runningWeek' : 'week'}`);
+  return html`
+    <header>
+      <h1>${t('report.document.title')}</h1>
+      <p class="large">${format.facts(kind, wording.range(range))}</p>
+      <p class="pair">
+        <span>${person}</span>
+        <small>${t('report.document.created', { date: date(today) })}</small>
+      </p>
+    </header>
+  `;
+}
+
+/** One self-contained page of HTML. All that a doctor needs fits on its first sheet of A4. */
+export function reportDocument(report: Report, settings: DocumentSettings) {
+  const wording = createWording(settings);
+  const { t } = wording;
+  const title = `${t('report.fileName')}_${report.range.from}_${report.range.to}`;
+  const { source } = html`
+    <!doctype html>
+    <html lang="${settings.language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title}</title>
+        ${STYLESHEET}
+      </head>
+      <body>
+        <main>
+          ${header(report, settings, wording)} ${answer(report, wording)}
+          <div class="pair">${meansTable(report, wording)} ${categoryTable(report, wording)}</div>
+          ${chart(report, wording)}
+          <div class="pair">${notableReadings(report, wording)}</div>
+          ${method(report, wording)} ${leftOut(report, wording)}
+          <footer>${t('report.document.notice')}</footer>
+        </main>
+        ${readingsTable(report, wording)} ${extrasTable(report, wording)}
+      </body>
+    </html>
+  `;
+  return { html: source, fileName: `${title}.pdf` };
+}
