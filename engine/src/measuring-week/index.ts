@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import type { Transaction } from '../writes/commit';
 import { deleteRecords, deleteWithUndo, requireRecord, saveRecords } from '../writes/edit';
-import { earlierWeeks, findWeek, latestWeek } from './queries';
+import { allWeeks, findWeek, latestWeek } from './queries';
 
 async function saveWithTimes(tx: Transaction, week: MeasuringWeek) {
   if (!DAY_PARTS.every((part) => suitsSitting(part, week[`${part}Time`]))) {
@@ -25,7 +25,8 @@ export function createMeasuringWeek({ db, commit, time }: Context) {
   return {
     latest: () => latestWeek(db, time.moment()),
     find: (id: string) => findWeek(db, id, time.moment()),
-    earlier: () => earlierWeeks(db, time.moment()),
+    /** All but the latest, newest first. */
+    earlier: async () => (await allWeeks(db, time.moment())).slice(1),
 
     start: (plan: SittingTimes & { startDate: CalendarDate }) =>
       commit(async (tx) => {

@@ -33,9 +33,9 @@ export async function latestWeek(db: Db, now: Moment): Promise<WeekProgress | nu
   return week ? progressOf(db, week, now) : null;
 }
 
-/** All but the latest, newest first. */
-export const earlierWeeks = async (db: Db, now: Moment): Promise<WeekProgress[]> =>
-  Promise.all((await newestFirst(db)).slice(1).map((week) => progressOf(db, week, now)));
+/** Newest first. */
+export const allWeeks = async (db: Db, now: Moment): Promise<WeekProgress[]> =>
+  Promise.all((await newestFirst(db)).map((week) => progressOf(db, week, now)));
 
 /** The sittings that lack a reading and can still get it. The first one's time may have passed. */
 export const sittingsStillDue = async (db: Db, now: Moment): Promise<Sitting[]> =>
