@@ -46,6 +46,13 @@ test('an alarm is off, with a way on, whenever the phone would not ring it on ti
   await expect(phone.text('Notifications are off')).toBeVisible();
   await expect(alarm).not.toBeChecked();
 
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await expect(phone.heading('Today')).toBeVisible();
+  await expect(phone.text('Notifications are off')).toBeVisible();
+
+  await phone.tab('Settings');
+  await phone.open('Alarm');
   await phone.tap('Leave off');
   await phone.panel.getByLabel('Deny notifications').uncheck();
   await expect(phone.text('Notifications are off')).toBeHidden();

@@ -23,6 +23,9 @@ test('the form names each fault and keeps what was typed', async ({ phone }) => 
   await phone.add('Sleep', { 'Bed time': '12:00', 'Wake time': '6:30' });
   await expect(fault).toHaveText('Sleep can last at most 16 h. Check both times.');
 
+  await phone.fill({ 'Bed time': '17:00' });
+  await expect(fault).toBeHidden();
+
   await phone.fill({ 'Wake time': '19:00' });
   await expect(fault).toContainText('still to come');
 

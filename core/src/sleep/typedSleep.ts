@@ -1,7 +1,7 @@
 import type { Entry } from '../records/origin';
-import { addDays, daysBetween, HOUR_MS, MINUTE_MS, type CalendarDate } from '../time/calendar';
+import { addDays, daysBetween, HOUR_MS, type CalendarDate } from '../time/calendar';
 import { localDate, localTime, type Moment, type TimeOfDay } from '../time/moment';
-import { momentAt, momentOn } from '../time/zone';
+import { correctedMoment, momentOn } from '../time/zone';
 import {
   bedMoment,
   elapsedMin,
@@ -31,18 +31,6 @@ function bedDateOf({ date, bedTime, wakeTime }: SleepTimes, recorded?: SleepSpan
     return addDays(localDate(bedMoment(recorded)), daysBetween(known.date, date));
   }
   return bedTime > wakeTime ? addDays(date, -1) : date;
-}
-
-/** An untouched time keeps its seconds, and one from another zone is corrected on that zone's clock. */
-function correctedMoment(
-  recorded: Moment,
-  { date, time }: { date: CalendarDate; time: TimeOfDay },
-  timeZone: string,
-): Moment {
-  if (date === localDate(recorded) && time === localTime(recorded)) return recorded;
-  const { at, offsetMin } = recorded;
-  if (momentAt(at, timeZone).offsetMin === offsetMin) return momentOn(date, time, timeZone);
-  return { at: Date.parse(`${date}T${time}Z`) - offsetMin * MINUTE_MS, offsetMin };
 }
 
 /** `recorded` is the span that the times correct. */

@@ -1,7 +1,9 @@
 import { ageOn, recommendedSleepHours } from '@abt/core';
 import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../data/profile';
+import { IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { LatestEntries } from '../entries/LatestEntries';
@@ -37,6 +39,13 @@ export function SleepScreen() {
       addLabel={t('sleep.add')}
       addSheet={<SleepSheet date={length === 'day' ? range.to : undefined} />}
       onShowEntries={showEntries}
+      actions={
+        <IconButton
+          glyph={AlarmClock}
+          label={t('reminders.alarm.title')}
+          onPress={() => navigation.navigate('Alarms')}
+        />
+      }
     >
       {firstDate === null ? (
         <EmptyState

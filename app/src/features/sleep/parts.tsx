@@ -13,8 +13,7 @@ export function usePartColors(): Record<SleepPart, string> {
   return {
     deep: colors.deepSleep,
     light: colors.lightSleep,
-    // Seven tenths opaque, which lies between deep and light in both themes.
-    plain: `${colors.deepSleep}B3`,
+    plain: colors.plainSleep,
     naps: tones.blue.mark,
     awake: colors.awake,
   };
