@@ -1,58 +1,13 @@
-import { backendCommands } from '@abt/dev/src/backend/processes';
-import { settings } from '@abt/dev/src/backend/settings';
-import concurrently from 'concurrently';
-import getPort from 'get-port';
 import { randomUUID } from 'node:crypto';
-import { createTestDatabase } from '../../test/account/support/database';
+import { pointAt, withBackend } from './backend';
 import { drivePhone } from './phone';
-import { test as base, expect } from './test';
+import { test as base } from './test';
 
-const answers = (url) =>
-  fetch(url).then(
-    ({ ok }) => ok,
-    () => false,
-  );
-
-const pointAt = (context, { serverUrl, mailboxUrl }) =>
-  context.addInitScript((addresses) => Object.assign(localStorage, addresses), {
-    serverUrl,
-    mailboxUrl,
-  });
-
-/** Its phones reach the real server, with the mail catcher and a database of its own. */
+/** Its phones reach the real server. */
 export const test = base.extend({
   backend: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures from the pattern
-    async ({}, use, { project }) => {
-      const database = await createTestDatabase();
-      const address = async (protocol) => `${protocol}://127.0.0.1:${await getPort()}`;
-      const [serverUrl, mailboxUrl] = [await address('http'), await address('http')];
-      const { commands, result } = concurrently(
-        backendCommands(
-          {
-            ...settings,
-            DATABASE_URL: database.url,
-            PUBLIC_URL: serverUrl,
-            MAILBOX_URL: mailboxUrl,
-            SMTP_URL: await address('smtp'),
-            WEB_REDIRECT_URI: new URL('signed-in.html', project.use.baseURL).href,
-          },
-          'tsx',
-        ),
-        { hide: ['mail'] },
-      );
-      const ended = Promise.allSettled([result]);
-      try {
-        for (const url of [`${serverUrl}/health`, mailboxUrl]) {
-          await expect.poll(() => answers(url), { timeout: 60_000 }).toBe(true);
-        }
-        await use({ ...database, serverUrl, mailboxUrl });
-      } finally {
-        for (const command of commands) command.kill('SIGKILL');
-        await ended;
-        await database.drop();
-      }
-    },
+    ({}, use, { project }) => withBackend(project.use.baseURL, use),
     { scope: 'worker' },
   ],
 
