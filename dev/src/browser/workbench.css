@@ -17,6 +17,8 @@ body {
 }
 
 .workbench {
+  flex: 1;
+  min-width: 0;
   display: flex;
   height: 100%;
   justify-content: center;
