@@ -1,9 +1,8 @@
 import plist from '@expo/plist';
-import { XML } from 'expo/config-plugins.js';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
-import { prebuild } from './prebuild';
+import { prebuild, XML } from './prebuild';
 
 const { folder, androidLibraries, remove } = await prebuild();
 afterAll(remove);

@@ -15,6 +15,8 @@ const INPUTS = [
 ];
 const fromApp = createRequire(join(ROOT, 'app/package.json'));
 
+export const { XML } = fromApp('expo/config-plugins');
+
 /** Generates both native projects in a copy of the app. It needs no SDK and no network. */
 export async function prebuild() {
   // Inside the repository, so that the copy finds the same node_modules.

@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, daysBetween, lastDays, sum, type CalendarDate } from '@abt/core';
+import { addDays, DAY_MS, daysBetween, lastDays, type CalendarDate } from '@abt/core';
 import { DAYS_PER_STEP, HEALTH_STORE, moveCursor, type Cursor } from './cursors';
 import { readDays } from './days';
 import { isDailyType } from './port';
@@ -17,11 +17,12 @@ export const daysLeft = (cursor: Cursor, today: CalendarDate): number =>
     ? 0
     : Math.max(0, daysBetween(cursor.earliestDate, readBackTo(cursor, today)));
 
-/** From 0 to 1, or null when no history is left to read. */
+/** From 0 to 1, by the type that lags most. Null when no history is left to read. */
 export function historyProgress(cursors: readonly Cursor[], today: CalendarDate): number | null {
-  const left = sum(cursors.map((cursor) => daysLeft(cursor, today)));
-  const all = sum(cursors.map((cursor) => daysLeft({ ...cursor, readBackTo: null }, today)));
-  return left === 0 ? null : 1 - left / all;
+  const sharesLeft = cursors
+    .filter((cursor) => daysLeft(cursor, today) > 0)
+    .map((cursor) => daysLeft(cursor, today) / daysLeft({ ...cursor, readBackTo: null }, today));
+  return sharesLeft.length === 0 ? null : 1 - Math.max(...sharesLeft);
 }
 
 export const isRecheckDue = (run: Run, cursor: Cursor, isAskedFor: boolean): boolean =>

@@ -50,7 +50,7 @@ export function createImporter(
     },
 
     /** The running import saves nothing more. Nobody waits for it: the store may be slow to answer. */
-    callOff() {
+    callOff: () => {
       if (current) current.round.isCalledOff = true;
       current = null;
     },

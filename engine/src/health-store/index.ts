@@ -47,8 +47,8 @@ export function createHealthStore(
   context.onOpen(() => importer.run());
   context.onBackgroundRun(() => importer.run());
   context.onWipe({
-    before: () => Promise.resolve(importer.callOff()),
-    after: () => Promise.resolve(restart()),
+    before: () => Promise.resolve().then(importer.callOff),
+    after: () => Promise.resolve().then(restart),
   });
   // Not on opening: iOS may launch the app for a new reading with no screen at all.
   spawn(armWakeUp());

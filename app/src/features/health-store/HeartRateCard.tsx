@@ -1,5 +1,4 @@
 import type { DateRange } from '@abt/core';
-import type { HeartRateRange } from '@abt/engine';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { Card } from '../../ui/Card';
@@ -65,7 +64,7 @@ export function HeartRateCard({ range }: { range: DateRange }) {
             x,
             from: minBpm,
             to: maxBpm,
-            color: tones.grey.mark,
+            color: tones.crimson.soft,
           }))}
         />
         <Dots

@@ -2,7 +2,7 @@ import { groupBy, HOUR_MS, mean, sorted, sum, type Span } from '@abt/core';
 import type { ReportedStage } from '../../../../core/src/health-store';
 import type { HealthType } from '@abt/engine';
 
-export type Writer = 'phone' | 'watch' | 'scale' | 'cuff';
+type Writer = 'phone' | 'watch' | 'scale' | 'cuff';
 
 export interface HealthRecord extends Span {
   id: string;
