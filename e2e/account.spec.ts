@@ -26,7 +26,7 @@ test(
     await phone.tab('Today');
 
     await setAirplaneMode(phone, true);
-    await phone.add('Blood pressure', { 'Systolic, mmHg': 124, 'Diastolic, mmHg': 79 });
+    await phone.add('Blood pressure', { Systolic: 124, Diastolic: 79 });
     await expect(phone.button('Not synced')).toBeVisible();
     expect(await backend.rowsOf(email, 'pressure_readings')).toEqual([]);
 
