@@ -41,7 +41,7 @@ export interface WeeklyStepInputs {
 /** A target moves by `notch`, and never beyond these limits. */
 type Ladder = Limits & { notch: number };
 
-/** The benefit of walking levels off at about 10,000 steps (Paluch 2022). */
+/** The review stops asking for more at 10,000 steps, where the benefit levels off. */
 const STEPS_LADDER = { notch: 500, min: 2000, max: 10_000 };
 const sleepLadder = ({ min }: Limits) => ({ notch: 15, min: 60 * (min - 1), max: 60 * min });
 

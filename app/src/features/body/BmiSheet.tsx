@@ -5,6 +5,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { IconBadge } from '../../ui/Icon';
 import { List, ListRow } from '../../ui/List';
 import { Sheet } from '../../ui/overlay/Sheet';
+import { Status } from '../../ui/Status';
 import { Text } from '../../ui/Text';
 import { BMI_LOOKS } from './statusLooks';
 import type { Bmi } from './useBmi';
@@ -35,12 +36,17 @@ export function BmiSheet({ bmi }: { bmi: Bmi }) {
             key={category}
             leading={<IconBadge {...BMI_LOOKS[category]} size={32} />}
             title={t(`body.bmi.category.${category}`)}
-            detail={format.facts(
-              rangeText(indexEdges, nth),
-              rangeText(weightEdges, nth, t(`common.unit.mass.${units}`)),
-            )}
-            trailing={category === bmi.category && t('body.bmi.yours')}
-          />
+            detail={t('body.bmi.value', { value: rangeText(indexEdges, nth) })}
+            trailing={
+              category === bmi.category && (
+                <Status pill {...BMI_LOOKS[category]} label={t('body.bmi.current')} />
+              )
+            }
+          >
+            <Text variant="note" color="muted">
+              {rangeText(weightEdges, nth, t(`common.unit.mass.${units}`))}
+            </Text>
+          </ListRow>
         ))}
       </List>
       <Text variant="note" color="muted">

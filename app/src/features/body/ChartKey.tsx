@@ -3,6 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
+import { READING_OPACITY } from './chartMarks';
 
 function KeyEntry({ label, mark }: { label: string; mark: ViewStyle }) {
   return (
@@ -15,20 +16,14 @@ function KeyEntry({ label, mark }: { label: string; mark: ViewStyle }) {
   );
 }
 
-interface Props {
-  line: string;
-  readingColor: string;
-  showsBand: boolean;
-}
-
-export function ChartKey({ line, readingColor, showsBand }: Props) {
+export function ChartKey({ line, showsBand }: { line: string; showsBand: boolean }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   return (
     <Row aria-hidden wrap style={{ columnGap: space.md }}>
       <KeyEntry
         label={t('body.chart.readings')}
-        mark={{ width: 8, height: 8, backgroundColor: readingColor }}
+        mark={{ width: 8, height: 8, backgroundColor: colors.body, opacity: READING_OPACITY }}
       />
       <KeyEntry label={line} mark={{ width: 14, height: 3, backgroundColor: colors.body }} />
       {showsBand && (

@@ -11,11 +11,11 @@ import { useProfile } from '../../data/profile';
 import { useFormat } from '../../i18n/useFormat';
 import { dateAxis, xOfDate } from '../../ui/chart/axes';
 import { Chart } from '../../ui/chart/Chart';
-import { Bars, Curve, Dots, ReferenceBand, ReferenceLine } from '../../ui/chart/marks';
-import { usePlot } from '../../ui/chart/plot';
+import { Curve, ReferenceLine } from '../../ui/chart/marks';
 import { useTheme } from '../../ui/theme';
 import { chartDomain } from './chartDomain';
 import { ChartKey } from './ChartKey';
+import { Readings, VisibleBand } from './chartMarks';
 import { useBodyFormat } from './useBodyFormat';
 
 interface Props {
@@ -31,20 +31,10 @@ const minSpanOf = (measure: BodyMeasure) => (measure === 'boneKg' ? 0.6 : 2);
 
 const xOf = ({ from, to }: BodyPoint) => (xOfDate(from) + xOfDate(to)) / 2;
 
-/** The part of a band that lies on the plot. */
-function VisibleBand({ min, max }: Limits) {
-  const { y } = usePlot();
-  const [low = min, high = max] = y.domain();
-  const { tones } = useTheme();
-  return (
-    <ReferenceBand from={Math.max(min, low)} to={Math.min(max, high)} color={tones.green.mark} />
-  );
-}
-
 /** Readings as pale marks from the lowest to the highest, under the line of their trend or mean. */
 export function MeasureChart({ measure, range, history, goal, band }: Props) {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const { units } = useProfile();
   const format = useFormat();
   const bodyFormat = useBodyFormat();
@@ -57,8 +47,6 @@ export function MeasureChart({ measure, range, history, goal, band }: Props) {
   const showsGoal = goal !== undefined && goal >= low && goal <= high;
   const showsBand = band !== undefined && band.min <= high && band.max >= low;
   const line = t(daysPerPoint === 1 ? 'body.chart.trend' : 'body.chart.mean');
-  const radius = points.length <= 10 ? 4.5 : points.length <= 40 ? 3 : 1.5;
-  const color = tones.blue.mark;
 
   const summary = () =>
     t('body.chart.summary', {
@@ -83,19 +71,9 @@ export function MeasureChart({ measure, range, history, goal, band }: Props) {
       >
         {showsBand && <VisibleBand min={y(band.min)} max={y(band.max)} />}
         {showsGoal && <ReferenceLine value={y(goal)} label={t('body.goal.short')} />}
-        <Bars
-          slot={daysPerPoint}
-          maxWidth={daysPerPoint === 1 ? 1.5 : 2 * radius}
-          bars={points
-            .filter((point) => point.low < point.high)
-            .map((point) => ({ x: xOf(point), from: y(point.low), to: y(point.high), color }))}
-        />
-        <Dots
-          color={color}
-          radius={radius}
-          points={points.flatMap((point) =>
-            [...new Set([point.low, point.high])].map((value) => ({ x: xOf(point), y: y(value) })),
-          )}
+        <Readings
+          daysPerPoint={daysPerPoint}
+          spans={points.map((point) => ({ x: xOf(point), from: y(point.low), to: y(point.high) }))}
         />
         <Curve
           color={colors.body}
@@ -103,7 +81,7 @@ export function MeasureChart({ measure, range, history, goal, band }: Props) {
           points={points.map((point) => ({ x: xOf(point), y: y(point.smooth) }))}
         />
       </Chart>
-      <ChartKey line={line} readingColor={color} showsBand={showsBand} />
+      <ChartKey line={line} showsBand={showsBand} />
     </>
   );
 }

@@ -59,7 +59,7 @@ export const en = {
     about: 'The body mass index relates weight to height. At {{height}}, its ranges are:',
     under: 'under {{value}}',
     from: 'from {{value}}',
-    yours: 'Yours',
+    current: 'Now',
     teenLimits: 'By the limits for {{group}}.',
     caveat:
       'BMI is a rough guide. It cannot tell muscle from fat, and it does not apply in pregnancy.',
@@ -94,9 +94,9 @@ export const en = {
       from60: '{{people}} aged 60 or over',
     },
     weight: {
-      below: '{{people}} under {{min}}',
-      normal: '{{people}} of {{min}} to {{max}}',
-      above: '{{people}} over {{max}}',
+      below: '{{people}} under {{min}}\u00A0{{unit}}',
+      normal: '{{people}} of {{min}}–{{max}}\u00A0{{unit}}',
+      above: '{{people}} over {{max}}\u00A0{{unit}}',
     },
   },
   about: {
@@ -129,6 +129,7 @@ export const en = {
     },
     inWeeks_one: 'Goal in about a week.',
     inWeeks_other: 'Goal in about {{count}} weeks.',
+    inMonths: 'Goal in about {{count}} months.',
     milestones_one: 'Started at {{start}}',
     milestones_other: 'Started at {{start}} · {{reached}} of {{count}} milestones',
     removed: 'Goal removed',
@@ -203,7 +204,7 @@ export const de: typeof en = {
       'Der Body-Mass-Index setzt Gewicht und Größe ins Verhältnis. Bei {{height}} gelten diese Bereiche:',
     under: 'unter {{value}}',
     from: 'ab {{value}}',
-    yours: 'Dein Wert',
+    current: 'Jetzt',
     teenLimits: 'Nach den Grenzen für {{group}}.',
     caveat:
       'Der BMI ist ein grober Richtwert. Er unterscheidet nicht zwischen Muskeln und Fett und gilt nicht in der Schwangerschaft.',
@@ -238,9 +239,9 @@ export const de: typeof en = {
       from60: '{{people}} ab 60',
     },
     weight: {
-      below: '{{people}} unter {{min}}',
-      normal: '{{people}} mit {{min}} bis {{max}}',
-      above: '{{people}} über {{max}}',
+      below: '{{people}} unter {{min}}\u00A0{{unit}}',
+      normal: '{{people}} mit {{min}} bis {{max}}\u00A0{{unit}}',
+      above: '{{people}} über {{max}}\u00A0{{unit}}',
     },
   },
   about: {
@@ -273,6 +274,7 @@ export const de: typeof en = {
     },
     inWeeks_one: 'Ziel in etwa einer Woche.',
     inWeeks_other: 'Ziel in etwa {{count}} Wochen.',
+    inMonths: 'Ziel in etwa {{count}} Monaten.',
     milestones_one: 'Start bei {{start}}',
     milestones_other: 'Start bei {{start}} · {{reached}} von {{count}} Etappen',
     removed: 'Ziel entfernt',

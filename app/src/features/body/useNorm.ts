@@ -25,8 +25,7 @@ export function useGroupName() {
   const format = useFormat();
   const { sex, units } = useProfile();
   const people = t(`body.group.adults.${sex}`);
-  const weight = (kg: number) =>
-    format.text({ value: format.number(massIn(units, kg)), unit: t(`common.unit.mass.${units}`) });
+  const weight = (kg: number) => format.number(massIn(units, kg));
 
   return (group: ReferenceGroup): string => {
     switch (group.by) {
@@ -39,6 +38,7 @@ export function useGroupName() {
       case 'weight':
         return t(`body.group.weight.${group.side}`, {
           people,
+          unit: t(`common.unit.mass.${units}`),
           min: weight(group.weightKg.min),
           max: weight(group.weightKg.max),
         });

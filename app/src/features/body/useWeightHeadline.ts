@@ -7,6 +7,8 @@ import type { Headline } from '../entries/PeriodCard';
 import type { PeriodControl } from '../entries/usePeriod';
 import { useBodyFormat } from './useBodyFormat';
 
+const MOST_WEEKS_COUNTED = 12;
+
 /** The current week or month says where the weight is heading; other periods, what changed. */
 export function useWeightHeadline(
   { length, range }: PeriodControl,
@@ -30,8 +32,13 @@ export function useWeightHeadline(
       : t('body.rate.missing', { count });
   }
 
+  const arrivalSentence = (weeks: number) =>
+    weeks <= MOST_WEEKS_COUNTED
+      ? t('body.goal.inWeeks', { count: weeks })
+      : t('body.goal.inMonths', { count: Math.round((12 * weeks) / 52) });
+
   const isCurrent = (length === 'week' || length === 'month') && isWithin(today, range);
-  const arrival = goal?.arrival ? ` ${t('body.goal.inWeeks', { count: goal.arrival.weeks })}` : '';
+  const arrival = goal?.arrival ? ` ${arrivalSentence(goal.arrival.weeks)}` : '';
   return {
     amounts: bodyFormat.amount('weightKg', ends.last.value),
     sentence: isCurrent ? rateSentence(rate) + arrival : bodyFormat.change('weightKg', ends),
