@@ -70,7 +70,6 @@ export function MeasureChart({ measure, range, history, goal, band }: Props) {
         readouts={points.map((point) => ({ x: xOf(point), describe: () => describe(point) }))}
       >
         {showsBand && <VisibleBand min={y(band.min)} max={y(band.max)} />}
-        {showsGoal && <ReferenceLine value={y(goal)} label={t('body.goal.short')} />}
         <Readings
           daysPerPoint={daysPerPoint}
           spans={points.map((point) => ({ x: xOf(point), from: y(point.low), to: y(point.high) }))}
@@ -80,6 +79,7 @@ export function MeasureChart({ measure, range, history, goal, band }: Props) {
           maxGap={maxGapDays}
           points={points.map((point) => ({ x: xOf(point), y: y(point.smooth) }))}
         />
+        {showsGoal && <ReferenceLine value={y(goal)} label={t('body.goal.short')} />}
       </Chart>
       <ChartKey line={line} showsBand={showsBand} />
     </>

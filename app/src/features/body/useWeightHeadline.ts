@@ -9,7 +9,7 @@ import { useBodyFormat } from './useBodyFormat';
 
 const MOST_WEEKS_COUNTED = 12;
 
-/** The current week or month says where the weight is heading; other periods, what changed. */
+/** The current month shows the weights behind the rate, and names it. Other periods, the change. */
 export function useWeightHeadline(
   { length, range }: PeriodControl,
   { ends }: MeasureHistory,
@@ -37,7 +37,7 @@ export function useWeightHeadline(
       ? t('body.goal.inWeeks', { count: weeks })
       : t('body.goal.inMonths', { count: Math.round((12 * weeks) / 52) });
 
-  const isCurrent = (length === 'week' || length === 'month') && isWithin(today, range);
+  const isCurrent = length === 'month' && isWithin(today, range);
   const arrival = goal?.arrival ? ` ${arrivalSentence(goal.arrival.weeks)}` : '';
   return {
     amounts: bodyFormat.amount('weightKg', ends.last.value),
