@@ -1,0 +1,81 @@
+import { stampOfReport } from '@abt/core';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { localValue } from '../../store/localValue';
+import { findRecords } from '../../store/records';
+import type { Transaction } from '../../writes/commit';
+import type { MeasurementKind } from '../../writes/ingest';
+import { mergeVersions } from '../../writes/merge';
+import { importedBatches } from '../tables';
+import type { Task } from '../task';
+import type { Planned } from './plan';
+
+export const lastImport = localValue(
+  'lastImport',
+  z.object({ fileName: z.string(), date: z.iso.date(), count: z.int() }).nullable(),
+  null,
+);
+
+export interface PlannedBatch {
+  kind: MeasurementKind;
+  changes: Planned<MeasurementKind>[];
+}
+
+/** Merged, not ingested: no file warns, not even our own export of a cuff's reading. */
+export async function writeImport(
+  tx: Transaction,
+  fileName: string,
+  batches: PlannedBatch[],
+  task: Task,
+) {
+  const count = batches.reduce((total, { changes }) => total + changes.length, 0);
+  if (count === 0) return count;
+  await tx.db.delete(importedBatches);
+  for (const [number, { kind, changes }] of batches.entries()) {
+    const records = changes.map(({ record }) => record);
+    await mergeVersions(tx, kind, { records, tombstones: [] }, { dirty: true });
+    const versions = changes.map(({ record: { id, updatedAt }, previous }) => ({
+      id,
+      updatedAt,
+      previous,
+    }));
+    await tx.db.insert(importedBatches).values({ number, kind, versions });
+    await task.pace((number + 1) / batches.length);
+  }
+  await lastImport.write(tx, { fileName, date: tx.today, count });
+  return count;
+}
+
+/** Records that have been edited since the import stay. */
+export async function undoImport(tx: Transaction, task: Task) {
+  const count = await tx.db.$count(importedBatches);
+  for (let number = 0; number < count; number++) {
+    const taken = await tx.db
+      .delete(importedBatches)
+      .where(eq(importedBatches.number, number))
+      .returning();
+    for (const { kind, versions } of taken) {
+      const stored = await findRecords(
+        tx,
+        kind,
+        versions.map(({ id }) => id),
+      );
+      const stamps = new Map(stored.map((record) => [record.id, record]));
+      const reversals = versions.flatMap(({ id, updatedAt, previous }) => {
+        const current = stamps.get(id);
+        if (current?.updatedAt !== updatedAt) return [];
+        return {
+          previous,
+          stamp: { id, updatedAt: stampOfReport(current), writerId: tx.writerId },
+        };
+      });
+      const records = reversals.flatMap(({ previous, stamp }) =>
+        previous ? { ...previous, ...stamp } : [],
+      );
+      const tombstones = reversals.flatMap(({ previous, stamp }) => (previous ? [] : stamp));
+      await mergeVersions(tx, kind, { records, tombstones }, { dirty: true });
+    }
+    await task.pace((number + 1) / count);
+  }
+  await lastImport.write(tx, null);
+}

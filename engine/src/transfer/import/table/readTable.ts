@@ -1,0 +1,60 @@
+import { wholeText, type Content } from '../../files/content';
+import { FileRefusal } from '../../files/limits';
+import { shareOut, type Task } from '../../task';
+import type { Job } from '../job';
+import { settleDateOrder } from './clarify';
+import { hasAny } from './columns';
+import { HOME_MADE, TABLE_FORMATS } from './formats';
+import { isOwnHeader, readOwnTable } from './ownTable';
+import { readSection } from './readSection';
+import { delimiterOf, parseRows } from './rows';
+import { findSections, type Section } from './sections';
+import { askForColumns } from './unnamedColumns';
+import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
+
+const HEAD_LENGTH = 8192;
+
+const isUnderstood = ({ columns }: Section) =>
+  hasAny(columns, [...MEASURE_FIELDS, ...SLEEP_FIELDS, 'end']) &&
+  hasAny(columns, ['systolic']) === hasAny(columns, ['diastolic']);
+
+/** Between commas, an unquoted `81,4` is two cells, and moves all later ones out of place. */
+function withoutShiftedRows(section: Section, { findings }: Job): Section {
+  const rows = section.rows.filter(({ line, cells }) => {
+    const isShifted = cells.slice(section.columns.length).some((cell) => cell.trim() !== '');
+    if (isShifted) findings.skip(line, 'extraCells');
+    return !isShifted;
+  });
+  return { ...section, rows };
+}
+
+export async function readTable(content: Content, job: Job, task: Task) {
+  const text = await wholeText(content, task.part(0, 0.05));
+  const head = text.slice(0, HEAD_LENGTH);
+  const delimiter = delimiterOf(head);
+  const rows = await parseRows(text, delimiter, task.part(0.05, 0.2));
+  if (rows.length === 0) throw new FileRefusal('fileEmpty');
+  if (isOwnHeader(head)) return readOwnTable(rows, job, task.part(0.2, 1));
+
+  const top = `${job.fileName}\n${head}`;
+  const format =
+    TABLE_FORMATS.find(({ marks }) => marks.every((mark) => mark.test(top))) ?? HOME_MADE;
+  const sections = (await findSections(rows, format, task.part(0.2, 0.25))).filter(isUnderstood);
+  if (sections.length === 0) sections.push(await askForColumns(rows, format, job));
+  if (format.app) job.findings.apps.add(format.app);
+  else {
+    for (const { field, title } of sections.flatMap(({ columns }) => columns)) {
+      if (!field && title) job.findings.unreadColumns.add(title);
+    }
+  }
+
+  const order = await settleDateOrder(sections, job, task.part(0.25, 0.25));
+  for (const [section, part] of shareOut(
+    task.part(0.25, 1),
+    sections,
+    (each) => each.rows.length,
+  )) {
+    const aligned = delimiter === ',' ? withoutShiftedRows(section, job) : section;
+    await readSection(aligned, { format, order }, job, part);
+  }
+}

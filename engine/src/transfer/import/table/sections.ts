@@ -1,0 +1,82 @@
+import { forEachPaced, type Task } from '../../task';
+import { UNIT_WORDS } from '../spelling/amounts';
+import { dayPartMs } from '../spelling/times';
+import { keyOf } from '../spelling/words';
+import {
+  columnOf,
+  COMMON_LEXICON,
+  createLexicon,
+  hasAny,
+  withoutRivals,
+  type Column,
+} from './columns';
+import type { TableFormat } from './formats';
+import { cellAt, type Row } from './rows';
+import { TIME_FIELDS } from './vocabulary';
+
+/** A header and the rows below it. A file can hold several. */
+export interface Section {
+  line: number;
+  columns: Column[];
+  rows: Row[];
+}
+
+export const startsWithDigit = (cell: string) => /^\s*\d/.test(cell);
+
+/** Names the columns by their places, unless a title that is understood speaks against it. */
+export function byPosition(columns: Column[], positions: TableFormat['positions'] = []): Column[] {
+  const fits = positions.every((field, index) => {
+    const column = columns[index];
+    return column && (column.field ?? field) === field;
+  });
+  if (!fits) return columns;
+  return columns.map((column) => ({ ...column, field: positions[column.index] ?? column.field }));
+}
+
+/** "Morning" or "Evening" above the titles holds for the columns from there on. */
+function withDayParts(columns: Column[], above: Row | undefined): Column[] {
+  let clockMs: number | undefined;
+  return columns.map((column) => {
+    clockMs = (above && dayPartMs(keyOf(cellAt(above, column.index)))) ?? clockMs;
+    return { ...column, clockMs: column.clockMs ?? clockMs };
+  });
+}
+
+export async function findSections(rows: readonly Row[], format: TableFormat, task: Task) {
+  const ownNames = createLexicon(format.columns ?? {});
+  const lexicon = format.onlyOwnColumns ? ownNames : new Map([...COMMON_LEXICON, ...ownNames]);
+  const sections: Section[] = [];
+  let lastHeading: Row | undefined;
+
+  await forEachPaced(task, rows, (row) => {
+    const open = sections.at(-1);
+    if (row.cells.some(startsWithDigit) && open) {
+      open.rows.push(row);
+      return;
+    }
+    const titled = row.cells.map((_, index) => columnOf(cellAt(row, index), index, lexicon));
+    const filled = titled.filter(({ title }) => title !== '');
+    const hasValues = filled.some(({ title }) => /^\d[^a-z]*$/i.test(title));
+    const columns = open || hasValues ? titled : byPosition(titled, format.positions);
+    const isSubtitle = ({ title, field }: Column) => field ?? UNIT_WORDS.has(keyOf(title));
+
+    if (filled.length > 1 && !hasValues && hasAny(columns, TIME_FIELDS)) {
+      sections.push({
+        line: row.line,
+        columns: withoutRivals(withDayParts(columns, lastHeading)),
+        rows: [],
+      });
+    } else if (open?.rows.length === 0 && filled.some(isSubtitle)) {
+      open.columns = open.columns.map((above) => {
+        const joined = columnOf(
+          `${above.title} (${cellAt(row, above.index)})`,
+          above.index,
+          lexicon,
+        );
+        return joined.field ? joined : above;
+      });
+    } else open?.rows.push(row);
+    lastHeading = row;
+  });
+  return sections;
+}

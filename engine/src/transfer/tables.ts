@@ -1,0 +1,16 @@
+import type { Fields } from '@abt/core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { MeasurementKind } from '../writes/ingest';
+
+interface ImportedVersion {
+  id: string;
+  updatedAt: number;
+  previous?: Fields<MeasurementKind>;
+}
+
+/** What the last import wrote, so that it can be undone. */
+export const importedBatches = sqliteTable('imported_batches', {
+  number: integer().primaryKey(),
+  kind: text().$type<MeasurementKind>().notNull(),
+  versions: text({ mode: 'json' }).$type<ImportedVersion[]>().notNull(),
+});
