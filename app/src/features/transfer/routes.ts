@@ -1,1 +1,3 @@
-export const transferRoutes = {};
+import { ImportScreen, RestoreScreen } from './FileScreen';
+
+export const transferRoutes = { Import: ImportScreen, Restore: RestoreScreen };

@@ -1,0 +1,92 @@
+import { expect, test } from './support/test';
+import { chooseFile, downloadWith } from './support/transfer';
+
+const TABLE = 'Date,Weight,Steps\n09/03/2027,176.4,9120\n10/03/2027,178.6,4321\nsoon,170,';
+
+test('a table is imported before onboarding, after its questions, and exported again', async ({
+  phone,
+}) => {
+  async function chooseTable() {
+    await chooseFile(phone, 'diary.csv', TABLE);
+    await expect(phone.heading('Which date is this?')).toBeVisible();
+    await phone.tap(/Day first/);
+    await phone.tap('Pounds (lb)');
+  }
+  await phone.tap('Import a file');
+  await chooseFile(phone, 'letter.txt', 'Dear diary');
+  await expect(phone.app.getByRole('alert')).toContainText('This file was not recognised');
+  await chooseTable();
+  await expect(phone.text('2 new')).toHaveCount(2);
+  await expect(phone.text('Line 4')).toBeVisible();
+  await phone.tap('Import 4 entries');
+  await expect(phone.heading('4 entries imported')).toBeVisible();
+  await phone.tap('Back');
+  await phone.onboard();
+  await expect(phone.row('Activity')).toContainText('4,321');
+
+  await phone.tab('Settings');
+  await phone.open('Import a file');
+  await chooseTable();
+  await expect(phone.text('This file has nothing new for your diary.')).toBeVisible();
+  await phone.tap('Back');
+
+  await phone.open('Export as CSV');
+  await phone.choose('Steps');
+  await phone.sheet.getByRole('radio', { name: 'German' }).click();
+  const { name, bytes } = await downloadWith(phone, 'Export');
+  expect(name).toBe('body-tracker-2027-03-10-schritte.csv');
+  expect(bytes.toString()).toContain('2027-03-10;4321;3,23;');
+
+  await phone.open('Undo the last import');
+  await phone.tap('Undo import');
+  await expect(phone.row('Undo the last import')).toBeHidden();
+  await phone.tab('Today');
+  await expect(phone.row('Activity')).toContainText('No data yet');
+});
+
+test('a long import shows progress, can be cancelled, and raises no warning', async ({ phone }) => {
+  const rows = Array.from(
+    { length: 30_000 },
+    (_, hour) =>
+      `${new Date(Date.UTC(2022, 0, 1, hour)).toISOString()},${hour === 9 ? '185,95' : '118,76'}`,
+  );
+  await phone.onboard();
+  await phone.tab('Settings');
+  await phone.open('Import a file');
+  await chooseFile(phone, 'pressure.csv', ['Date,Sys,Dia', ...rows].join('\n'));
+
+  await phone.tap('Import 30,000 entries');
+  await expect(phone.app.getByRole('progressbar', { name: 'Saving' })).toBeVisible();
+  await phone.tap('Cancel');
+  await phone.tap('Import 30,000 entries');
+  await expect(phone.heading('30,000 entries imported')).toBeVisible({ timeout: 60_000 });
+  await phone.tap('Done');
+  await phone.tab('Today');
+  await expect(phone.row('Heart')).toContainText('118/76');
+});
+
+test('after a month a nudge leads to a backup, which restores a wiped phone', async ({ phone }) => {
+  await phone.onboard();
+  await expect(phone.button('Save a backup')).toBeHidden();
+  await phone.setClock('2027-04-12T09:00');
+  await phone.add('Steps', { Steps: 7654 });
+  await phone.tap('Save a backup');
+  const { name, bytes } = await downloadWith(phone, 'Choose where to save it');
+  await phone.tap('Yes, it is saved');
+  await expect(phone.text('Your diary is only on this phone')).toBeHidden();
+
+  await phone.tab('Settings');
+  await expect(phone.row('Save a backup')).toContainText('Last backup: Today');
+  await phone.open('Delete all local data');
+  await phone.sheet.getByRole('textbox').fill('delete');
+  await phone.sheet.getByRole('button', { name: /^Delete/ }).click();
+  await expect(phone.button('Use locally')).toBeVisible();
+
+  await phone.tap('Restore a backup');
+  await chooseFile(phone, name, bytes.subarray(0, -40));
+  await expect(phone.app.getByRole('alert')).toContainText('damaged or incomplete');
+  await chooseFile(phone, name, bytes);
+  await expect(phone.text('Checked and complete')).toBeVisible();
+  await phone.tap('Restore');
+  await expect(phone.row('Activity')).toContainText('7,654');
+});
