@@ -253,4 +253,9 @@ CREATE TABLE `tombstones` (
 	PRIMARY KEY(`kind`, `id`)
 );
 --> statement-breakpoint
-CREATE INDEX `tombstones_dirty` ON `tombstones` (`id`) WHERE dirty = 1;
+CREATE INDEX `tombstones_dirty` ON `tombstones` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE TABLE `imported_batches` (
+	`number` integer PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`versions` text NOT NULL
+);
