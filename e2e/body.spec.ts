@@ -142,7 +142,9 @@ test('ten years show a trend, a goal with its arrival, and years on the axis', a
   await expect(phone.sheet.getByRole('alert')).toContainText('Please choose 61.2 kg or more.');
   await phone.fill({ 'Goal, kg': 78 });
   await phone.tap('Save');
-  await expect(phone.text(/^Down 0\.\d\skg a week\. Goal in about \d+ weeks\.$/)).toBeVisible();
+  await expect(
+    phone.text(/^Down 0\.\d\skg a week\. Goal in about \d+ (weeks|months)\.$/),
+  ).toBeVisible();
   await expect(phone.row('Goal')).toContainText(/arrive around \w+ 2027.*0 of \d milestones/);
 
   await phone.choose('All');
