@@ -41,6 +41,15 @@ test('Health Connect fills the diary, and an import carries on after a reload', 
   await expect(
     phone.app.getByRole('img', { name: /^Heart rate, 4 Feb 2026 – 10 Mar/ }),
   ).toBeVisible();
+
+  await phone.tap('Show all days');
+  await phone.text(/^Yesterday · Health store$/).click();
+  await phone.fill({ 'Lowest, bpm': 45, 'Mean, bpm': 200, 'Highest, bpm': 150 });
+  await phone.tap('Save');
+  await expect(phone.text('Must lie between the lowest and the highest.')).toBeVisible();
+  await phone.fill({ 'Mean, bpm': 70 });
+  await phone.tap('Save');
+  await expect(phone.row('45–150')).toContainText('Typed');
 });
 
 test('Apple Health hides a refusal, and a critical reading from the background warns', async ({

@@ -2,7 +2,7 @@ import { addDays, DAY_MS, daysBetween, lastDays, type CalendarDate } from '@abt/
 import { DAYS_PER_STEP, HEALTH_STORE, moveCursor, type Cursor } from './cursors';
 import { readDays } from './days';
 import { isDailyType } from './port';
-import { dateIn, type Run } from './run';
+import { dateIn, type Run, type Write } from './run';
 import { readSamples } from './samples';
 
 // The pass through a type's history. It runs from today backwards, so Today fills first.
@@ -50,8 +50,8 @@ export async function planHistory(run: Run, cursor: Cursor, { anew }: { anew: bo
   });
 }
 
-/** Saves the next stretch together with the cursor, so an interruption loses at most one step. */
-export async function stepBack(run: Run, cursor: Cursor) {
+/** Reads the next stretch. It is saved with the cursor, so an interruption loses at most one step. */
+export async function stepBack(run: Run, cursor: Cursor): Promise<Write> {
   const { type } = cursor;
   const range = lastDays(
     Math.min(DAYS_PER_STEP, daysLeft(cursor, run.today)),
@@ -60,9 +60,9 @@ export async function stepBack(run: Run, cursor: Cursor) {
   const write = await (isDailyType(type)
     ? readDays(run, type, range, range.from === cursor.earliestDate ? 'oldest' : 'history')
     : readSamples(run, type, range));
-  await run.commit(async (tx) => {
+  return async (tx) => {
     await write(tx);
     await moveCursor(tx, type, { readBackTo: range.from });
     tx.touchLocal(HEALTH_STORE);
-  });
+  };
 }

@@ -4,7 +4,7 @@ import { setToggles, storedConnection, updateConnection } from './connection';
 import { readCursors, type Cursor } from './cursors';
 import { daysLeft, isRecheckDue, planHistory, stepBack } from './history';
 import type { HealthStore, HealthType } from './port';
-import type { Run } from './run';
+import type { Run, Write } from './run';
 import { noteWatches } from './watches';
 
 /** What a run's `commit` throws once a toggle or a wipe has called it off. */
@@ -54,10 +54,11 @@ export async function importOnce(setting: Setting): Promise<void> {
   const run: Run = { store, db, commit, types, ...at };
 
   const failures = new Map<HealthType, unknown>();
-  const attempt = ({ type }: Cursor, work: Promise<void>) =>
+  const attempt = <T>({ type }: Cursor, work: Promise<T>) =>
     work.catch((error: unknown) => {
       if (error instanceof CalledOff) throw error;
       failures.set(type, error);
+      return null;
     });
   const working = async () =>
     (await readCursors(db)).filter(({ type }) => types.includes(type) && !failures.has(type));
@@ -66,10 +67,15 @@ export async function importOnce(setting: Setting): Promise<void> {
 
   for (const cursor of await working()) await attempt(cursor, catchUp(run, cursor, isAskedFor));
   for (let left = await unfinished(); left.length > 0; left = await unfinished()) {
+    const writes: (Write | null)[] = [];
     for (const cursor of left) {
       if (cursor.readBackTo === null) await attempt(cursor, noteWatches(run, cursor.type));
-      await attempt(cursor, stepBack(run, cursor));
+      writes.push(await attempt(cursor, stepBack(run, cursor)));
     }
+    // One commit for all types: each commit makes the open screens read again.
+    await commit(async (tx) => {
+      for (const write of writes) await write?.(tx);
+    });
   }
 
   if (failures.size > 0) throw [...failures.values()][0];

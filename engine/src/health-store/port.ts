@@ -1,5 +1,4 @@
-import type { Instant, Span } from '@abt/core';
-import type { ReportedStage } from '../../../core/src/health-store';
+import type { Instant, ReportedStage, Span } from '@abt/core';
 
 export const HEALTH_TYPES = [
   'steps',

@@ -1,6 +1,8 @@
 import type { DateRange } from '@abt/core';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { dateAxis, fittedDomain, xOfDate } from '../../ui/chart/axes';
 import { Chart } from '../../ui/chart/Chart';
@@ -20,6 +22,7 @@ export function HeartRateCard({ range }: { range: DateRange }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const format = useFormat();
+  const navigation = useNavigation();
   const { extremes, mean } = useHeartRateFormat();
   const chart = useHeartRateChart(range);
   if (!chart) return null;
@@ -76,6 +79,12 @@ export function HeartRateCard({ range }: { range: DateRange }) {
       <Text variant="note" color="muted">
         {t('healthStore.heartRate.legend', { mean: format.number(total.meanBpm) })}
       </Text>
+      <Button
+        small
+        variant="plain"
+        label={t('healthStore.heartRate.allDays')}
+        onPress={() => navigation.navigate('HeartRateEntries')}
+      />
     </Card>
   );
 }

@@ -1,1 +1,3 @@
-export const healthStoreRoutes = {};
+import { HeartRateEntriesScreen } from './HeartRateEntries';
+
+export const healthStoreRoutes = { HeartRateEntries: HeartRateEntriesScreen };

@@ -1,5 +1,4 @@
-import { DAY_MS, localDate, localTime } from '@abt/core';
-import { nightsOf } from '../../../../core/src/health-store';
+import { DAY_MS, localDate, localTime, nightsOf } from '@abt/core';
 import { expect, test, vi } from 'vitest';
 import { createHealthConnect } from './healthConnect';
 

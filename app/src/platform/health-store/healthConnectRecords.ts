@@ -1,4 +1,4 @@
-import type { ReportedStage } from '../../../../core/src/health-store';
+import type { ReportedStage } from '@abt/core';
 import type { HealthType, StoreRecord, StoreSample, StoreWatch } from '@abt/engine';
 import type { Metadata, RecordResult } from 'react-native-health-connect';
 

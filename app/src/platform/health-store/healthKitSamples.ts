@@ -1,5 +1,4 @@
-import { momentAt } from '@abt/core';
-import type { ReportedStage } from '../../../../core/src/health-store';
+import { momentAt, type ReportedStage } from '@abt/core';
 import type { StoreRecord, StoreSample, StoreWatch } from '@abt/engine';
 import type { CorrelationSample } from '@kingstinct/react-native-healthkit';
 

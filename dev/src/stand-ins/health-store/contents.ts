@@ -1,5 +1,4 @@
-import { groupBy, HOUR_MS, mean, sorted, sum, type Span } from '@abt/core';
-import type { ReportedStage } from '../../../../core/src/health-store';
+import { groupBy, HOUR_MS, mean, sorted, sum, type ReportedStage, type Span } from '@abt/core';
 import type { HealthType } from '@abt/engine';
 
 type Writer = 'phone' | 'watch' | 'scale' | 'cuff';

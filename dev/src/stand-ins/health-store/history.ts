@@ -9,8 +9,8 @@ import {
   roundToTenths,
   type CalendarDate,
   type Instant,
+  type ReportedStage,
 } from '@abt/core';
-import type { ReportedStage } from '../../../../core/src/health-store';
 import { randomLcg } from 'd3-random';
 import type { HealthRecord } from './contents';
 

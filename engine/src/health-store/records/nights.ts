@@ -1,5 +1,4 @@
-import { clusters, DAY_MS, deriveId, overlapMs, sorted, type Span } from '@abt/core';
-import { nightsOf } from '../../../../core/src/health-store';
+import { clusters, DAY_MS, deriveId, nightsOf, overlapMs, sorted, type Span } from '@abt/core';
 import type { Transaction } from '../../writes/commit';
 import { restate } from '../../writes/restate';
 import { editReports, reportsWithin, samplesWithin } from '../ledger';

@@ -3,11 +3,11 @@ import {
   clusters,
   DAY_MS,
   isInLimits,
+  joinBodyFat,
   localDate,
   takenMoment,
   type Span,
 } from '@abt/core';
-import { joinBodyFat } from '../../../../core/src/health-store';
 import { findRecords } from '../../store/records';
 import type { Transaction } from '../../writes/commit';
 import { restate } from '../../writes/restate';

@@ -1,0 +1,34 @@
+import type { HeartRateDay } from '@abt/core';
+import { useFormat } from '../../i18n/useFormat';
+import { ListRow } from '../../ui/List';
+import { useOpenSheet } from '../../ui/overlay/sheets';
+import { EntriesScreen } from '../entries/EntriesScreen';
+import type { EntryList } from '../entries/entryList';
+import { useSourceLabel } from '../entries/useSourceLabel';
+import { HeartRateSheet } from './HeartRateSheet';
+import { useHeartRateFormat } from './useHeartRateFormat';
+
+function HeartRateRow({ entry }: { entry: HeartRateDay }) {
+  const format = useFormat();
+  const { extremes, mean } = useHeartRateFormat();
+  const sourceLabel = useSourceLabel();
+  const openSheet = useOpenSheet();
+  return (
+    <ListRow
+      title={format.facts(format.text(extremes(entry)), mean(entry))}
+      detail={format.facts(format.day(entry.date), sourceLabel(entry))}
+      onPress={() => openSheet(<HeartRateSheet day={entry} />)}
+    />
+  );
+}
+
+const heartRateEntries: EntryList<HeartRateDay> = {
+  subject: 'heart',
+  name: 'heartRate',
+  read: ({ healthStore }, page) => healthStore.heartRate.entries(page),
+  Row: HeartRateRow,
+};
+
+export function HeartRateEntriesScreen() {
+  return <EntriesScreen list={heartRateEntries} />;
+}
