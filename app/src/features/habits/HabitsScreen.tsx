@@ -9,6 +9,7 @@ import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
 import { useTheme } from '../../ui/theme';
+import { WeeklyReviewLink } from '../progress/WeeklyReviewLink';
 import { HabitCard } from './HabitCard';
 import { HabitLibrary, TipLibrary } from './Library';
 import { OwnHabitSheet } from './OwnHabitSheet';
@@ -73,6 +74,7 @@ export function HabitsScreen() {
           {paused.length > 0 && <SectionTitle>{t('habits.paused')}</SectionTitle>}
           {paused}
           {isLargeText && <Button {...writeOwn} />}
+          <WeeklyReviewLink />
         </>
       )}
       {section === 'library' && <HabitLibrary adopted={habits} />}
