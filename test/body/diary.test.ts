@@ -1,6 +1,7 @@
 import { datesIn, daysBetween, lastDays, massToKg, parseDecimal, withTrend } from '@abt/core';
 import { expect, test } from 'vitest';
 import { createFormat } from '../../app/src/i18n/format';
+import { dateAxis } from '../../app/src/ui/chart/axes';
 import { FIRST_PAGE, reported, weight } from '../support/entries';
 import { openTestDatabase } from '../support/sqlite';
 import { createTestPhone } from '../support/testPhone';
@@ -34,7 +35,7 @@ test('every weight from 44.1 to 661.3 lb is shown as typed after ten unit switch
   expect(entries.map(({ weightKg }) => format.mass(weightKg).value)).toEqual(typed);
 });
 
-test('six years of weights keep their true extremes and their gap in few points', async () => {
+test('six years of weights have year labels, and keep their true extremes and their gap', async () => {
   const phone = await createTestPhone();
   const range = lastDays(2191 + 90, TODAY);
   const dates = datesIn(range).filter((_, day) => day < 1000 || day >= 1090);
@@ -50,6 +51,8 @@ test('six years of weights keep their true extremes and their gap in few points'
     .filter(({ from }, index) => daysBetween(points[index].to, from) > maxGapDays);
   expect(afterGaps).toMatchObject([{ from: dates[1000] }]);
   expect([ends.first.date, ends.last.date]).toEqual([range.from, TODAY]);
+  const { labels } = dateAxis(range, createFormat({ t: String, tag: 'en', today: TODAY }));
+  expect(labels.map(({ text }) => text).join(' ')).toBe('2021 2022 2023 2024 2025 2026 2027');
 });
 
 test('a month’s trend is that of the whole history', async () => {
