@@ -106,6 +106,18 @@ test('weights, fat, pressure and heart rate come from a zip, whatever the file i
   });
 });
 
+test('times keep their season on the day that the clocks change, also in the early spelling', async () => {
+  const weights = ['01:30', '02:30'].map((time) =>
+    record('BodyMass', `2026-03-29 ${time}`, 80, { unit: 'kg' }),
+  );
+  const early = weights[0].replaceAll('2026-03-29 01:30:00 +0100', '20140104084300-0800');
+  expect((await read(exportOf(...weights, early))).weights.map(({ at }) => at)).toEqual([
+    '2026-03-29 01:30 +60',
+    '2026-03-29 03:30 +120',
+    '2014-01-04 08:43 -480',
+  ]);
+});
+
 test('no record is lost between the pieces of a stream, and a cut-off file says where it ends', async () => {
   const xml = exportOf(
     ...Array.from({ length: 5000 }, () => steps('08:00', '08:01', 2, { source: 'Jörgs Uhr ⌚' })),

@@ -49,8 +49,9 @@ export function createStepTally() {
       const all = [...counters.values()];
       const hourly = all.filter(({ isHourly }) => isHourly);
       const hourlySteps = roundedHours(
-        emptyHours().map((_, hour) =>
-          Math.max(0, ...hourly.map(({ byHour }) => byHour[hour] ?? 0)),
+        hourly.reduce(
+          (most, { byHour }) => most.map((steps, hour) => Math.max(steps, byHour[hour] ?? 0)),
+          emptyHours(),
         ),
       );
       const total = Math.round(Math.max(largestTotal, ...all.map(({ byHour }) => sum(byHour))));

@@ -1,4 +1,4 @@
-import { MINUTE_MS, momentAt } from '@abt/core';
+import { momentAt } from '@abt/core';
 import { placeInTime, type FileTime } from '../fileTime';
 import type { Job } from '../job';
 import { parseTime } from '../spelling/times';
@@ -10,7 +10,7 @@ const twoDigits = (text: string, at: number) =>
   10 * (text.charCodeAt(at) - ZERO) + text.charCodeAt(at + 1) - ZERO;
 
 const clockMsOf = (text: string) =>
-  (60 * twoDigits(text, 11) + twoDigits(text, 14)) * MINUTE_MS + 1000 * twoDigits(text, 17);
+  1000 * (3600 * twoDigits(text, 11) + 60 * twoDigits(text, 14) + twoDigits(text, 17));
 
 /**
  * Apple writes every time with the offset of the day of the export. If that is one of this zone's,
@@ -20,22 +20,30 @@ export function createTimeReader(job: Job) {
   const year = new Date(job.now).getUTCFullYear();
   const ownOffsets = [0, 6].map((month) => momentAt(Date.UTC(year, month), job.timeZone).offsetMin);
 
-  // Millions of records come in the order of time, so each day is parsed once.
+  function parse(text: string): FileTime | null {
+    const time = placeInTime(parseTime(text), job);
+    if (time && ownOffsets.includes(time.offsetMin)) {
+      time.offsetMin = momentAt(time.at, job.timeZone).offsetMin;
+    }
+    return time;
+  }
+
+  // Millions of records come in the order of time, so a day is parsed once unless its clocks change.
   let day: { date: string; offset: string; start: FileTime | null } | undefined;
-  function startOfDay(text: string) {
-    if (!day || !text.startsWith(day.date) || !text.endsWith(day.offset)) {
-      const [date, offset] = [text.slice(0, 10), text.slice(-5)];
-      day = { date, offset, start: placeInTime(parseTime(`${date} 00:00 ${offset}`), job) };
+  function startOfPlainDay(text: string) {
+    const date = text.slice(0, 10);
+    if (day?.date !== date || !text.endsWith(day.offset)) {
+      const offset = text.slice(-5);
+      const [start, end] = [parse(`${date} 00:00 ${offset}`), parse(`${date} 24:00 ${offset}`)];
+      day = { date, offset, start: start?.offsetMin === end?.offsetMin ? start : null };
     }
     return day.start;
   }
 
   return (text: string): FileTime | null => {
-    const isUsual = USUAL_SPELLING.test(text);
-    const base = isUsual ? startOfDay(text) : placeInTime(parseTime(text), job);
-    if (!base) return null;
-    const at = base.at + (isUsual ? clockMsOf(text) : 0);
-    const { offsetMin } = ownOffsets.includes(base.offsetMin) ? momentAt(at, job.timeZone) : base;
-    return { at, offsetMin, written: at };
+    const start = USUAL_SPELLING.test(text) && startOfPlainDay(text);
+    if (!start) return parse(text);
+    const at = start.at + clockMsOf(text);
+    return { at, offsetMin: start.offsetMin, written: at };
   };
 }
