@@ -6,55 +6,10 @@ import {
   prepareDeletion,
   setAirplaneMode,
   signIn,
+  signInFromSettings,
   test,
 } from './support/account';
 import { expect } from './support/test';
-
-async function signInFromSettings(phone, email) {
-  await phone.tab('Settings');
-  await signIn(phone, email);
-  await expect(phone.text(/^Today \d\d:\d\d$/)).toBeVisible();
-}
-
-test(
-  '9. a reading added offline reaches the server after reconnecting',
-  { tag: '@acceptance' },
-  async ({ phone, backend }) => {
-    const email = newEmail();
-    await phone.onboard();
-    await signInFromSettings(phone, email);
-    await phone.tab('Today');
-
-    await setAirplaneMode(phone, true);
-    await phone.add('Blood pressure', { Systolic: 124, Diastolic: 79 });
-    await expect(phone.button('Not synced')).toBeVisible();
-    expect(await backend.rowsOf(email, 'pressure_readings')).toEqual([]);
-
-    await setAirplaneMode(phone, false);
-    await expect(phone.button('Not synced')).toBeHidden();
-    expect(await backend.rowsOf(email, 'pressure_readings')).toMatchObject([
-      { systolic: 124, diastolic: 79 },
-    ]);
-  },
-);
-
-test(
-  '10. a deletion request erases the account and returns to onboarding',
-  { tag: '@acceptance' },
-  async ({ phone, backend }) => {
-    const email = newEmail();
-    await phone.operate('Load 90 days');
-    await signInFromSettings(phone, email);
-    const accountId = await backend.accountIdOf(email);
-    expect(await backend.rowsOf(email, 'body_measurements')).toHaveLength(90);
-
-    await prepareDeletion(phone);
-    await phone.tap('Delete all my data');
-
-    await expect(phone.button('Use locally')).toBeVisible();
-    expect(await backend.tablesMentioning(email, accountId)).toEqual([]);
-  },
-);
 
 test('a second phone gets the diary, and learns of a deletion that began offline', async ({
   phone,

@@ -1,4 +1,3 @@
-import { setAirplaneMode } from './support/account';
 import { expect, test } from './support/test';
 
 const chart = (phone, measure = 'Weight') =>
@@ -6,41 +5,6 @@ const chart = (phone, measure = 'Weight') =>
 const drawn = (phone, selector) => chart(phone).locator('..').locator(selector);
 const boxesOf = (locator) =>
   locator.evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
-
-test(
-  '81 kg at 180 cm is a BMI of 25.0 and overweight',
-  { tag: '@acceptance' },
-  async ({ phone }) => {
-    await phone.onboard({ heightCm: 180 });
-    await phone.add('Weight', { 'Weight, kg': 81 });
-    await expect(phone.row('Body')).toContainText('BMI 25.0');
-
-    await phone.open('Body');
-    await expect(phone.row('BMI')).toHaveText(/^BMI\s25\.0Overweight$/);
-  },
-);
-
-test(
-  'in airplane mode a weight is saved and charted without an error',
-  { tag: '@acceptance' },
-  async ({ phone, context }) => {
-    await phone.onboard();
-    await phone.add('Weight', { 'Weight, kg': 81, Time: '7:00' });
-    await phone.open('Body');
-    await setAirplaneMode(phone, true);
-    await context.setOffline(true);
-
-    await phone.tap('Add weight');
-    await phone.fill({ 'Weight, kg': 80.4 });
-    await phone.tap('Save');
-
-    await expect(
-      phone.app.getByRole('img', { name: /Lowest 80\.4\skg, highest 81\.0\skg/ }),
-    ).toBeVisible();
-    await expect(phone.row('80.4')).toBeVisible();
-    await expect(phone.app.getByRole('alert')).toHaveCount(0);
-  },
-);
 
 test('a weight takes a comma, and an edit in pounds leaves untouched values alone', async ({
   phone,

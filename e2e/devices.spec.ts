@@ -6,45 +6,8 @@ import {
   pairCuff,
   pairDevice,
 } from './support/devices';
-import { adoptHabit, expectHabit } from './support/habits';
 import { deliveredNotifications } from './support/reminders';
 import { expect, test } from './support/test';
-
-test(
-  '6: a tracker’s 8,200 steps check "Walk 8,000 steps"',
-  { tag: '@acceptance' },
-  async ({ phone }) => {
-    await phone.onboard();
-    await adoptHabit(phone, 'Walk 8,000 steps');
-    await expectHabit(phone, 'Walk 8,000 steps', { checked: false, streak: 0 });
-
-    await operateDevice(phone, 'ring', 'Walk', { Steps: 8200 });
-    await pairDevice(phone, 'Colmi R02 5A1C', 'Pair');
-
-    await phone.tab('Today');
-    await expectHabit(phone, 'Walk 8,000 steps', { checked: true, streak: 1 });
-  },
-);
-
-test(
-  '7: without permission, "Add device" explains and does not scan',
-  { tag: '@acceptance' },
-  async ({ phone }) => {
-    await phone.onboard();
-    await bluetoothPanel(phone).getByLabel('Bluetooth is allowed').uncheck();
-
-    await phone.tab('Devices');
-    await phone.tap('Add device');
-
-    await expect(phone.text('Bluetooth is not allowed')).toBeVisible();
-    await phone.tap('Open settings');
-    await expect(phone.panel).toContainText('Open the phone’s settings');
-    await expect(bluetoothPanel(phone)).toContainText('Scans: 0');
-
-    await bluetoothPanel(phone).getByLabel('Bluetooth is allowed').check();
-    await expect(bluetoothPanel(phone)).toContainText('Scans: 1');
-  },
-);
 
 test('a critical reading in the background notifies, and warns on opening', async ({ phone }) => {
   await phone.onboard();

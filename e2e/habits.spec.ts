@@ -18,23 +18,19 @@ async function expectAccessible({ page }) {
   expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
 }
 
-test(
-  'typed steps check "Walk 8,000 steps" and raise its streak by one',
-  { tag: '@acceptance' },
-  async ({ phone }) => {
-    await phone.onboard();
-    await adoptHabit(phone, WALK);
-    await expectHabit(phone, WALK, { checked: false, streak: 0 });
+test('typed steps check "Walk 8,000 steps" and raise its streak by one', async ({ phone }) => {
+  await phone.onboard();
+  await adoptHabit(phone, WALK);
+  await expectHabit(phone, WALK, { checked: false, streak: 0 });
 
-    await phone.add('Steps', { Steps: 8200 });
-    await expectHabit(phone, WALK, { checked: true, streak: 1 });
+  await phone.add('Steps', { Steps: 8200 });
+  await expectHabit(phone, WALK, { checked: true, streak: 1 });
 
-    await phone.operate('+1 day');
-    await expectHabit(phone, WALK, { checked: false, streak: 1 });
-    await phone.add('Steps', { Steps: 8000 });
-    await expectHabit(phone, WALK, { checked: true, streak: 2 });
-  },
-);
+  await phone.operate('+1 day');
+  await expectHabit(phone, WALK, { checked: false, streak: 1 });
+  await phone.add('Steps', { Steps: 8000 });
+  await expectHabit(phone, WALK, { checked: true, streak: 2 });
+});
 
 test('a suggestion is sized from the person’s steps, and its target can be changed', async ({
   phone,

@@ -1,37 +1,5 @@
 import { expect, test } from './support/test';
 
-test(
-  '185/95 opens the full-screen warning and is coloured as crisis',
-  { tag: '@acceptance' },
-  async ({ phone }) => {
-    await phone.onboard();
-    await phone.add('Blood pressure', { Systolic: 185, Diastolic: 95 });
-
-    const warning = phone.app.getByRole('alertdialog', { name: 'This reading is very high' });
-    await expect(warning).toContainText(/185\/95.*Today 18:0\d.*chest or back pain.*measure again/);
-    expect(await warning.boundingBox()).toEqual(await phone.app.boundingBox());
-    await expect(phone.button('Add entry')).toHaveCount(0);
-    await phone.tap('Call 112');
-    await expect(phone.panel).toContainText('Dial 112');
-    await phone.tap('I have read this');
-
-    await phone.open('Heart');
-    await expect(phone.row('185/95')).toContainText('Very high');
-    await expect(phone.app.locator('path[fill="#A51D2D"]')).toBeVisible();
-  },
-);
-
-test('110/120 is not saved, and the form says why', { tag: '@acceptance' }, async ({ phone }) => {
-  await phone.onboard();
-  await phone.add('Blood pressure', { Systolic: 110, Diastolic: 120 });
-
-  await expect(phone.sheet.getByRole('alert')).toHaveText('Diastolic must be lower than systolic.');
-  await expect(phone.field('Diastolic')).toHaveValue('120');
-  await phone.tap('Close');
-  await phone.tap('Discard');
-  await expect(phone.row('Heart')).toContainText('No data yet');
-});
-
 test('a reading takes ten touches from Today, and can be edited, deleted and brought back', async ({
   phone,
   page,

@@ -4,24 +4,6 @@ import { expect, test } from './support/test';
 
 test.beforeEach(({ phone }) => phone.onboard());
 
-test(
-  'an alarm set for tomorrow 07:00 fires at 07:00',
-  { tag: '@acceptance' },
-  async ({ phone }) => {
-    await addAlarm(phone, '7:00');
-    await expect(phone.app.getByRole('switch')).toBeChecked();
-    await expect(phone.text(/^Tomorrow · in 1[23]\sh/)).toBeVisible();
-
-    await phone.setClock('2027-03-11T06:59');
-    await expect(scheduledNotifications(phone)).toHaveCount(1);
-    await expect(deliveredNotifications(phone)).toHaveCount(0);
-
-    await phone.setClock('2027-03-11T07:00');
-    await expect(deliveredNotifications(phone)).toContainText('2027-03-11 07:00 Time to wake up');
-    await expect(phone.app.getByRole('switch')).not.toBeChecked();
-  },
-);
-
 test('an alarm is off, with a way on, whenever the phone would not ring it on time', async ({
   phone,
 }) => {

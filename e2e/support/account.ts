@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pointAt, withBackend } from './backend';
 import { drivePhone } from './phone';
-import { test as base } from './test';
+import { expect, test as base } from './test';
 
 /** Its phones reach the real server. */
 export const test = base.extend({
@@ -60,4 +60,10 @@ export async function prepareDeletion(phone) {
   await phone.tab('Settings');
   await phone.open('Request deletion of all my data');
   await phone.fill({ 'Type DELETE to confirm': 'delete' });
+}
+
+export async function signInFromSettings(phone, email) {
+  await phone.tab('Settings');
+  await signIn(phone, email);
+  await expect(phone.text(/^Today \d\d:\d\d$/)).toBeVisible();
 }
