@@ -2,7 +2,6 @@ import { HOME_LIMIT, pressureCategory, type DateRange } from '@abt/core';
 import type { PressureChart } from '@abt/engine';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { dateAxis } from '../../ui/chart/axes';
 import { Chart } from '../../ui/chart/Chart';
 import { Bars, ReferenceLine } from '../../ui/chart/marks';
 import { Text } from '../../ui/Text';
@@ -15,7 +14,7 @@ export function PressureBars({ chart, range }: { chart: PressureChart; range: Da
   const { t } = useTranslation();
   const { tones } = useTheme();
   const format = useFormat();
-  const columns = usePlacedColumns(chart);
+  const { columns, xAxis } = usePlacedColumns(chart, range);
   const means = columns.filter(({ count }) => count > 1);
   const { count, highestSystolic: highest, lowestDiastolic: lowest } = chart.total;
 
@@ -45,7 +44,7 @@ export function PressureBars({ chart, range }: { chart: PressureChart; range: Da
     <>
       <Chart
         label={count === 0 ? t('entries.noneInPeriod') : label()}
-        xAxis={dateAxis(range, format)}
+        xAxis={xAxis}
         yDomain={[Math.min(lowest, HOME_LIMIT.diastolic), Math.max(highest, HOME_LIMIT.systolic)]}
         formatY={format.number}
         readouts={columns.map(readoutOf)}

@@ -3,7 +3,7 @@ import type { PressureChart } from '@abt/engine';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { Card } from '../../ui/Card';
-import { dateAxis, fittedDomain } from '../../ui/chart/axes';
+import { fittedDomain } from '../../ui/chart/axes';
 import { Chart } from '../../ui/chart/Chart';
 import { Curve, Dots } from '../../ui/chart/marks';
 import { Quantity } from '../../ui/Quantity';
@@ -21,7 +21,8 @@ export function PulseCard({ chart, range }: { chart: PressureChart; range: DateR
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  const points = usePlacedColumns(chart).flatMap((column) =>
+  const { columns, xAxis } = usePlacedColumns(chart, range);
+  const points = columns.flatMap((column) =>
     column.pulse === null ? [] : { ...column, y: column.pulse },
   );
   const meanPulse = meanPressure(chart.total)?.pulse;
@@ -44,7 +45,7 @@ export function PulseCard({ chart, range }: { chart: PressureChart; range: DateR
           most: Math.max(...pulses),
         })}
         height={HEIGHT}
-        xAxis={dateAxis(range, format)}
+        xAxis={xAxis}
         yDomain={fittedDomain(pulses, LEAST_SPAN_BPM)}
         formatY={format.number}
         readouts={points.map((point) => ({

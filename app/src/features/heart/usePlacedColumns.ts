@@ -3,13 +3,14 @@ import {
   meanPressure,
   pressureCategory,
   takenMoment,
+  type DateRange,
   type MeanPressure,
   type PressureSummary,
 } from '@abt/core';
 import type { PressureChart, PressureColumn } from '@abt/engine';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { xOfDate } from '../../ui/chart/axes';
+import { dateAxis, xOfDate, type XAxis } from '../../ui/chart/axes';
 import { useTheme } from '../../ui/theme';
 import { CATEGORY_LOOKS } from './CategoryStatus';
 
@@ -22,7 +23,7 @@ export interface PlacedColumn extends MeanPressure {
 }
 
 /** What the pressure chart and the pulse chart share. A day's readings stand side by side. */
-export function usePlacedColumns({ columns, slotDays }: PressureChart): PlacedColumn[] {
+export function usePlacedColumns({ columns, slotDays }: PressureChart, range: DateRange) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const format = useFormat();
@@ -33,19 +34,29 @@ export function usePlacedColumns({ columns, slotDays }: PressureChart): PlacedCo
     return format.facts(format.range(span), count > 1 ? t('heart.mean', { readings }) : readings);
   }
 
-  return [...groupBy(columns, ({ span }) => span.from).values()].flatMap((neighbours) =>
-    neighbours.flatMap((column, index) => {
-      const { span, summary } = column;
-      const mean = meanPressure(summary);
-      if (!mean) return [];
-      const middle = (xOfDate(span.from) + xOfDate(span.to)) / 2;
-      return {
-        ...mean,
-        summary,
-        x: middle + (index - (neighbours.length - 1) / 2) * slotDays,
-        color: tones[CATEGORY_LOOKS[pressureCategory(mean)].tone].mark,
-        detail: () => detailOf(column),
-      };
-    }),
+  /** The range may cut its first and last span short. They get a whole slot all the same. */
+  function middleOf({ from, to }: DateRange) {
+    const half = (Math.max(1, slotDays) - 1) / 2;
+    return from === range.from ? xOfDate(to) - half : xOfDate(from) + half;
+  }
+
+  const placed: PlacedColumn[] = [...groupBy(columns, ({ span }) => span.from).values()].flatMap(
+    (neighbours) =>
+      neighbours.flatMap((column, index) => {
+        const { span, summary } = column;
+        const mean = meanPressure(summary);
+        if (!mean) return [];
+        return {
+          ...mean,
+          summary,
+          x: middleOf(span) + (index - (neighbours.length - 1) / 2) * slotDays,
+          color: tones[CATEGORY_LOOKS[pressureCategory(mean)].tone].mark,
+          detail: () => detailOf(column),
+        };
+      }),
   );
+  const { domain, labels } = dateAxis(range, format);
+  const edges = [...domain, ...placed.flatMap(({ x }) => [x - slotDays / 2, x + slotDays / 2])];
+  const xAxis: XAxis = { domain: [Math.min(...edges), Math.max(...edges)], labels };
+  return { columns: placed, xAxis };
 }

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Measuring week',
-  pitch: 'Seven days for a mean to show your doctor',
+  pitch: 'Seven days, one reliable mean',
   intro: {
     title: 'One week says more than one reading',
     message:
@@ -74,7 +74,7 @@ export const en = {
 
 export const de: typeof en = {
   title: 'Messwoche',
-  pitch: 'In sieben Tagen zum Mittelwert für die Praxis',
+  pitch: 'Sieben Tage, ein verlässliches Mittel',
   intro: {
     title: 'Eine Woche sagt mehr als eine Messung',
     message:
