@@ -39,7 +39,7 @@ test('a failed statement is finalised and reports its own error', async () => {
     finalizeAsync: vi.fn(() => Promise.reject(new Error('finalize'))),
   };
   const sql = await openSqlite({
-    openDatabaseAsync: async () => ({ prepareAsync: async () => statement }),
+    openDatabaseAsync: async () => ({ execAsync: vi.fn(), prepareAsync: async () => statement }),
   });
 
   await expect(sql.values('DELETE FROM profiles', [])).rejects.toThrow('disk is full');
