@@ -1,12 +1,12 @@
+import { WhenReady } from '@abt/app/src/ui/WhenReady';
 import { registerRootComponent } from 'expo';
-import { Suspense } from 'react';
 import { openBrowserPhone } from './src/browser/browserPhone';
 import { Workbench } from './src/browser/Workbench';
 
 const opening = openBrowserPhone();
 
 registerRootComponent(() => (
-  <Suspense>
+  <WhenReady>
     <Workbench opening={opening} />
-  </Suspense>
+  </WhenReady>
 ));

@@ -1,6 +1,6 @@
 import type { Engine } from '@abt/engine';
 import { loadAsync } from 'expo-font';
-import { Suspense, use, useState } from 'react';
+import { use, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EngineProvider } from './data/EngineProvider';
@@ -10,6 +10,7 @@ import { StartupFailure } from './root/StartupFailure';
 import { ShellContext, type Shell } from './shell';
 import { ToastHost } from './ui/overlay/Toast';
 import { fonts } from './ui/theme';
+import { WhenReady } from './ui/WhenReady';
 
 interface Props {
   openEngine: () => Promise<Engine>;
@@ -19,13 +20,13 @@ interface Props {
 function Started({ starting }: { starting: Promise<Engine> }) {
   return (
     <EngineProvider engine={use(starting)}>
-      <Suspense>
+      <WhenReady>
         <Personalised>
           <ToastHost>
             <Navigation />
           </ToastHost>
         </Personalised>
-      </Suspense>
+      </WhenReady>
     </EngineProvider>
   );
 }
@@ -37,9 +38,9 @@ export function App({ openEngine, shell }: Props) {
     <ShellContext value={shell}>
       <SafeAreaProvider>
         <ErrorBoundary FallbackComponent={StartupFailure} onReset={() => setStarting(start())}>
-          <Suspense>
+          <WhenReady>
             <Started starting={starting} />
-          </Suspense>
+          </WhenReady>
         </ErrorBoundary>
       </SafeAreaProvider>
     </ShellContext>

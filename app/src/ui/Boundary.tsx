@@ -1,10 +1,11 @@
 import { QueryErrorResetBoundary } from '@tanstack/react-query';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { Suspense, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { WhenReady } from './WhenReady';
 
 interface Props extends PropsWithChildren {
   /** Puts the failure in a screen or a sheet, which offers the way back. */
@@ -33,7 +34,7 @@ export function Boundary({ frame, children }: Props) {
             frame(t('common.crash.sorry'), failure(resetErrorBoundary))
           }
         >
-          <Suspense>{children}</Suspense>
+          <WhenReady>{children}</WhenReady>
         </ErrorBoundary>
       )}
     </QueryErrorResetBoundary>
