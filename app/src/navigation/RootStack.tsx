@@ -27,7 +27,8 @@ const useIsNew = () => !useIsOnboarded();
 export const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <Overlays>{children}</Overlays>,
   screenLayout,
-  screenOptions: { headerShown: false },
+  // iOS 26 goes back on a swipe from anywhere, and so would on a finger that reads a chart.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     New: { if: useIsNew, screens: { Welcome: WelcomeScreen, AboutYou: AboutYouScreen } },
     Onboarded: {

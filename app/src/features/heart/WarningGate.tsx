@@ -2,6 +2,7 @@ import type { Warning } from '@abt/engine';
 import type { PropsWithChildren } from 'react';
 import { useCommand } from '../../data/useCommand';
 import { Layer } from '../../ui/overlay/Layer';
+import { TapShield } from '../../ui/overlay/TapShield';
 import { usePendingWarning } from './queries';
 import { WarningScreen } from './WarningScreen';
 
@@ -19,6 +20,7 @@ export function WarningGate({ children }: PropsWithChildren) {
           <WarningScreen warning={warning} onDismiss={() => dismiss.mutate(warning)} />
         </Layer>
       )}
+      <TapShield key={`above ${warning?.reading.id ?? 'app'}`} />
     </>
   );
 }

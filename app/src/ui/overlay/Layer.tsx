@@ -1,11 +1,15 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Fills the window. While covered, it is out of reach of screen readers and the keyboard. */
+/** Fills the window. While covered, it is out of reach of fingers, screen readers and the keyboard. */
 export function Layer({ covered, children }: PropsWithChildren<{ covered: boolean }>) {
   const outOfReach = { 'aria-hidden': covered, inert: covered };
   return (
-    <View collapsable={false} style={StyleSheet.absoluteFill} {...outOfReach}>
+    <View
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, covered && { pointerEvents: 'none' }]}
+      {...outOfReach}
+    >
       {children}
     </View>
   );

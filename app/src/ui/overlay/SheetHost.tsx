@@ -4,6 +4,7 @@ import { Boundary } from '../Boundary';
 import { Layer } from './Layer';
 import { Sheet } from './Sheet';
 import { CloseSheetContext, OpenSheetContext } from './sheets';
+import { TapShield } from './TapShield';
 import { useToast } from './Toast';
 
 interface OpenSheet {
@@ -24,7 +25,10 @@ export function SheetHost({ children }: PropsWithChildren) {
       const close = () => setSheets((all) => all.filter((sheet) => sheet.key !== key));
       Keyboard.dismiss();
       toast(null);
-      setSheets((all) => [...all, { key, element, close }]);
+      // A busy phone delivers both halves of a double tap before anything is drawn.
+      setSheets((all) =>
+        all.at(-1)?.element.type === element.type ? all : [...all, { key, element, close }],
+      );
     },
     [toast],
   );
@@ -41,6 +45,7 @@ export function SheetHost({ children }: PropsWithChildren) {
           </CloseSheetContext>
         </Layer>
       ))}
+      <TapShield key={`above ${sheets.at(-1)?.key ?? 'screen'}`} />
     </OpenSheetContext>
   );
 }
