@@ -47,6 +47,8 @@ export function PressureFields({ form, isNew }: { form: PressureForm; isNew: boo
             hint={t(name === 'pulse' ? 'common.unit.bpm' : 'common.unit.mmHg')}
             inputMode="numeric"
             autoFocus={isNew && index === 0}
+            // Selecting comes a moment after the focus, and would catch a quick first digit.
+            selectTextOnFocus={!isNew}
             onChangeText={(text) => {
               const next = PRESSURE_NUMBERS[index + 1];
               if (isNew && next && isCompleteNumber(name, parseWholeNumber(text))) {
