@@ -53,6 +53,17 @@ test('two users with the same ids never see or change each other’s rows', asyn
   expect(await backend.rowsOf(anna.email, 'body_measurements')).toMatchObject([{ weight_kg: 60 }]);
 });
 
+test('requests that arrive together are each answered for their own session', async () => {
+  const heights = [160, 170, 180];
+  const phones = await Promise.all(heights.map((heightCm) => signedIn({ profile: { heightCm } })));
+  const apis = await Promise.all(phones.flat().map(apiOf));
+  const tenTimes = (items) => Array(10).fill(items).flat();
+
+  const replies = await Promise.all(tenTimes(apis).map((api) => api('GET', '/sync')));
+
+  expect(replies.flatMap(({ rows }) => rows[0].columns.heightCm)).toEqual(tenTimes(heights));
+});
+
 test('row-level security holds for a query without a filter, though the server logs in as a superuser', async () => {
   const [[anna], [ben]] = [await signedIn({}), await signedIn({})];
   await writeEveryKind(anna);

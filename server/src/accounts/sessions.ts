@@ -1,11 +1,12 @@
 import { DAY_MS, MINUTE_MS, type Tokens } from '@abt/core';
-import { eq } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { eq, sql } from 'drizzle-orm';
 import { transaction, type Queries } from '../database/connect';
 import { Refusal } from '../refusal';
 import { randomSecret, sha256 } from '../secrets';
 import type { Services } from '../services';
 import type { Cursor } from '../sync/cursor';
-import { erasedSessions, sessions } from './tables';
+import { accounts, erasedSessions, sessions } from './tables';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const REFRESH_LIFE_MS = 180 * DAY_MS;
@@ -76,15 +77,35 @@ export interface Caller {
   head: Cursor;
 }
 
-/** Nearly all requests are this one query, so it goes straight to the driver, prepared. */
-export async function authenticate({ db, now }: Services, accessToken: string): Promise<Caller> {
-  const { rows } = await db.$client.query<{ user_id: string; revision: string; tag: string }>({
-    name: 'authenticate',
-    text: `SELECT user_id, revision, tag FROM sessions JOIN accounts USING (user_id)
-      WHERE key_hash = $1 AND access_hash = $2 AND access_expires_at > to_timestamp($3)`,
-    values: [keyHashOf(accessToken), sha256(accessToken), now() / 1000],
-  });
-  const [row] = rows;
-  if (!row) throw await refusalOf(db, accessToken);
-  return { userId: row.user_id, head: { revision: Number(row.revision), tag: row.tag } };
+export function createAuthenticate({ db, now }: Services) {
+  const findSessions = db
+    .select({
+      keyHash: sessions.keyHash,
+      accessHash: sessions.accessHash,
+      accessExpiresAt: sessions.accessExpiresAt,
+      userId: sessions.userId,
+      head: { revision: accounts.revision, tag: accounts.tag },
+    })
+    .from(sessions)
+    .innerJoin(accounts, eq(accounts.userId, sessions.userId))
+    .where(sql`${sessions.keyHash} = ANY(${sql.placeholder('keyHashes')})`)
+    .prepare('find_sessions');
+
+  // Requests that arrive together share one query. Nothing is cached, so revoking works at once.
+  const loader = new DataLoader(
+    async (keyHashes: readonly string[]) => {
+      const found = await findSessions.execute({ keyHashes });
+      return keyHashes.map((keyHash) => found.find((session) => session.keyHash === keyHash));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: (load) => setImmediate(load) },
+  );
+
+  return async (accessToken: string): Promise<Caller> => {
+    const session = await loader.load(keyHashOf(accessToken));
+    if (!session) throw await refusalOf(db, accessToken);
+    if (session.accessHash !== sha256(accessToken) || session.accessExpiresAt.getTime() <= now()) {
+      throw new Refusal('unauthorized');
+    }
+    return session;
+  };
 }

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { eraseAccount } from '../accounts/accounts';
-import { authenticate, type Caller } from '../accounts/sessions';
+import { createAuthenticate, type Caller } from '../accounts/sessions';
 import { limit } from '../limits/rateLimits';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -22,6 +22,7 @@ const callerOf = (request: FastifyRequest) => request.getDecorator<Caller>('call
 /** All that needs a session. It is checked before a body is read. */
 export const syncRoutes: FastifyPluginAsyncZod<Services> = async (server, services) => {
   const { db } = services;
+  const authenticate = createAuthenticate(services);
 
   await server.register(compress, {
     globalCompression: false,
@@ -31,7 +32,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (server, servic
   server.decorateRequest('caller', null);
   server.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    request.setDecorator('caller', await authenticate(services, token));
+    request.setDecorator('caller', await authenticate(token));
   });
 
   server.get('/sync', { schema: { querystring } }, async (request, reply) => {
