@@ -17,7 +17,8 @@ export function createRefresh(client: QueryClient): () => void {
   async function run() {
     isRunning = true;
     while (isDue) {
-      isDue = false;
+      // A first read is not started anew, and may have begun before the change.
+      isDue = client.isFetching({ predicate: ({ state }) => state.data === undefined }) > 0;
       // Dropped, so that a screen never opens on outdated values.
       client.removeQueries({ type: 'inactive', fetchStatus: 'idle' });
       await client.invalidateQueries({ refetchType: 'all' });
