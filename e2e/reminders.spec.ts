@@ -64,6 +64,7 @@ test('a habit’s reminder skips the day that is done, speaks the user’s langu
   await adoptHabit(phone, 'Take the stairs once');
   await phone.open('Details: Take the stairs once');
   await phone.open('Reminder');
+  await expect(phone.field('Time')).toHaveValue('15:00');
   await phone.fill({ Time: '1930' });
   await phone.tap('Save');
   await expect(next).toHaveText('2027-03-10 19:30 Take the stairs once');

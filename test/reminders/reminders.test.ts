@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { bootPhone } from '../support/bootPhone';
-import { pressure, reported } from '../support/entries';
+import { pressure, reported, sleep } from '../support/entries';
 import { createTestPhone } from '../support/testPhone';
 import { changeAccess, delivered, pending } from './schedule';
 
@@ -47,6 +47,20 @@ describe('a habit’s reminder', () => {
     await phone.engine.reminders.setHabitReminder(userHabitId, null);
     expect(await pending(phone)).toEqual([]);
     expect(await phone.engine.reminders.habitReminders()).toEqual([]);
+  });
+
+  test('of sleep comes on the evening before each planned morning, however good last night was', async () => {
+    const phone = await createTestPhone();
+    const userHabitId = await remindOf(phone, 'sleep-7h', '22:00');
+    await phone.engine.sleep.add(sleep('2027-03-10', '23:00', '07:00'));
+    expect(await next(phone)).toBe('03-10 22:00 habit');
+
+    await phone.engine.habits.change('sleep-7h', { weekdays: [1] });
+    expect(await next(phone)).toBe('03-14 22:00 habit');
+
+    // After a night shift, sleep ends on the day it begins.
+    await phone.engine.reminders.setHabitReminder(userHabitId, '08:00');
+    expect(await next(phone)).toBe('03-15 08:00 habit');
   });
 
   test('does not sound for a time that has just passed, and goes on through background runs', async () => {

@@ -59,10 +59,11 @@ export async function habitTallyWithin(db: Db, range: DateRange, today: Calendar
 /** Each adopted habit with the dates on which it is due and not yet done. */
 export async function openHabitDays(db: Db, range: DateRange) {
   const habits = await habitDaysWithin(db, await adoptedHabits(db, range.from), range);
-  return habits.map(({ habit: { id, habitId, title, status }, days }) => ({
+  return habits.map(({ habit: { id, habitId, title, metric, status }, days }) => ({
     userHabitId: id,
     habitId,
     title,
+    metric,
     openDates: status === 'active' ? days.filter(isOpenDay).map(({ date }) => date) : [],
   }));
 }

@@ -10,6 +10,9 @@ import { countdowns, COUNTDOWNS, habitReminderTimes, remindsOfSittings } from '.
 /** Habit reminders are set date by date, since a repeating one could not skip a day that is done. */
 const HABIT_DAYS_AHEAD = 14;
 
+/** Sleep counts on its wake date, so from this time on a reminder of it is for the next day. */
+const EVENING_FROM = '17:00';
+
 /** Android may still be about to deliver what was due this long ago. */
 const MOST_LATE_MS = HOUR_MS;
 
@@ -39,11 +42,13 @@ async function habitReminders({ db, time }: Context): Promise<PlannedOnce[]> {
   const times = await habitReminderTimes.read(db);
   if (!Object.values(times).some(Boolean)) return [];
   const range = { from: time.today(), to: addDays(time.today(), HABIT_DAYS_AHEAD) };
-  return (await openHabitDays(db, range)).flatMap(({ userHabitId, habitId, title, openDates }) => {
+  const habits = await openHabitDays(db, range);
+  return habits.flatMap(({ userHabitId, habitId, title, metric, openDates }) => {
     const timeOfDay = times[userHabitId];
     if (!timeOfDay) return [];
+    const daysEarly = metric === 'sleep' && timeOfDay >= EVENING_FROM ? 1 : 0;
     return openDates.map((date) => {
-      const { at } = momentOn(date, timeOfDay, time.timeZone());
+      const { at } = momentOn(addDays(date, -daysEarly), timeOfDay, time.timeZone());
       return planned({ kind: 'habit', habitId, title }, { at }, userHabitId);
     });
   });

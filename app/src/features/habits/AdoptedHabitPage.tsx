@@ -86,7 +86,7 @@ export function AdoptedHabitPage({ habit, listed }: Props) {
           />
         )}
       </List>
-      <HabitReminderRow userHabitId={habit.id} />
+      <HabitReminderRow habit={habit} />
       {listed && <ArticleBody article={listed} />}
       {metric && <Notice message={t(`habits.automatic.${metric}`)} />}
       {!isPaused && (

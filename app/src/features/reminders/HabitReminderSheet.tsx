@@ -1,4 +1,4 @@
-import type { TimeOfDay } from '@abt/core';
+import type { HabitMoment, TimeOfDay } from '@abt/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +9,22 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { TimeField } from '../../ui/form/TimeField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
 
-export function HabitReminderSheet({
-  userHabitId,
-  time,
-}: {
+const USUAL_TIMES: Record<HabitMoment, TimeOfDay> = {
+  morning: '07:30',
+  midday: '12:30',
+  daytime: '15:00',
+  evening: '18:30',
+  bedtime: '21:30',
+};
+
+interface Props {
   userHabitId: string;
   time?: TimeOfDay;
-}) {
+  /** Decides which time a new reminder starts with. */
+  moment?: HabitMoment | null;
+}
+
+export function HabitReminderSheet({ userHabitId, time, moment }: Props) {
   const { t } = useTranslation();
   const { reminders } = useEngine();
   const fields = useFieldSchemas();
@@ -26,7 +35,7 @@ export function HabitReminderSheet({
   }, t('reminders.habit.deleted'));
   const form = useForm({
     resolver: zodResolver(z.object({ time: fields.time })),
-    defaultValues: { time: time ?? '18:00' },
+    defaultValues: { time: time ?? USUAL_TIMES[moment ?? 'evening'] },
   });
   return (
     <FormSheet

@@ -78,7 +78,7 @@ export const en = {
       body: 'Open the app now to see what to do.',
     },
     measureAgain: { title: 'Time to measure again', body: 'Stay seated and take another reading.' },
-    habit: 'Still open today. Is now a good moment?',
+    habit: 'Is now a good moment?',
     sitting: {
       morning: 'Time for your morning readings',
       evening: 'Time for your evening readings',
@@ -174,7 +174,7 @@ export const de: typeof en = {
       body: 'Öffne jetzt die App. Dort steht, was zu tun ist.',
     },
     measureAgain: { title: 'Zeit, erneut zu messen', body: 'Bleib sitzen und miss noch einmal.' },
-    habit: 'Heute noch offen. Passt es gerade?',
+    habit: 'Passt es gerade?',
     sitting: {
       morning: 'Zeit für deine Morgenmessung',
       evening: 'Zeit für deine Abendmessung',
