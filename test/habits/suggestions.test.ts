@@ -66,3 +66,25 @@ test.each([
 
   expect((await offers(engine))[0]).toBe(offer);
 });
+
+test.each([
+  [
+    { weightKg: 95, bedTime: '02:00' },
+    'measure-pressure sleep-7h lunch-vegetables walk-8000 taste-before-salt screens-off water-with-dinner walk-and-talk early-caffeine lunch-walk',
+  ],
+  [
+    { weightKg: 55, bedTime: '20:00' },
+    'measure-pressure steady-waking handful-of-nuts walk-8000 taste-before-salt morning-daylight pack-a-snack walk-and-talk lunch-walk',
+  ],
+])('declining each offer for %j leads through every one', async ({ weightKg, bedTime }, ids) => {
+  const { engine, moment } = await createTestPhone({ profile: { weightKg } });
+  await engine.activity.setSteps({ date: '2027-03-09', steps: 7000 });
+  await engine.sleep.add(sleep('2027-03-10', bedTime, '07:00'));
+  await engine.heart.add(pressure(moment('2027-03-10T08:00'), 145, 85));
+
+  for (const id of [...ids.split(' '), 'morning-water', 'take-stairs', 'window-break']) {
+    expect((await engine.habits.suggestions())[0].habit.id).toBe(id);
+    await engine.habits.dismissSuggestion(id);
+  }
+  expect(await offers(engine)).toEqual([]);
+});

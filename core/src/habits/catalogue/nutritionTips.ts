@@ -60,13 +60,13 @@ export const nutritionTips: Article[] = [
     infoCode: 'diet',
     texts: {
       en: {
-        title: 'Reach for the oil before the butter',
+        title: 'Cook with oil rather than butter',
         purpose: 'A small swap in the pan is good for your cholesterol.',
         background:
           'Rapeseed and olive oil consist mostly of unsaturated fat. Butter, lard and coconut oil hold much more saturated fat, which raises LDL cholesterol. That is why nutrition guidelines favour the first two. Keep the bottle next to the cooker.',
       },
       de: {
-        title: 'Erst zum Öl greifen, dann zur Butter',
+        title: 'Lieber Öl als Butter',
         purpose: 'Ein kleiner Tausch in der Pfanne tut deinem Cholesterin gut.',
         background:
           'Raps- und Olivenöl bestehen überwiegend aus ungesättigten Fettsäuren. Butter, Schmalz und Kokosöl enthalten viel mehr gesättigte, und die erhöhen das LDL-Cholesterin. Deshalb raten Ernährungsempfehlungen zu den ersten beiden. Stell die Flasche griffbereit in die Küche.',
