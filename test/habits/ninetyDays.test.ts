@@ -36,7 +36,7 @@ test('a beginner starts small, lapses for twelve days and comes back', async () 
   expect(await engine.companion.state()).toMatchObject({
     score: 92,
     mood: 'thriving',
-    habits: { due: 14, checked: 14, milestoneToday: 30 },
+    habits: { due: 14, checked: 14, checkedToday: [{ streak: 30 }, { streak: 30 }] },
   });
 
   await live('2027-02-10', '2027-02-21', { steps: 2000, bedTime: '01:00' });
@@ -53,7 +53,7 @@ test('a beginner starts small, lapses for twelve days and comes back', async () 
   expect(await engine.sleep.daysWithin(NINETY_DAYS)).toHaveLength(90);
   expect(await engine.companion.state()).toMatchObject({
     score: 92,
-    habits: { milestoneToday: null },
+    habits: { checkedToday: [{ streak: 41 }, { streak: 41 }] },
   });
   expect(await streaksOf(await phone.restart(), 'morning-water')).toEqual([41, 41]);
 });

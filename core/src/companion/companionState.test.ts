@@ -20,7 +20,7 @@ const measured = (systolic, daysAgo = 0) => ({
   pressure: { ...taken(daysAgo), systolic, diastolic: 60, pulse: 70 },
 });
 const checked = (count, due) => ({
-  habits: { checked: count, due, checkedToday: 0, openToday: 0, milestoneToday: null },
+  habits: { checked: count, due, checkedToday: [], openToday: 0 },
 });
 const stateOf = (...inputs) =>
   companionState(
@@ -60,6 +60,12 @@ test('the next step is for the weakest area', () => {
   expect(stateOf(walked(7000), slept(8)).nextStep).toEqual({ kind: 'walkToGoal', minutes: 10 });
   expect(stateOf(walked(7000), slept(5)).nextStep).toEqual({ kind: 'earlierNight' });
   expect(stateOf(walked(9000), slept(8)).nextStep).toEqual({ kind: 'keepGoing' });
+});
+
+test('a critical reading that is still the latest comes before any other step', () => {
+  expect(stateOf(walked(0), measured(185, 1)).nextStep).toEqual({ kind: 'measureAgain' });
+  expect(stateOf(walked(0), measured(185, 2)).nextStep).toEqual({ kind: 'newReading' });
+  expect(stateOf(walked(0), measured(185, 31)).nextStep).toEqual({ kind: 'shortWalk' });
 });
 
 test('improving an input that already counts never lowers the score', () => {

@@ -1,12 +1,13 @@
 import { criticalReason, type CriticalReason } from '../heart/pressureCategory';
 import { mean } from '../numbers/statistics';
-import { DAY_MS } from '../time/calendar';
+import { DAY_MS, type CalendarDate } from '../time/calendar';
 import { nextStep, type NextStep } from './nextStep';
 import { subScores, type CompanionInputs, type HabitTally, type SubScores } from './subScores';
 
 export type Mood = 'waiting' | 'thriving' | 'ok' | 'tired' | 'unwell' | 'concerned';
 
 export interface CompanionState {
+  date: CalendarDate;
   /** Null while nothing counts. */
   score: number | null;
   mood: Mood;
@@ -32,6 +33,7 @@ export function companionState(inputs: CompanionInputs): CompanionState {
   // A cheerful face must not sit beside a critical reading, however good the rest is.
   const concern = pressure && now - pressure.takenAt <= DAY_MS ? criticalReason(pressure) : null;
   return {
+    date: today,
     score,
     mood: concern ? 'concerned' : moodOf(score),
     concern,

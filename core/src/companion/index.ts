@@ -1,3 +1,4 @@
 export * from './companionState';
 export * from './nextStep';
+export * from './reaction';
 export * from './subScores';

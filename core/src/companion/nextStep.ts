@@ -1,3 +1,4 @@
+import { criticalReason } from '../heart/pressureCategory';
 import { sorted } from '../lists';
 import type { CompanionInputs, SubScores } from './subScores';
 
@@ -6,6 +7,7 @@ export type NextStep =
   | {
       kind:
         | 'measureAgain'
+        | 'newReading'
         | 'shortWalk'
         | 'earlierNight'
         | 'steadyWaking'
@@ -31,6 +33,11 @@ export function nextStep(
   { steps, sleep, bmi, pressure, habits }: SubScores,
   inputs: CompanionInputs,
 ): NextStep {
+  // No walk or breathing exercise makes up for a critical reading that was never followed up.
+  if (pressure.value !== null && inputs.pressure && criticalReason(inputs.pressure)) {
+    return { kind: 'newReading' };
+  }
+
   const options: { value: number; step: NextStep }[] = [];
   const offer = ({ value }: { value: number | null }, step: NextStep) => {
     if (value !== null && value < 100) options.push({ value, step });

@@ -1,4 +1,5 @@
 import { bmi } from '../body/bmi';
+import type { Bilingual } from '../habits/catalogue/types';
 import { isLowPressure, PRESSURE_CATEGORIES, pressureCategory } from '../heart/pressureCategory';
 import type { PressureReading } from '../heart/pressureReading';
 import { clamp, type Limits } from '../numbers/limits';
@@ -16,14 +17,18 @@ import {
 } from '../time/calendar';
 import { localDate, type Instant } from '../time/moment';
 
+export interface CheckedHabit {
+  habitId: string;
+  title: Bilingual;
+  streak: number;
+}
+
 /** Habit-days in the last seven dates. Today's count once they are checked. */
 export interface HabitTally {
   due: number;
   checked: number;
-  checkedToday: number;
+  checkedToday: readonly CheckedHabit[];
   openToday: number;
-  /** The longest streak that reached a milestone with today's check. */
-  milestoneToday: number | null;
 }
 
 export interface CompanionInputs {

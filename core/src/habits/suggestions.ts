@@ -30,7 +30,7 @@ export interface SuggestionInputs extends Omit<CompanionInputs, 'sleep' | 'habit
 
 const STARTERS = ['morning-water', 'take-stairs', 'window-break'];
 
-const NO_HABITS = { due: 0, checked: 0, checkedToday: 0, openToday: 0, milestoneToday: null };
+const NO_HABITS = { due: 0, checked: 0, checkedToday: [], openToday: 0 };
 
 const roundTo = (step: number, value: number) => step * Math.round(value / step);
 

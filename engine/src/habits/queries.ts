@@ -1,7 +1,6 @@
 import {
   datesIn,
   isOpenDay,
-  isStreakMilestone,
   NO_STREAKS,
   streaksAfter,
   tallyOfDays,
@@ -31,13 +30,11 @@ export async function recentHabitTally(db: Db, today: CalendarDate): Promise<Hab
   const { habits } = await countStreaks(db, today);
   const due = dueToday(habits);
   const checked = due.filter(({ method }) => method);
-  const milestones = checked.map(({ streak }) => streak).filter(isStreakMilestone);
   const days = habits.flatMap(({ week }) => week);
   return {
     ...tallyOfDays(days, today),
-    checkedToday: checked.length,
+    checkedToday: checked.map(({ habitId, title, streak }) => ({ habitId, title, streak })),
     openToday: due.length - checked.length,
-    milestoneToday: milestones.length > 0 ? Math.max(...milestones) : null,
   };
 }
 

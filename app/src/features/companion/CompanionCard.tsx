@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { radius, space, useTheme, type ToneName } from '../../ui/theme';
 import { useIsTopInSight } from '../../ui/topInSight';
 import { useCompanionName, useCompanionState } from './queries';
-import { useJoy } from './useJoy';
+import { useReaction } from './useReaction';
 
 const TONES: Record<Mood, ToneName> = {
   waiting: 'violet',
@@ -28,17 +28,15 @@ export function CompanionCard() {
   const { tones, isLargeText } = useTheme();
   const { companionLook } = useProfile();
   const name = useCompanionName();
-  const state = useCompanionState();
+  const { mood, score, concern, nextStep } = useCompanionState();
   const isFocused = useIsFocused();
   const isTopInSight = useIsTopInSight();
-  const joy = useJoy(state, isFocused);
-  const { mood, score, concern, nextStep, habits } = state;
+  const isInSight = isFocused && isTopInSight;
+  const reaction = useReaction(isInSight);
 
   function sentence() {
     if (concern) return `${t(`companion.concern.${concern}`)} ${t('companion.step.measureAgain')}`;
     if (score === null) return t('companion.firstEntry');
-    if (joy && habits.milestoneToday !== null)
-      return t('companion.milestone', { days: habits.milestoneToday });
     return t(`companion.step.${nextStep.kind}`, nextStep);
   }
 
@@ -53,8 +51,8 @@ export function CompanionCard() {
           mood={mood}
           look={companionLook}
           size={148}
-          lively={isFocused && isTopInSight}
-          joy={joy}
+          lively={isInSight}
+          reaction={reaction}
         />
       </View>
       <Stack fill={!isLargeText} style={isLargeText && styles.wide}>

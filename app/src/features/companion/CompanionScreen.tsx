@@ -26,7 +26,7 @@ const AREAS = [
 
 export function CompanionScreen() {
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const format = useFormat();
   const openSheet = useOpenSheet();
   const { subScores } = useCompanionState();
@@ -39,7 +39,7 @@ export function CompanionScreen() {
         return (
           <ListRow
             key={area}
-            leading={<IconBadge glyph={glyph} tone={counts ? tone : 'grey'} />}
+            leading={!isLargeText && <IconBadge glyph={glyph} tone={counts ? tone : 'grey'} />}
             title={t(`companion.area.${area}`)}
             detail={texts[area]}
             trailing={
@@ -50,7 +50,7 @@ export function CompanionScreen() {
               )
             }
           >
-            {value !== null && <ProgressBar share={value / 100} color={tones[tone].mark} />}
+            {value !== null && <ProgressBar share={value / 100} color={colors.accent} />}
           </ListRow>
         );
       },

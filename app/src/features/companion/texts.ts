@@ -15,9 +15,10 @@ export const en = {
     highPulse: 'The pulse in your latest reading was very high.',
   },
   firstEntry: 'Add steps, sleep, weight or blood pressure with the plus.',
-  milestone: '{{days}} days in a row. That is a milestone!',
+  milestone: '{{days, number}} days in a row! A milestone for “{{title}}”.',
   step: {
     measureAgain: 'Rest, then measure again.',
+    newReading: 'Your latest reading was critical. Take a new one today.',
     walkToGoal: 'A {{minutes}}-minute walk reaches your step goal.',
     shortWalk: 'A ten-minute walk adds about 1,000 steps.',
     earlierNight: 'Try going to bed 20 minutes earlier tonight.',
@@ -86,9 +87,10 @@ export const de: typeof en = {
     highPulse: 'Der Puls deiner letzten Messung war sehr hoch.',
   },
   firstEntry: 'Trage mit dem Plus Schritte, Schlaf, Gewicht oder Blutdruck ein.',
-  milestone: '{{days}} Tage in Folge. Das ist ein Meilenstein!',
+  milestone: '{{days, number}} Tage in Folge! Ein Meilenstein für „{{title}}“.',
   step: {
     measureAgain: 'Ruh dich aus und miss noch einmal.',
+    newReading: 'Deine letzte Messung war kritisch. Miss heute noch einmal.',
     walkToGoal: 'Noch {{minutes}} Minuten zu Fuß bis zu deinem Schrittziel.',
     shortWalk: 'Zehn Minuten zu Fuß bringen etwa 1.000 Schritte.',
     earlierNight: 'Geh heute doch 20 Minuten früher ins Bett.',

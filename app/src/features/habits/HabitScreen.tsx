@@ -43,7 +43,7 @@ export function HabitScreen({ route }: StaticScreenProps<{ habitId: string; targ
   // Deferred, so that the page does not go blank while a new habit's calendar is read.
   const adopted = useDeferredValue(useHabits()).find((habit) => habit.habitId === habitId);
   const listed = catalogueHabit(habitId);
-  if (adopted) return <AdoptedHabitPage habit={adopted} listed={listed} />;
+  if (adopted) return <AdoptedHabitPage key={adopted.id} habit={adopted} listed={listed} />;
   if (listed) return <LibraryPage habit={listed} target={target} />;
   return (
     <Screen title={t('habits.habit')}>

@@ -12,6 +12,7 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useCompanionState } from '../companion/queries';
 import { useAdopt } from './commands';
 import { HabitBadge } from './HabitBadge';
 import { useLanguage } from './useLanguage';
@@ -50,6 +51,7 @@ export function SuggestionCard({ suggestion: { habit, target, reason }, isFirst 
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const { companionLook } = useProfile();
+  const { concern } = useCompanionState();
   const navigation = useNavigation();
   const language = useLanguage();
   const format = useFormat();
@@ -58,7 +60,7 @@ export function SuggestionCard({ suggestion: { habit, target, reason }, isFirst 
   const dismiss = useCommand(({ habits }) => habits.dismissSuggestion(habit.id));
   const title = habitTitle(habit, target ?? null)[language];
   const picture = isFirst ? (
-    <CompanionFigure mood="ok" look={companionLook} size={80} />
+    <CompanionFigure mood={concern ? 'concerned' : 'ok'} look={companionLook} size={80} />
   ) : (
     <HabitBadge id={habit.id} category={habit.category} />
   );

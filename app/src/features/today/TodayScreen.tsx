@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/today';
@@ -7,11 +6,10 @@ import { IconButton } from '../../ui/Button';
 import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Screen } from '../../ui/Screen';
 import { Columns } from '../../ui/Stack';
-import { Touchable } from '../../ui/Touchable';
 import { SyncBadge } from '../account/SyncBadge';
 import { ActivityTile } from '../activity/ActivityTile';
 import { BodyTile } from '../body/BodyTile';
-import { CompanionCard } from '../companion/CompanionCard';
+import { TodayCompanion } from '../companion/TodayCompanion';
 import { HeldReadingsNotice } from '../devices/HeldReadingsNotice';
 import { TodayHabits } from '../habits/TodayHabits';
 import { TodayTip } from '../habits/TodayTip';
@@ -25,7 +23,6 @@ import { AddSheet } from './AddSheet';
 
 export function TodayScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openSheet = useOpenSheet();
   return (
     <Screen
@@ -41,12 +38,7 @@ export function TodayScreen() {
       }
     >
       <SyncBadge />
-      <Touchable
-        accessibilityHint={t('companion.explain')}
-        onPress={() => navigation.navigate('Companion')}
-      >
-        <CompanionCard />
-      </Touchable>
+      <TodayCompanion />
       <HeldReadingsNotice />
       <HeldUpAlarmNotice />
       <TodaySitting />

@@ -1,4 +1,4 @@
-import type { CompanionLook, Mood } from '@abt/core';
+import type { CompanionLook, Mood, Reaction } from '@abt/core';
 import { MotiView, useDynamicAnimation } from 'moti';
 import { useEffect } from 'react';
 import Animated, {
@@ -26,6 +26,7 @@ const BREATH = { duration: 1900, easing: Easing.inOut(Easing.sin) };
 const BLINK = { duration: 90 };
 const BETWEEN_BLINKS_MS = 3800;
 const HOP = { type: 'timing', duration: 190 } as const;
+const HOPS: Record<Reaction['kind'], number> = { check: 1, goal: 2, milestone: 3 };
 
 function DrawnPart({
   part,
@@ -59,12 +60,12 @@ interface Props {
   size: number;
   /** It breathes and blinks. Turn this off while it is out of sight. */
   lively?: boolean;
-  /** Each new object makes it hop so many times. */
-  joy?: { hops: number };
+  /** Each new object makes it hop. */
+  reaction?: Reaction | null;
 }
 
 /** Decoration: the text beside it says how it is. */
-export function CompanionFigure({ mood, look, size, lively = false, joy }: Props) {
+export function CompanionFigure({ mood, look, size, lively = false, reaction }: Props) {
   const isStill = useReducedMotion();
   const pose = useSharedValue(POSES[mood]);
   const breath = useSharedValue(0);
@@ -90,9 +91,10 @@ export function CompanionFigure({ mood, look, size, lively = false, joy }: Props
   }, [lively, isStill, breath, blink]);
 
   useEffect(() => {
-    if (!joy || isStill) return;
-    hop.animateTo({ translateY: Array.from({ length: joy.hops }, () => [-0.1 * size, 0]).flat() });
-  }, [joy, isStill, hop, size]);
+    if (!reaction || isStill) return;
+    const hops = Array.from({ length: HOPS[reaction.kind] }, () => [-0.1 * size, 0]);
+    hop.animateTo({ translateY: hops.flat() });
+  }, [reaction, isStill, hop, size]);
 
   const breathing = useAnimatedStyle(() => ({
     transform: [{ scaleY: 1 + 0.035 * breath.get() }, { scaleX: 1 - 0.012 * breath.get() }],
