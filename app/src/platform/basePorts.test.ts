@@ -33,15 +33,40 @@ test('the clock follows the phone into another zone, and keeps it while the phon
   ]);
 });
 
-test('a failed statement is finalised and reports its own error', async () => {
-  const statement = {
-    executeForRawResultAsync: () => Promise.reject(new Error('disk is full')),
-    finalizeAsync: vi.fn(() => Promise.reject(new Error('finalize'))),
-  };
+async function openFakeDatabase(execute, finalize) {
+  const statements = [];
+  async function prepareAsync(text) {
+    statements.push({ text, executeForRawResultAsync: execute, finalizeAsync: vi.fn(finalize) });
+    return statements.at(-1);
+  }
   const sql = await openSqlite({
-    openDatabaseAsync: async () => ({ execAsync: vi.fn(), prepareAsync: async () => statement }),
+    openDatabaseAsync: async () => ({ prepareAsync, execAsync: async () => undefined }),
   });
+  const finalised = () => statements.filter(({ finalizeAsync }) => finalizeAsync.mock.lastCall);
+  return { sql, statements, finalised };
+}
+
+test('a failed statement is finalised, reports its own error and is not used again', async () => {
+  const { sql, finalised } = await openFakeDatabase(
+    () => Promise.reject(new Error('disk is full')),
+    () => Promise.reject(new Error('finalize')),
+  );
 
   await expect(sql.values('DELETE FROM profiles', [])).rejects.toThrow('disk is full');
-  expect(statement.finalizeAsync).toHaveBeenCalledOnce();
+  await expect(sql.values('DELETE FROM profiles', [])).rejects.toThrow('disk is full');
+  expect(finalised()).toHaveLength(2);
+});
+
+test('a frequent statement is prepared once, and a rare one makes room', async () => {
+  const { sql, statements, finalised } = await openFakeDatabase(async () => ({
+    getAllAsync: async () => [],
+  }));
+
+  for (let rare = 1; rare <= 101; rare++) {
+    await sql.values('SELECT 0', []);
+    await sql.values(`SELECT ${rare}`, []);
+  }
+
+  expect(statements).toHaveLength(102);
+  expect(finalised()).toMatchObject([{ text: 'SELECT 1' }, { text: 'SELECT 2' }]);
 });
