@@ -28,7 +28,7 @@ import { createSkipList, type SkipReason } from './skipped';
 import { sessionsOf, stagesOf, type SleepSample, type StageMinutes } from './sleepSamples';
 import { createStepTally, type StepTally } from './stepTally';
 
-export type FoundRecords = { [Kind in MeasurementKind]: Fields<Kind>[] };
+type FoundRecords = { [Kind in MeasurementKind]: Fields<Kind>[] };
 
 type Time = FileTime | null;
 type Placed<T> = T & { file: string; line: number };

@@ -7,7 +7,7 @@ import type { Found } from './findings';
 import { writeImport, type PlannedBatch } from './lastImport';
 import { distinctDrafts, planBatch, type Verdict } from './plan';
 
-export interface FoundOfKind extends Record<Verdict, number> {
+interface FoundOfKind extends Record<Verdict, number> {
   kind: MeasurementKind;
   dates: DateRange;
 }

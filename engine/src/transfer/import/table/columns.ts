@@ -19,7 +19,6 @@ const MAX_TITLE_LENGTH = 100;
 export const createLexicon = (names: ColumnNames) =>
   new Map([...dictionary(names)].map(([key, field], rank) => [key, { field, rank }]));
 
-export type Lexicon = ReturnType<typeof createLexicon>;
 export const COMMON_LEXICON = createLexicon(VOCABULARY);
 
 export function columnOf(title: string, index: number, lexicon = COMMON_LEXICON): Column {
