@@ -5,6 +5,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useAlertOnIos } from './useAlertOnIos';
 
 const KINDS = {
   info: { tone: 'blue', glyph: Info },
@@ -21,6 +22,7 @@ interface Props extends PropsWithChildren {
 /** Its children are the buttons that lead on. */
 export function Notice({ kind = 'info', title, message, children }: Props) {
   const { tone, glyph } = KINDS[kind];
+  useAlertOnIos(kind === 'error' ? message : undefined);
   return (
     <Card tone={tone}>
       <Row

@@ -3,6 +3,7 @@ import type { ViewStyle } from 'react-native';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { radius, space, useTheme } from '../theme';
+import { useAlertOnIos } from '../useAlertOnIos';
 
 export interface FieldTexts {
   label: string;
@@ -15,6 +16,7 @@ export function Field({
   error,
   children,
 }: PropsWithChildren<FieldTexts & { error?: string }>) {
+  useAlertOnIos(error && `${label}. ${error}`);
   return (
     <Stack gap="xs">
       <Text variant="noteStrong" color="muted">

@@ -24,6 +24,8 @@ export function Input({ label, unit, invalid, onFocus, onBlur, ...props }: Input
         allowFontScaling={false}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.outline}
+        // Else iOS leaves a field of several lines under the keyboard.
+        scrollEnabled={false}
         selectTextOnFocus={takesNumber}
         onFocus={(event) => {
           setFocused(true);

@@ -2,7 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import { MotiView } from 'moti';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../Button';
 import { Row } from '../Stack';
@@ -21,6 +28,9 @@ interface Props extends PropsWithChildren {
 
 const ENTRANCE = { type: 'timing', duration: 180 } as const;
 
+/** On a phone held sideways, a fixed footer and the keyboard would leave no room for a field. */
+const LEAST_HEIGHT_FOR_FIXED_FOOTER = 480;
+
 export function Sheet({ title, footer, onDismiss, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -28,11 +38,18 @@ export function Sheet({ title, footer, onDismiss, children }: Props) {
   const close = useCloseSheet();
   const dismiss = onDismiss ?? close;
   useBackButton(dismiss);
+  const isFooterFixed = useWindowDimensions().height >= LEAST_HEIGHT_FOR_FIXED_FOOTER;
+  const paddingBottom = Math.max(insets.bottom, space.lg);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.window, { paddingTop: insets.top + space.sm }]}
+      // The keyboard covers the home bar, so the room kept for that may go under it.
+      keyboardVerticalOffset={space.lg - paddingBottom}
+      style={[
+        styles.window,
+        { paddingTop: insets.top + space.sm, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       <MotiView
         from={{ opacity: 0 }}
@@ -60,7 +77,7 @@ export function Sheet({ title, footer, onDismiss, children }: Props) {
           {
             backgroundColor: colors.ground,
             borderColor: colors.line,
-            paddingBottom: Math.max(insets.bottom, space.lg),
+            paddingBottom,
           },
         ]}
       >
@@ -72,8 +89,9 @@ export function Sheet({ title, footer, onDismiss, children }: Props) {
         </Row>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
+          {!isFooterFixed && footer}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {isFooterFixed && footer ? <View style={styles.footer}>{footer}</View> : null}
       </MotiView>
     </KeyboardAvoidingView>
   );
