@@ -106,6 +106,7 @@ export function createFormat({ t, tag, units, uses24HourClock, today }: Settings
     number,
     upToTenths,
     date,
+    isMonthFirst: () => !/^\d/.test(date(today, 'dayMonth')),
     /** By name where it has one: "Today". */
     day,
     range,

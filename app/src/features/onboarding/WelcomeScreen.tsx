@@ -4,6 +4,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '../../ui/Button';
 import { CompanionFigure } from '../../ui/companion/CompanionFigure';
 import { IconBadge } from '../../ui/Icon';
@@ -19,9 +20,13 @@ const PROMISES = [
   { name: 'privacy', glyph: ShieldCheck, tone: 'blue' },
 ] as const;
 
+/** Below this, the greeting shrinks so that every way to start stays in sight. */
+const ROOMY_HEIGHT = 780;
+
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   return (
     <Screen
       title={t('onboarding.welcome')}
@@ -42,10 +47,15 @@ export function WelcomeScreen() {
         </OnboardingSignIn>
       }
     >
-      <Stack gap="lg" justify="center" style={{ flexGrow: 1 }}>
+      <Stack gap={isRoomy ? 'lg' : 'gap'} justify="center" style={{ flexGrow: 1 }}>
         <Stack align="center" gap="sm">
-          <CompanionFigure mood="thriving" look="sprout" size={170} lively={useIsFocused()} />
-          <Text variant="title" align="center">
+          <CompanionFigure
+            mood="thriving"
+            look="sprout"
+            size={isRoomy ? 170 : 96}
+            lively={useIsFocused()}
+          />
+          <Text variant={isRoomy ? 'title' : 'heading'} align="center">
             {t('onboarding.headline')}
           </Text>
         </Stack>

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { Field } from '../../ui/form/Field';
 import { Input } from '../../ui/form/Input';
@@ -12,21 +13,20 @@ import type { PersonForm } from './usePersonForm';
 
 type Props = Pick<PersonForm, 'control'>;
 
-const DATE_PARTS = [
-  { part: 'day', digits: 2 },
-  { part: 'month', digits: 2 },
-  { part: 'year', digits: 4 },
-] as const;
+const DAY = { part: 'day', digits: 2 } as const;
+const MONTH = { part: 'month', digits: 2 } as const;
+const YEAR = { part: 'year', digits: 4 } as const;
 
 /** Typed, because nobody wants to page a calendar back forty years. */
 function BirthDateField({ control }: Props) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'birthDate' });
+  const parts = useFormat().isMonthFirst() ? [MONTH, DAY, YEAR] : [DAY, MONTH, YEAR];
   const inputs = useRef<(TextInput | null)[]>([]);
   return (
     <Field label={t('profile.birthDate')} error={fieldState.error?.message}>
       <Row gap="gap" align="flex-start">
-        {DATE_PARTS.map(({ part, digits }, index) => (
+        {parts.map(({ part, digits }, index) => (
           <Stack key={part} style={{ flex: 2 + digits }}>
             <Input
               ref={(input) => {
