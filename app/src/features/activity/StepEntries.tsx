@@ -37,5 +37,5 @@ export const stepEntries: EntryList<StepEntries> = {
 };
 
 export function StepEntriesScreen() {
-  return <EntriesScreen list={stepEntries} />;
+  return <EntriesScreen list={stepEntries} addSheet={<StepsSheet />} />;
 }

@@ -72,9 +72,13 @@ function TableRow({ entry }: { entry: BodyMeasurement }) {
 /** Five columns have no room for large text, which gets the plain list. */
 export function WeightTableScreen() {
   return useTheme().isLargeText ? (
-    <EntriesScreen list={weightEntries} />
+    <EntriesScreen list={weightEntries} addSheet={<WeightSheet />} />
   ) : (
-    <EntriesScreen list={{ ...weightEntries, Row: TableRow }} header={<TableHeader />} />
+    <EntriesScreen
+      list={{ ...weightEntries, Row: TableRow }}
+      header={<TableHeader />}
+      addSheet={<WeightSheet />}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useSuspenseInfiniteQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Divider } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
+import { AddButton } from './AddButton';
 import type { EntryList } from './entryList';
 import { SUBJECTS } from './subjects';
 
@@ -19,9 +20,11 @@ const PAGE_SIZE = 100;
 export function EntriesScreen<Entry extends { id: string }>({
   list: { subject, name, read, Row },
   header,
+  addSheet,
 }: {
   list: EntryList<Entry>;
   header?: ReactNode;
+  addSheet?: ReactElement;
 }) {
   const { t } = useTranslation();
   const engine = useEngine();
@@ -35,7 +38,11 @@ export function EntriesScreen<Entry extends { id: string }>({
   const entries = data.pages.flat();
 
   return (
-    <Screen title={t('entries.all')} scroll={entries.length === 0}>
+    <Screen
+      title={t('entries.all')}
+      scroll={entries.length === 0}
+      footer={addSheet && <AddButton label={t(`${subject}.add`)} sheet={addSheet} />}
+    >
       {entries.length === 0 ? (
         <EmptyState
           {...SUBJECTS[subject]}
@@ -43,7 +50,9 @@ export function EntriesScreen<Entry extends { id: string }>({
           message={t('entries.noneMessage')}
         />
       ) : (
-        <Card style={[styles.card, { marginBottom: Math.max(insets.bottom, space.lg) }]}>
+        <Card
+          style={[styles.card, !addSheet && { marginBottom: Math.max(insets.bottom, space.lg) }]}
+        >
           {header}
           <FlashList
             data={entries}

@@ -41,5 +41,5 @@ export const pressureEntries: EntryList<PressureReading> = {
 };
 
 export function PressureEntriesScreen() {
-  return <EntriesScreen list={pressureEntries} />;
+  return <EntriesScreen list={pressureEntries} addSheet={<PressureSheet />} />;
 }

@@ -34,5 +34,5 @@ export const sleepEntries: EntryList<SleepEntries> = {
 };
 
 export function SleepEntriesScreen() {
-  return <EntriesScreen list={sleepEntries} />;
+  return <EntriesScreen list={sleepEntries} addSheet={<SleepSheet />} />;
 }
