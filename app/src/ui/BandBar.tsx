@@ -36,19 +36,6 @@ export function BandBar({ bands, marker }: Props) {
   );
 }
 
-export function ProgressBar({ share, color }: { share: number; color?: string }) {
-  const { colors } = useTheme();
-  const done = clamp(share, { min: 0, max: 1 });
-  return (
-    <BandBar
-      bands={[
-        { size: done, color: color ?? colors.accent },
-        { size: 1 - done, color: colors.line },
-      ]}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   frame: { height: 14, justifyContent: 'center' },
   bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: 4, overflow: 'hidden' },

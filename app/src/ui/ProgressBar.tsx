@@ -1,12 +1,28 @@
+import { clamp } from '@abt/core';
 import { View } from 'react-native';
-import { radius, useTheme } from './theme';
+import { BandBar } from './BandBar';
+import { useTheme } from './theme';
 
-const BAR = { height: 8, borderRadius: radius.pill };
+interface Props {
+  /** From 0 to 1. */
+  share: number;
+  color?: string;
+  /** Names it for screen readers. Leave it out where the text beside it says the same. */
+  label?: string;
+}
 
-/** `share` runs from 0 to 1. */
-export function ProgressBar({ label, share }: { label: string; share: number }) {
+export function ProgressBar({ share, color, label }: Props) {
   const { colors } = useTheme();
-  const percent = Math.round(share * 100);
+  const done = clamp(share, { min: 0, max: 1 });
+  const bar = (
+    <BandBar
+      bands={[
+        { size: done, color: color ?? colors.accent },
+        { size: 1 - done, color: colors.line },
+      ]}
+    />
+  );
+  if (label === undefined) return bar;
   return (
     <View
       accessible
@@ -14,10 +30,9 @@ export function ProgressBar({ label, share }: { label: string; share: number }) 
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[BAR, { backgroundColor: colors.line }]}
+      aria-valuenow={Math.round(done * 100)}
     >
-      <View style={[BAR, { width: `${percent}%`, backgroundColor: colors.accent }]} />
+      {bar}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../data/profile';
 import { useToday } from '../../data/today';
 import { useFormat } from '../../i18n/useFormat';
-import { ProgressBar } from '../../ui/BandBar';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { useTheme } from '../../ui/theme';
 import { Tile } from '../entries/Tile';
 import { useFirstActivityDate, useWalkedDays } from './queries';

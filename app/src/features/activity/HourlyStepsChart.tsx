@@ -2,7 +2,7 @@ import type { WalkedDay } from '@abt/engine';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../data/profile';
 import { useFormat } from '../../i18n/useFormat';
-import { ProgressBar } from '../../ui/BandBar';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Chart, CHART_HEIGHT } from '../../ui/chart/Chart';
 import { Bars } from '../../ui/chart/marks';
 import { Stack } from '../../ui/Stack';

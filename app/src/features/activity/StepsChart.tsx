@@ -5,6 +5,7 @@ import { useProfile } from '../../data/profile';
 import { useFormat } from '../../i18n/useFormat';
 import { dateAxis, MONTH_SLOT, xOfDate, xOfMonth } from '../../ui/chart/axes';
 import { Chart } from '../../ui/chart/Chart';
+import { ChartKey, KeyEntry } from '../../ui/chart/ChartKey';
 import { Bars, ReferenceLine } from '../../ui/chart/marks';
 import { useTheme } from '../../ui/theme';
 import { useStepsFormat } from './useStepsFormat';
@@ -48,26 +49,31 @@ export function StepsChart({
     });
 
   return (
-    <Chart
-      label={days.length === 0 ? t('entries.noneInPeriod') : summary()}
-      xAxis={dateAxis(range, format)}
-      yDomain={[0, Math.max(stepGoal * 1.1, ...counts)]}
-      formatY={format.number}
-      readouts={columns.map(({ x, steps, detail }) => ({
-        x,
-        describe: () => ({ value: stepsFormat.text(steps), detail: detail() }),
-      }))}
-    >
-      <Bars
-        slot={byMonth ? MONTH_SLOT : 1}
-        bars={columns.map(({ x, steps }) => ({
+    <>
+      <Chart
+        label={days.length === 0 ? t('entries.noneInPeriod') : summary()}
+        xAxis={dateAxis(range, format)}
+        yDomain={[0, Math.max(stepGoal * 1.1, ...counts)]}
+        formatY={format.number}
+        readouts={columns.map(({ x, steps, detail }) => ({
           x,
-          from: 0,
-          to: steps,
-          color: steps >= stepGoal ? colors.activity : colors.belowGoal,
+          describe: () => ({ value: stepsFormat.text(steps), detail: detail() }),
         }))}
-      />
-      <ReferenceLine value={stepGoal} label={t('activity.goal')} />
-    </Chart>
+      >
+        <Bars
+          slot={byMonth ? MONTH_SLOT : 1}
+          bars={columns.map(({ x, steps }) => ({
+            x,
+            from: 0,
+            to: steps,
+            color: steps >= stepGoal ? colors.activity : colors.belowGoal,
+          }))}
+        />
+        <ReferenceLine value={stepGoal} />
+      </Chart>
+      <ChartKey>
+        <KeyEntry shape="dashes" label={`${t('activity.goal')} ${format.number(stepGoal)}`} />
+      </ChartKey>
+    </>
   );
 }

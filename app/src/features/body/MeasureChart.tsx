@@ -11,11 +11,11 @@ import { useProfile } from '../../data/profile';
 import { useFormat } from '../../i18n/useFormat';
 import { dateAxis, xOfDate } from '../../ui/chart/axes';
 import { Chart } from '../../ui/chart/Chart';
+import { ChartKey, KeyEntry } from '../../ui/chart/ChartKey';
 import { Curve, ReferenceLine } from '../../ui/chart/marks';
 import { useTheme } from '../../ui/theme';
 import { chartDomain } from './chartDomain';
-import { ChartKey } from './ChartKey';
-import { Readings, VisibleBand } from './chartMarks';
+import { READING_OPACITY, Readings, VisibleBand } from './chartMarks';
 import { useBodyFormat } from './useBodyFormat';
 
 interface Props {
@@ -34,7 +34,7 @@ const xOf = ({ from, to }: BodyPoint) => (xOfDate(from) + xOfDate(to)) / 2;
 /** Readings as pale marks from the lowest to the highest, under the line of their trend or mean. */
 export function MeasureChart({ measure, range, history, goal, band }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const { units } = useProfile();
   const format = useFormat();
   const bodyFormat = useBodyFormat();
@@ -79,9 +79,19 @@ export function MeasureChart({ measure, range, history, goal, band }: Props) {
           maxGap={maxGapDays}
           points={points.map((point) => ({ x: xOf(point), y: y(point.smooth) }))}
         />
-        {showsGoal && <ReferenceLine value={y(goal)} label={t('body.goal.short')} />}
+        {showsGoal && <ReferenceLine value={y(goal)} />}
       </Chart>
-      <ChartKey line={line} showsBand={showsBand} />
+      <ChartKey>
+        <KeyEntry
+          shape="dot"
+          color={colors.body}
+          opacity={READING_OPACITY}
+          label={t('body.chart.readings')}
+        />
+        <KeyEntry shape="line" color={colors.body} label={line} />
+        {showsGoal && <KeyEntry shape="dashes" label={t('body.goal.short')} />}
+        {showsBand && <KeyEntry color={tones.green.soft} label={t('body.chart.band')} />}
+      </ChartKey>
     </>
   );
 }

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Palette from 'lucide-react-native/icons/palette';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { ProgressBar } from '../../ui/BandBar';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Button } from '../../ui/Button';
 import { IconBadge } from '../../ui/Icon';
 import { List, ListRow } from '../../ui/List';

@@ -6,7 +6,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
-import { ProgressBar } from '../../ui/BandBar';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconBadge } from '../../ui/Icon';

@@ -10,7 +10,7 @@ import {
 } from '@abt/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { ProgressBar } from '../../ui/BandBar';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/List';
 import { Quantity } from '../../ui/Quantity';

@@ -11,10 +11,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { dateAxis, MONTH_SLOT, xOfDate, xOfMonth } from '../../ui/chart/axes';
 import { Chart } from '../../ui/chart/Chart';
+import { ChartKey, KeyEntry } from '../../ui/chart/ChartKey';
 import { Bars, ReferenceBand } from '../../ui/chart/marks';
-import { Row } from '../../ui/Stack';
-import { space, useTheme } from '../../ui/theme';
-import { Key, PartLabel, usePartColors } from './parts';
+import { useTheme } from '../../ui/theme';
+import { PartLabel, usePartColors } from './parts';
 import { useSleepFormat } from './useSleepFormat';
 
 /** Time awake lies on top, so that the sleep below it can be read against the recommended band. */
@@ -91,12 +91,12 @@ export function SleepChart({ days, range, byMonth, recommended }: Props) {
         <ReferenceBand from={recommended.min} to={recommended.max} color={tones.green.mark} />
         <Bars slot={byMonth ? MONTH_SLOT : 1} radius={1.5} bars={columns.flatMap(barsOf)} />
       </Chart>
-      <Row aria-hidden wrap style={{ columnGap: space.md }}>
+      <ChartKey>
         {partsOf(...columns).map((part) => (
           <PartLabel key={part} part={part} />
         ))}
-        <Key color={tones.green.soft} label={t('sleep.recommended.band')} />
-      </Row>
+        <KeyEntry color={tones.green.soft} label={t('sleep.recommended.band')} />
+      </ChartKey>
     </>
   );
 }

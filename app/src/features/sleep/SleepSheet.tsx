@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useDeleteCommand } from '../../data/useCommand';
-import { ProgressBar } from '../../ui/BandBar';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Card } from '../../ui/Card';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';

@@ -1,9 +1,7 @@
 import type { SleepPart, SleepStages } from '@abt/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BandBar } from '../../ui/BandBar';
-import { Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { KeyEntry } from '../../ui/chart/ChartKey';
 import { useTheme } from '../../ui/theme';
 
 export const STAGES = ['deep', 'light', 'awake'] as const;
@@ -27,18 +25,7 @@ export function StageBar({ stages }: { stages: SleepStages | null }) {
   return <BandBar bands={bands} />;
 }
 
-export function Key({ color, label }: { color: string; label: string }) {
-  return (
-    <Row gap="xs">
-      <View style={{ width: 10, height: 10, borderRadius: 3, backgroundColor: color }} />
-      <Text variant="note" color="muted">
-        {label}
-      </Text>
-    </Row>
-  );
-}
-
 export function PartLabel({ part }: { part: SleepPart }) {
   const { t } = useTranslation();
-  return <Key color={usePartColors()[part]} label={t(`sleep.parts.${part}`)} />;
+  return <KeyEntry color={usePartColors()[part]} label={t(`sleep.parts.${part}`)} />;
 }

@@ -1,10 +1,7 @@
 import { clamp, groupBy } from '@abt/core';
 import { curveMonotoneX, line } from 'd3-shape';
 import { Line, Path } from 'react-native-svg';
-import { useTextStyle } from '../Text';
 import { useTheme } from '../theme';
-import { AxisText } from './AxisText';
-import { textWidth } from './labelLayout';
 import { usePlot } from './plot';
 
 // Marks of one colour share one path: every SVG element is a native view on the phone.
@@ -101,43 +98,18 @@ export function Curve({
 }
 
 /** A goal or a limit. */
-export function ReferenceLine({ value, label }: { value: number; label?: string }) {
+export function ReferenceLine({ value }: { value: number }) {
   const { colors } = useTheme();
   const { y, width } = usePlot();
-  const { fontSize } = useTextStyle('axis');
   return (
-    <>
-      <Line
-        x1={0}
-        x2={width}
-        y1={y(value)}
-        y2={y(value)}
-        stroke={colors.muted}
-        strokeDasharray="4 4"
-      />
-      {label !== undefined && (
-        <>
-          <Path
-            d={roundedRect(
-              0,
-              y(value) - 0.75 * fontSize,
-              textWidth(label, fontSize) + 8,
-              1.5 * fontSize,
-              6,
-            )}
-            fill={colors.card}
-            stroke={colors.line}
-          />
-          <AxisText
-            x={textWidth(label, fontSize) / 2 + 4}
-            y={y(value) + fontSize / 3}
-            textAnchor="middle"
-          >
-            {label}
-          </AxisText>
-        </>
-      )}
-    </>
+    <Line
+      x1={0}
+      x2={width}
+      y1={y(value)}
+      y2={y(value)}
+      stroke={colors.muted}
+      strokeDasharray="4 4"
+    />
   );
 }
 
