@@ -11,7 +11,6 @@ import { heartRoutes } from '../features/heart/routes';
 import { measuringWeekRoutes } from '../features/measuring-week/routes';
 import { progressRoutes } from '../features/progress/routes';
 import { remindersRoutes } from '../features/reminders/routes';
-import { reportRoutes } from '../features/report/routes';
 import { sleepRoutes } from '../features/sleep/routes';
 import { transferRoutes } from '../features/transfer/routes';
 import { AboutYouScreen } from '../features/onboarding/AboutYouScreen';
@@ -45,7 +44,6 @@ export const RootStack = createNativeStackNavigator({
         ...measuringWeekRoutes,
         ...progressRoutes,
         ...remindersRoutes,
-        ...reportRoutes,
         ...sleepRoutes,
       },
     },
