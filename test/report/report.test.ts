@@ -35,7 +35,7 @@ test('a week’s report says what it left out and why, and still names a critica
   expect(fileName).toBe('blood-pressure_2027-03-11_2027-03-17.pdf');
   for (const statement of [
     'The mean of 134/84 mmHg is under the home limit of 135/85. One reading was very high.',
-    'Counted: 24 readings on 6 days. Complete sittings: 14 of 14. Sources: Device (28), Typed (2).',
+    'Counted: 24 readings on 6 days. Complete sittings: 14 of 14. Sources of all readings: Device (28), Typed (2).',
     'Stage 1 130–139 or 80–89 18 75%',
     'Critical readings: 1',
     '13 Mar 2027, 14:00 190/100',
@@ -63,6 +63,28 @@ test('with too few readings the report gives no verdict and says what one takes'
   }
 });
 
+test('the first page gives the range of the readings, and says that one was low', async () => {
+  const { engine, moment, write } = await openDiary();
+  await engine.heart.add(pressure(moment('2027-03-11T07:00'), 150, 95, null));
+  expect((await write(MARCH)).text).toContain('systolic 150, diastolic 95. Each reading');
+
+  await engine.heart.add(pressure(moment('2027-03-12T07:00'), 86, 54, 58));
+  expect((await write(MARCH)).text).toContain(
+    'systolic 86–150, diastolic 54–95, pulse 58. One was low (systolic under 90).',
+  );
+});
+
+test('in a period, a reading after midnight adds no day from before it', async () => {
+  const { engine, moment, write } = await openDiary();
+  for (const date of ['2027-03-01', '2027-03-02']) {
+    for (const time of ['00:30', '07:00', '10:00', '13:00', '19:00', '22:00']) {
+      await engine.heart.add(pressure(moment(`${date}T${time}`), 120, 80));
+    }
+  }
+
+  expect((await write(MARCH)).text).toMatch(/Too few readings.*Counted: 12 readings on 2 days/);
+});
+
 test('a name and a note stay text', async () => {
   const { engine, moment, write } = await openDiary();
   const typed = '</td><script>alert("x")</script> {{count}} $t(heart.title)';
@@ -71,13 +93,15 @@ test('a name and a note stay text', async () => {
   const { html } = await write(MARCH, { name: typed });
 
   expect(html).not.toContain('<script');
-  expect(html.split('{{count}} $t(heart.title)')).toHaveLength(3);
+  // The name stands on the first page and over the list.
+  expect(html.split('{{count}} $t(heart.title)')).toHaveLength(4);
 });
 
 test('weight, sleep and activity are there only on request, in the report’s language', async () => {
   const { engine, moment, write } = await openDiary({ units: 'imperial' });
   await engine.heart.add(pressure(moment('2027-03-11T07:00'), 120, 80));
   await engine.body.add(weight(moment('2027-03-11T07:10'), 81));
+  await engine.body.add(weight(moment('2027-03-11T21:00'), 83));
   await engine.sleep.add(sleep('2027-03-11', '23:00', '06:30'));
   await engine.activity.setSteps({ date: '2027-03-11', steps: 6000 });
   await engine.activity.setSteps({ date: '2027-03-12', steps: 10_000 });

@@ -2,6 +2,8 @@ import { compareWithHomeLimit, type HomeVerdict } from '../heart/homeLimit';
 import type { PressureReading } from '../heart/pressureReading';
 import { meanPressure, summarisePressure, type MeanPressure } from '../heart/pressureSummary';
 import { takenMoment } from '../records/origin';
+import type { CalendarDate } from '../time/calendar';
+import { localDate } from '../time/moment';
 import { sittingAt, type DayPart } from './sittings';
 import type { Sitting, WeekProgress } from './weekProgress';
 
@@ -20,10 +22,9 @@ export interface PressureResult {
   verdict: HomeVerdict | null;
 }
 
-/** Outside a measuring week, every reading counts. */
-export function periodResult(counted: PressureReading[]): PressureResult {
+function resultOf(counted: PressureReading[], dates: CalendarDate[]): PressureResult {
   const places = counted.map((reading) => sittingAt(takenMoment(reading)));
-  const days = new Set(places.map(({ date }) => date)).size;
+  const days = new Set(dates).size;
   const meanOf = (part: DayPart) =>
     meanPressure(summarisePressure(counted.filter((_, index) => places[index]?.part === part)));
   const overall = meanPressure(summarisePressure(counted));
@@ -36,11 +37,21 @@ export function periodResult(counted: PressureReading[]): PressureResult {
   };
 }
 
+/** Outside a measuring week, every reading counts, and a day ends at midnight. */
+export const periodResult = (readings: PressureReading[]): PressureResult =>
+  resultOf(
+    readings,
+    readings.map((reading) => localDate(takenMoment(reading))),
+  );
+
 /** Day 1 is for getting used to the cuff: its readings tend to be higher. */
 export const countsForResult = ({ day }: Pick<Sitting, 'day'>): boolean => day > 1;
 
 export function weekResult({ week, sittings, readings }: WeekProgress): PressureResult {
-  const counted = new Set(sittings.filter(countsForResult).flatMap((sitting) => sitting.readings));
+  const held = sittings.filter(
+    (sitting) => countsForResult(sitting) && sitting.readings.length > 0,
+  );
+  const counted = new Set(held.flatMap((sitting) => sitting.readings));
   function reasonFor(reading: PressureReading): Exclusion {
     const { date, part } = sittingAt(takenMoment(reading));
     if (date === week.startDate) return 'firstDay';
@@ -48,7 +59,10 @@ export function weekResult({ week, sittings, readings }: WeekProgress): Pressure
   }
   const others = readings.filter((reading) => !counted.has(reading));
   return {
-    ...periodResult([...counted]),
+    ...resultOf(
+      [...counted],
+      held.map(({ date }) => date),
+    ),
     leftOut: new Map(others.map((reading) => [reading.id, reasonFor(reading)])),
   };
 }

@@ -1,6 +1,6 @@
-import type { CalendarDate, DateRange } from '@abt/core';
+import type { DailyValue, DateRange } from '@abt/core';
 import { dayCountsWithin } from '../activity/queries';
-import { weightsWithin } from '../body/queries';
+import { trendDaysWithin } from '../body/history';
 import { sleepDaysWithin } from '../sleep/queries';
 import type { Db } from '../store/store';
 
@@ -9,15 +9,14 @@ export type ReportExtra = (typeof REPORT_EXTRAS)[number];
 
 export interface ExtraSeries {
   extra: ReportExtra;
-  /** Kilograms, minutes asleep or steps. Earliest first. */
-  values: { date: CalendarDate; value: number }[];
+  /** Kilograms, minutes asleep or steps. One value a date, earliest first. */
+  values: DailyValue[];
 }
 
 type Reader = (db: Db, range: DateRange) => Promise<ExtraSeries['values']>;
 
 const READERS: Record<ReportExtra, Reader> = {
-  weight: async (db, range) =>
-    (await weightsWithin(db, range)).map(({ date, weightKg }) => ({ date, value: weightKg })),
+  weight: (db, range) => trendDaysWithin(db, 'weightKg', range),
   sleep: async (db, range) =>
     (await sleepDaysWithin(db, range)).map(({ date, asleepMin }) => ({ date, value: asleepMin })),
   activity: async (db, range) =>

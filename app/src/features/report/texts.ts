@@ -28,7 +28,15 @@ export const en = {
     means: 'Means',
     overall: 'Overall',
     readings: 'Readings',
-    categories: 'Categories of the counted readings',
+    categories: 'US categories of the counted readings',
+    spread: {
+      all: 'Range of all readings: {{ranges}}.',
+      systolic: 'systolic {{range}}',
+      diastolic: 'diastolic {{range}}',
+      pulse: 'pulse {{range}}',
+      low_one: 'One was low (systolic under {{limit}}).',
+      low_other: '{{count, number}} were low (systolic under {{limit}}).',
+    },
     share: '{{percent}}%',
     legend: { leftOut: 'Grey: left out', limit: 'Dashed: home limit' },
     marks: {
@@ -43,7 +51,7 @@ export const en = {
     criticalRule:
       'Systolic from {{systolic}}, diastolic from {{diastolic}}, or pulse under {{min}} or over {{max}}.',
     irregular: 'Irregular pulse: {{count, number}}',
-    irregularRule: 'As shown by the monitor.',
+    irregularRule: 'As shown by the monitor. Not every source passes this on.',
     earlier_one: 'and one earlier, marked in the list',
     earlier_other: 'and {{count, number}} earlier, marked in the list',
     method: {
@@ -54,7 +62,7 @@ export const en = {
       counted_one: 'Counted: {{readings}} on one day.',
       counted_other: 'Counted: {{readings}} on {{count, number}} days.',
       sittings: 'Complete sittings: {{done}} of {{all}}.',
-      sources: 'Sources: {{sources}}.',
+      sources: 'Sources of all readings: {{sources}}.',
     },
     leftOut: {
       title: 'Left out of the means',
@@ -80,7 +88,7 @@ export const en = {
     },
     extras: {
       title: 'Other measurements',
-      weight: 'Weight',
+      weight: 'First weight of the day',
       sleep: 'Asleep per day',
       activity: 'Steps per day',
       mean: 'Mean',
@@ -125,7 +133,15 @@ export const de: typeof en = {
     means: 'Mittelwerte',
     overall: 'Gesamt',
     readings: 'Anzahl',
-    categories: 'Kategorien der gewerteten Messungen',
+    categories: 'US-Kategorien der gewerteten Messungen',
+    spread: {
+      all: 'Spanne aller Messungen: {{ranges}}.',
+      systolic: 'systolisch {{range}}',
+      diastolic: 'diastolisch {{range}}',
+      pulse: 'Puls {{range}}',
+      low_one: 'Eine war niedrig (systolisch unter {{limit}}).',
+      low_other: '{{count, number}} waren niedrig (systolisch unter {{limit}}).',
+    },
     share: '{{percent}}\u00A0%',
     legend: { leftOut: 'Grau: nicht gewertet', limit: 'Gestrichelt: Grenzwert' },
     marks: {
@@ -140,7 +156,7 @@ export const de: typeof en = {
     criticalRule:
       'Systolisch ab {{systolic}}, diastolisch ab {{diastolic}}, Puls unter {{min}} oder über {{max}}.',
     irregular: 'Unregelmäßiger Puls: {{count, number}}',
-    irregularRule: 'Laut Anzeige des Messgeräts.',
+    irregularRule: 'Laut Messgerät. Nicht jede Quelle gibt das weiter.',
     earlier_one: 'und eine frühere, in der Liste markiert',
     earlier_other: 'und {{count, number}} frühere, in der Liste markiert',
     method: {
@@ -151,7 +167,7 @@ export const de: typeof en = {
       counted_one: 'Gewertet: {{readings}} an einem Tag.',
       counted_other: 'Gewertet: {{readings}} an {{count, number}} Tagen.',
       sittings: 'Vollständige Messpaare: {{done}} von {{all}}.',
-      sources: 'Quellen: {{sources}}.',
+      sources: 'Quellen aller Messungen: {{sources}}.',
     },
     leftOut: {
       title: 'Nicht in den Mittelwerten',
@@ -178,7 +194,7 @@ export const de: typeof en = {
     },
     extras: {
       title: 'Weitere Messwerte',
-      weight: 'Gewicht',
+      weight: 'Erstes Gewicht des Tages',
       sleep: 'Schlaf pro Tag',
       activity: 'Schritte pro Tag',
       mean: 'Mittel',

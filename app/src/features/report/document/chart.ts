@@ -1,12 +1,17 @@
 import {
   chartSpans,
+  datesIn,
+  dayNumber,
+  daysBetween,
   groupBy,
   HOME_LIMIT,
   localDate,
   meanPressure,
+  MEASURING_WEEK_DAYS,
   sittingAt,
   takenMoment,
   type Pressure,
+  type PressureReading,
 } from '@abt/core';
 import type { Report } from '@abt/engine';
 import { scaleLinear } from 'd3-scale';
@@ -26,15 +31,28 @@ const PLOT = { left: 28, width: 624, top: 8, bottom: 190 };
 const FONT_SIZE = 10;
 const MOST_MARKS = 130;
 
-/** A day's readings stand side by side. In a week, those after midnight stay with their evening. */
+/** Where on its day a group of readings stands, from 0 to 1. */
+const SLOTS = {
+  day: { start: 0, width: 1 },
+  morning: { start: 0.05, width: 0.4 },
+  afternoon: { start: 0.4, width: 0.2 },
+  evening: { start: 0.55, width: 0.4 },
+};
+
+/** A day's readings stand side by side. In a week they stand by sitting, so a missed one is a gap. */
 function marksOfReadings({ readings, sittings, result }: Report): Mark[] {
-  const days = groupBy(readings, (reading) =>
-    sittings ? sittingAt(takenMoment(reading)).date : localDate(takenMoment(reading)),
-  );
-  return [...days].flatMap(([date, ofDate]) =>
-    ofDate.map((reading, index) => ({
+  function slotOf(reading: PressureReading) {
+    const moment = takenMoment(reading);
+    const { date, part } = sittings
+      ? sittingAt(moment)
+      : ({ date: localDate(moment), part: 'day' } as const);
+    const { start, width } = SLOTS[part ?? 'afternoon'];
+    return { start: dayNumber(date) + start, width };
+  }
+  return [...groupBy(readings, (reading) => slotOf(reading).start)].flatMap(([start, inSlot]) =>
+    inSlot.map((reading, index) => ({
       ...reading,
-      x: xOfDate(date) + (index + 1) / (ofDate.length + 1) - 0.5,
+      x: start + (slotOf(reading).width * (index + 1)) / (inSlot.length + 1),
       isLeftOut: result.leftOut.has(reading.id),
     })),
   );
@@ -55,8 +73,14 @@ function drawing(marks: Mark[], { range }: Report, { format }: Wording) {
   const y = scaleLinear([Math.min(...values), Math.max(...values)], [PLOT.bottom, PLOT.top]).nice(
     6,
   );
+  // On paper a weekday alone is not enough to find a reading in the list.
+  const days = daysBetween(range.from, range.to) < MEASURING_WEEK_DAYS ? datesIn(range) : null;
+  const dayLabels = days?.map((date) => ({
+    x: xOfDate(date),
+    text: format.date(date, 'weekdayDayMonth'),
+  }));
   const labels = fitLabels(
-    axis.labels.map((label) => ({ ...label, x: x(label.x) })),
+    (dayLabels ?? axis.labels).map((label) => ({ ...label, x: x(label.x) })),
     PLOT.width,
     FONT_SIZE,
   );
@@ -65,6 +89,12 @@ function drawing(marks: Mark[], { range }: Report, { format }: Wording) {
   const gridLine = (value: number) =>
     html` <path d="M0 ${y(value)}h${PLOT.width}" stroke="silver" stroke-width="0.5" />
       <text x="-6" y="${y(value) + 3}" text-anchor="end">${value}</text>`;
+  const dayLine = (date: string) =>
+    html`<path
+      d="M${x(dayNumber(date))} ${PLOT.top}V${PLOT.bottom}"
+      stroke="silver"
+      stroke-width="0.5"
+    />`;
   const limitLine = (value: number) =>
     html` <path d="M0 ${y(value)}h${PLOT.width}" stroke="black" stroke-dasharray="5 4" />
       <text x="${PLOT.width + 6}" y="${y(value) + 3}" font-weight="bold">${value}</text>`;
@@ -80,7 +110,8 @@ function drawing(marks: Mark[], { range }: Report, { format }: Wording) {
     </g>`;
 
   return html` <svg class="chart" viewBox="${-PLOT.left} 0 ${WIDTH} ${HEIGHT}">
-    ${y.ticks(6).map(gridLine)} ${[HOME_LIMIT.systolic, HOME_LIMIT.diastolic].map(limitLine)}
+    ${days && days.slice(1).map(dayLine)} ${y.ticks(6).map(gridLine)}
+    ${[HOME_LIMIT.systolic, HOME_LIMIT.diastolic].map(limitLine)}
     ${labels.map((label) => html`<text x="${label.x}" y="${HEIGHT - 4}" text-anchor="middle">${label.text}</text>`)}
     ${marks.map(dumbbell)}
   </svg>`;

@@ -25,8 +25,7 @@ export function extrasTable({ extras, range }: Report, wording: Wording) {
     const ends = extent(values, ({ value }) => value);
     return ends[0] === undefined ? null : ends.map(formats[extra]).join(' – ');
   }
-  const days = ({ values }: ExtraSeries) =>
-    format.number(new Set(values.map(({ date }) => date)).size);
+  const days = ({ values }: ExtraSeries) => format.number(values.length);
   const row = (label: string, cell: (series: ExtraSeries) => string | null) => html`
     <tr>
       <td>${label}</td>

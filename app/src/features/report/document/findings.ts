@@ -3,6 +3,8 @@ import {
   DAY_PARTS,
   HOME_LIMIT,
   HOME_MINIMUM,
+  isLowPressure,
+  LOW_SYSTOLIC_BELOW,
   PRESSURE_CATEGORIES,
   PRESSURE_THRESHOLDS,
   summarisePressure,
@@ -12,6 +14,7 @@ import {
   type PressureReading,
 } from '@abt/core';
 import type { Report } from '@abt/engine';
+import { extent } from 'd3-array';
 import { categoryRanges, pressureText, pulseText, withVeryHigh } from '../../heart/pressureTexts';
 import { html } from './html';
 import type { Wording } from './wording';
@@ -56,6 +59,21 @@ export function meansTable({ result: { means } }: Report, { t, format }: Wording
       </table>
     </section>
   `;
+}
+
+/** A low reading is in the normal category and raises no warning, but a doctor wants to know. */
+export function spread({ readings }: Report, { t }: Wording) {
+  const ranges = (['systolic', 'diastolic', 'pulse'] as const).flatMap((measure) => {
+    const ends = extent(readings, (reading) => reading[measure]);
+    if (ends[0] === undefined) return [];
+    return t(`report.document.spread.${measure}`, { range: [...new Set(ends)].join('–') });
+  });
+  const count = readings.filter(isLowPressure).length;
+  const low = t('report.document.spread.low', { count, limit: LOW_SYSTOLIC_BELOW });
+  return html`<p class="spread">
+    ${t('report.document.spread.all', { ranges: ranges.join(', ') })}
+    ${count > 0 && html`<span class="strong">${low}</span>`}
+  </p>`;
 }
 
 export function categoryTable({ result }: Report, { t, format }: Wording) {

@@ -11,7 +11,9 @@ import { pressureText, remarksOn } from '../../heart/pressureTexts';
 import { html } from './html';
 import type { Wording } from './wording';
 
-export function readingsTable({ readings, result }: Report, { t, format, date, timeOf }: Wording) {
+/** Its head names the person, so that a loose sheet finds its way back to the right file. */
+export function readingsTable({ readings, result }: Report, wording: Wording) {
+  const { t, format, date, timeOf, person } = wording;
   function row(reading: PressureReading, day: string) {
     const isCritical = criticalReason(reading) !== null;
     const exclusion = result.leftOut.get(reading.id);
@@ -45,9 +47,16 @@ export function readingsTable({ readings, result }: Report, { t, format, date, t
 
   return html`
     <section class="sheet">
-      <h2>${t('report.document.list.title')}</h2>
       <table>
         <thead>
+          <tr>
+            <td colspan="7">
+              <div class="pair">
+                <h2>${t('report.document.list.title')}</h2>
+                <span class="prose number">${person}</span>
+              </div>
+            </td>
+          </tr>
           <tr>
             <th>${t('entries.date')}</th>
             <th class="number">${t('entries.time')}</th>

@@ -2,24 +2,15 @@ import { isStillDue } from '@abt/core';
 import type { Report } from '@abt/engine';
 import { chart } from './chart';
 import { extrasTable } from './extrasTable';
-import { answer, categoryTable, meansTable, notableReadings } from './findings';
+import { answer, categoryTable, meansTable, notableReadings, spread } from './findings';
 import { html } from './html';
 import { leftOut, method } from './method';
 import { readingsTable } from './readingsTable';
 import { STYLESHEET } from './stylesheet';
 import { createWording, type DocumentSettings, type Wording } from './wording';
 
-function header(
-  { sittings, range }: Report,
-  { name, profile, today }: DocumentSettings,
-  wording: Wording,
-) {
-  const { t, format, date } = wording;
-  const person = format.facts(
-    name,
-    t('report.document.born', { date: date(profile.birthDate) }),
-    t(`report.document.sex.${profile.sex}`),
-  );
+function header({ sittings, range }: Report, { today }: DocumentSettings, wording: Wording) {
+  const { t, format, date, person } = wording;
   const kind =
     sittings && t(`report.document.${sittings.some(isStillDue) ? 'runningWeek' : 'week'}`);
   return html`
@@ -52,7 +43,7 @@ export function reportDocument(report: Report, settings: DocumentSettings) {
         <main>
           ${header(report, settings, wording)} ${answer(report, wording)}
           <div class="pair">${meansTable(report, wording)} ${categoryTable(report, wording)}</div>
-          ${chart(report, wording)}
+          ${spread(report, wording)} ${chart(report, wording)}
           <div class="pair">${notableReadings(report, wording)}</div>
           ${method(report, wording)} ${leftOut(report, wording)}
           <footer>${t('report.document.notice')}</footer>

@@ -23,6 +23,8 @@ const RULES = `
   th:last-child, td:last-child { padding-right: 0; }
   thead th { border-bottom: 0.75pt solid; font-size: 8pt; }
   tbody, .ruled tr { border-bottom: 0.5pt solid silver; }
+  .ruled td { vertical-align: middle; }
+  .spread { margin-top: 6pt; }
   .answer { margin-top: 10pt; font-size: 12pt; font-weight: bold; }
   .pair { display: flex; justify-content: space-between; align-items: baseline; gap: 20pt; }
   .pair > section { flex: 1; }

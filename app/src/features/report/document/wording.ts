@@ -22,7 +22,8 @@ export interface DocumentSettings {
 }
 
 /** The report has a language of its own, and its dates outlast the day: never "Yesterday". */
-export function createWording({ language, profile: { units }, locale, today }: DocumentSettings) {
+export function createWording({ language, name, profile, locale, today }: DocumentSettings) {
+  const { units, birthDate, sex } = profile;
   const { t } = createI18n(language);
   const { tag } = resolveLanguage(language, locale);
   const uses24HourClock = locale.uses24HourClock || language === 'de';
@@ -32,6 +33,11 @@ export function createWording({ language, profile: { units }, locale, today }: D
     t,
     format,
     date,
+    person: format.facts(
+      name,
+      t('report.document.born', { date: date(birthDate) }),
+      t(`report.document.sex.${sex}`),
+    ),
     range: ({ from, to }: DateRange) => (from === to ? date(from) : `${date(from)} – ${date(to)}`),
     dateOf: (reading: PressureReading) => date(localDate(takenMoment(reading))),
     timeOf: (reading: PressureReading) => format.time(localTime(takenMoment(reading))),
