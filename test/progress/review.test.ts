@@ -121,6 +121,43 @@ test('of many habits, a neglected one is paused, but never one’s own or a meas
   ]);
 });
 
+test('a target that was reached on half of the recorded days is not eased', async () => {
+  const { engine } = await createTestPhone();
+  for (const [index, steps] of [8000, 8000, 3000, 3000].entries()) {
+    await engine.activity.setSteps({ date: `2027-03-0${index + 1}`, steps });
+  }
+  expect((await engine.progress.review()).step.kind).toBe('adoptHabit');
+});
+
+test('a very high reading is not lost in a steady week, and no target is raised over it', async () => {
+  const { engine, moment, progress } = await afterFiveWeeks({
+    steps: [9000, 9000],
+    systolic: [125, 125],
+  });
+  expect(await progress.review()).toMatchObject({ callsForDoctor: false, step: { to: 8500 } });
+
+  await engine.heart.add(pressure(moment('2027-03-03T20:00'), 190, 75));
+  expect(await progress.review()).toMatchObject({
+    comparisons: { systolic: { change: 'steady' } },
+    pressure: { categories: { crisis: 1 } },
+    callsForDoctor: true,
+    step: null,
+  });
+});
+
+test('a lower systolic mean is not praised while the diastolic rose', async () => {
+  const { engine, moment } = await createTestPhone();
+  await engine.ingest({
+    pressureReading: datesIn(lastDays(35, WEEK.to)).map((date) =>
+      reported(
+        'file',
+        pressure(moment(`${date}T08:00`), ...(date < WEEK.from ? [145, 80] : [135, 95])),
+      ),
+    ),
+  });
+  expect((await engine.progress.review()).highlight.kind).toBe('diaryDays');
+});
+
 test('lost weight is praised only on the way to a goal', async () => {
   const { engine, progress } = await afterFiveWeeks({ weightKg: [80, 78] });
   expect((await progress.review()).highlight).toEqual({ kind: 'diaryDays', count: 7 });

@@ -34,14 +34,16 @@ export function weekComparisons(days: ReviewDays, week: DateRange): WeekComparis
 export const REVIEW_TOPICS = ['steps', 'sleep', 'weight', 'pressure', 'habits'] as const;
 export type ReviewTopic = (typeof REVIEW_TOPICS)[number];
 
-/** What speaks for each topic. For pressure it is the diastolic only if that alone has changed. */
+/** What speaks for each topic. For pressure it is the diastolic if that alone changed, or rose. */
 export function topicComparisons(all: WeekComparisons): Record<ReviewTopic, Comparison> {
   const { systolic, diastolic } = all;
+  const diastolicSpeaks =
+    systolic.change === 'steady' ? diastolic.change !== 'steady' : diastolic.change === 'higher';
   return {
     steps: all.steps,
     sleep: all.asleepMin,
     weight: all.weightKg,
-    pressure: systolic.change === 'steady' && diastolic.change !== 'steady' ? diastolic : systolic,
+    pressure: diastolicSpeaks ? diastolic : systolic,
     habits: all.habitsDonePct,
   };
 }

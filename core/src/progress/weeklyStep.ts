@@ -61,7 +61,8 @@ function adjustment(from: number, values: number[], { notch, min, max }: Ladder)
   if (reachedDays >= days - 1 && typical >= higher && higher > from) {
     return [{ from, to: higher, reachedDays, days }];
   }
-  return reachedDays <= 2 && lower < from ? [{ from, to: lower, reachedDays, days }] : [];
+  const wasOutOfReach = reachedDays <= 2 && reachedDays < days / 2;
+  return wasOutOfReach && lower < from ? [{ from, to: lower, reachedDays, days }] : [];
 }
 
 function targetSteps({ week, days, stepGoal, sleepHours, habits }: WeeklyStepInputs) {

@@ -3,14 +3,17 @@ import {
   baselineOf,
   recommendedSleepHours,
   reviewedWeek,
+  summarisePressure,
   weekComparisons,
   weekHighlight,
   weightGoalOf,
   type DateRange,
+  type PressureSummary,
   type WeekComparisons,
   type WeekHighlight,
   type WeeklyStep,
 } from '@abt/core';
+import { readingsWithin } from '../heart/queries';
 import { findProfile } from '../profile/queries';
 import { Refusal } from '../refusal';
 import type { Db } from '../store/store';
@@ -22,8 +25,11 @@ export interface WeeklyReview {
   week: DateRange;
   hasEarlier: boolean;
   comparisons: WeekComparisons;
+  pressure: PressureSummary;
   /** Null for a week without entries. */
   highlight: WeekHighlight | null;
+  /** After a very high reading, the latest week's next step is to show it to a doctor. */
+  callsForDoctor: boolean;
   /** Only the latest week proposes a step. An earlier one keeps the step that was accepted. */
   step: WeeklyStep | null;
   isStepAccepted: boolean;
@@ -32,9 +38,10 @@ export interface WeeklyReview {
 export async function weeklyReview(db: Db, time: Time, weeksBack: number): Promise<WeeklyReview> {
   const today = time.today();
   const week = reviewedWeek(today, weeksBack);
-  const [profile, days, accepted, hasEarlier] = await Promise.all([
+  const [profile, days, readings, accepted, hasEarlier] = await Promise.all([
     findProfile(db),
     reviewDays(db, { from: baselineOf(week).from, to: week.to }, today),
+    readingsWithin(db, week),
     acceptedStep(week).read(db),
     hasEntriesBefore(db, week.from, today),
   ]);
@@ -46,9 +53,21 @@ export async function weeklyReview(db: Db, time: Time, weeksBack: number): Promi
     { week, days, comparisons },
     { sleepHours, weightGoal: weightGoalOf(profile, today) },
   );
+  const pressure = summarisePressure(readings);
+  const callsForDoctor = weeksBack === 0 && pressure.categories.crisis > 0;
   const step =
-    weeksBack === 0 && !accepted
+    weeksBack === 0 && !accepted && !callsForDoctor
       ? await proposedStep(db, time, { week, days, sleepHours, stepGoal: profile.stepGoal })
       : accepted;
-  return { week, hasEarlier, comparisons, highlight, step, isStepAccepted: accepted !== null };
+  const isStepAccepted = accepted !== null;
+  return {
+    week,
+    hasEarlier,
+    comparisons,
+    pressure,
+    highlight,
+    callsForDoctor,
+    step,
+    isStepAccepted,
+  };
 }

@@ -1,17 +1,26 @@
-import { catalogueHabit, habitTitle, type WeeklyStep } from '@abt/core';
+import { baselineOf, catalogueHabit, habitTitle, type DateRange, type WeeklyStep } from '@abt/core';
 import Check from 'lucide-react-native/icons/check';
 import Signpost from 'lucide-react-native/icons/signpost';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../data/today';
 import { useCommand } from '../../data/useCommand';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Stack } from '../../ui/Stack';
 import { Status } from '../../ui/Status';
 import { Text } from '../../ui/Text';
 import { useLanguage } from '../habits/useLanguage';
 import { useTargetText } from '../habits/useTargetText';
+import { ReportSheet } from '../report/ReportSheet';
 
-function useStepTexts(step: WeeklyStep | null): { title: string; reason: string } {
+interface StepTexts {
+  title: string;
+  reason: string;
+}
+
+function useStepTexts(step: WeeklyStep | null): StepTexts {
   const { t } = useTranslation();
   const language = useLanguage();
   const targetText = useTargetText();
@@ -42,15 +51,39 @@ function useStepTexts(step: WeeklyStep | null): { title: string; reason: string 
   };
 }
 
-export function StepCard({ step, isAccepted }: { step: WeeklyStep | null; isAccepted: boolean }) {
+function StepFrame({ title, reason, children }: PropsWithChildren<StepTexts>) {
   const { t } = useTranslation();
-  const { title, reason } = useStepTexts(step);
-  const accept = useCommand(({ progress }, chosen: WeeklyStep) => progress.accept(chosen));
   return (
     <Card tone="yellow">
       <Status glyph={Signpost} tone="yellow" label={t('progress.step.title')} />
       <Text variant="subheading">{title}</Text>
       <Text>{reason}</Text>
+      {children}
+    </Card>
+  );
+}
+
+export function DoctorStepCard({ week }: { week: DateRange }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const scope = { from: baselineOf(week).from, to: useToday() };
+  return (
+    <StepFrame {...t('progress.step.doctor', { returnObjects: true })}>
+      <Button
+        small
+        label={t('report.title')}
+        onPress={() => openSheet(<ReportSheet scope={scope} />)}
+      />
+    </StepFrame>
+  );
+}
+
+export function StepCard({ step, isAccepted }: { step: WeeklyStep | null; isAccepted: boolean }) {
+  const { t } = useTranslation();
+  const texts = useStepTexts(step);
+  const accept = useCommand(({ progress }, chosen: WeeklyStep) => progress.accept(chosen));
+  return (
+    <StepFrame {...texts}>
       {step && (
         <Stack aria-live="polite">
           {isAccepted ? (
@@ -60,6 +93,6 @@ export function StepCard({ step, isAccepted }: { step: WeeklyStep | null; isAcce
           )}
         </Stack>
       )}
-    </Card>
+    </StepFrame>
   );
 }

@@ -1,6 +1,7 @@
 import {
   REVIEW_TOPICS,
   topicComparisons,
+  type PressureSummary,
   type WeekComparisons,
   type WeekHighlight,
 } from '@abt/core';
@@ -11,6 +12,7 @@ import { Card } from '../../ui/Card';
 import { Status } from '../../ui/Status';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { withVeryHigh } from '../heart/pressureTexts';
 
 function useAnswer(comparisons: WeekComparisons): string {
   const { t } = useTranslation();
@@ -45,16 +47,17 @@ function useHighlightText(highlight: WeekHighlight): string {
 
 interface Props {
   comparisons: WeekComparisons;
+  pressure: PressureSummary;
   highlight: WeekHighlight;
 }
 
 /** How the week was, in one sentence, and one thing that went well. */
-export function WeekSummary({ comparisons, highlight }: Props) {
+export function WeekSummary({ comparisons, pressure, highlight }: Props) {
   const { t } = useTranslation();
   return (
     <>
       <Text variant="heading" style={{ margin: space.xs }}>
-        {useAnswer(comparisons)}
+        {withVeryHigh(t, useAnswer(comparisons), pressure)}
       </Text>
       <Card tone="green" gap="xs">
         <Status glyph={Sparkles} tone="green" label={t('progress.highlight.title')} />

@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { REVIEW_LOOK } from './looks';
 import { useOfferedWeek, useWeeklyReview } from './queries';
-import { StepCard } from './StepCard';
+import { DoctorStepCard, StepCard } from './StepCard';
 import { TopicRow } from './TopicRow';
 import { WeekSummary } from './WeekSummary';
 
@@ -31,8 +31,16 @@ export function WeeklyReviewScreen() {
   const format = useFormat();
   const [chosen, choose] = useState(0);
   const weeksBack = useDeferredValue(chosen);
-  const { week, hasEarlier, comparisons, highlight, step, isStepAccepted } =
-    useWeeklyReview(weeksBack);
+  const {
+    week,
+    hasEarlier,
+    comparisons,
+    pressure,
+    highlight,
+    callsForDoctor,
+    step,
+    isStepAccepted,
+  } = useWeeklyReview(weeksBack);
   useClosedOffer();
 
   return (
@@ -56,13 +64,17 @@ export function WeeklyReviewScreen() {
       </Row>
       {highlight ? (
         <>
-          <WeekSummary comparisons={comparisons} highlight={highlight} />
+          <WeekSummary comparisons={comparisons} pressure={pressure} highlight={highlight} />
           <List>
             {REVIEW_TOPICS.map((topic) => (
               <TopicRow key={topic} topic={topic} comparisons={comparisons} />
             ))}
           </List>
-          {(step || weeksBack === 0) && <StepCard step={step} isAccepted={isStepAccepted} />}
+          {callsForDoctor ? (
+            <DoctorStepCard week={week} />
+          ) : (
+            (step || weeksBack === 0) && <StepCard step={step} isAccepted={isStepAccepted} />
+          )}
           <Text variant="note" color="muted" style={{ margin: space.xs }}>
             {`${t('progress.method')} ${t('progress.whereToFind')}`}
           </Text>

@@ -81,7 +81,11 @@ export const en = {
     adoptHabit: 'Try a new habit: {{habit}}',
     pauseHabit: 'Pause “{{habit}}” for now',
     pauseReason: 'There was little room for it. You can resume it whenever you like.',
-    keep: { title: 'Carry on as you are', reason: 'This week gives no reason to change a target.' },
+    doctor: {
+      title: 'Show your readings to your doctor',
+      reason: 'A very high reading is worth a call soon, also if you feel well.',
+    },
+    keep: { title: 'Keep your targets', reason: 'This week gives no reason to change a target.' },
   },
 };
 
@@ -168,8 +172,12 @@ export const de: typeof en = {
     adoptHabit: 'Probier etwas Neues: {{habit}}',
     pauseHabit: 'Pausiere „{{habit}}“ erst einmal',
     pauseReason: 'Dafür war wenig Platz. Du kannst jederzeit wieder einsteigen.',
+    doctor: {
+      title: 'Zeig deine Werte in der Praxis',
+      reason: 'Melde dich nach einem sehr hohen Wert bald dort, auch wenn es dir gut geht.',
+    },
     keep: {
-      title: 'Mach weiter wie bisher',
+      title: 'Bleib bei deinen Zielen',
       reason: 'Diese Woche gibt keinen Anlass, ein Ziel zu ändern.',
     },
   },
