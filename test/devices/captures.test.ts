@@ -1,6 +1,8 @@
 import { captureSchema, replayCapture } from '@abt/dev/src/commands/replayCapture';
+import { packets } from '@abt/engine';
 import { describe, expect, test } from 'vitest';
 
+const hexOf = (bytes) => Buffer.from(bytes).toString('hex');
 const replay = (family, characteristic, hex, context = {}) =>
   replayCapture(captureSchema.parse({ family, characteristic, hex: [hex].flat(), context }));
 
@@ -68,6 +70,24 @@ describe('packets captured from devices', () => {
       expect(replay('colmiSteps', '', day)).toMatchObject([{ date: '2025-12-15', steps: 1134 }]);
       expect(replay('colmiSteps', '', day.toSpliced(2, 1))).toEqual([]);
       expect(replay('colmiSteps', '', day.with(2, day[2].replace('73', '74')))).toEqual([]);
+    });
+
+    test('a day that is sent anew takes no slot from the attempt before', () => {
+      const earlier = hexOf(packets.colmiCommand(0x43, 0x25, 0x12, 0x15, 36, 3, 4, 0, 0, 9));
+      expect(replay('colmiSteps', '', [day[0], earlier, ...day])).toMatchObject([{ steps: 1134 }]);
+    });
+
+    test('a night after a message that broke off', () => {
+      expect(nightsIn(['bc3e11007c600102', night.slice(0, 20), night])).toHaveLength(1);
+    });
+
+    test.each([
+      ['ends at minute 2,000', '01065800d0070210'],
+      ['has no length', '010400000000'],
+      ['is cut off', '011e5800'],
+    ])('a night beside one that %s', (_, other) => {
+      const payload = [...Buffer.from(`02${night.slice(14)}${other}`, 'hex')];
+      expect(nightsIn(hexOf(packets.colmiBulkMessage(0x27, payload)))).toEqual(nightsIn(night));
     });
 
     test('a night in fragments, and none if it fails its checksum', () => {

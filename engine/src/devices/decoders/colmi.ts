@@ -9,7 +9,7 @@ import {
   type WallClock,
 } from '@abt/core';
 import { isColmiReply } from './colmiFraming';
-import { readFields, wallClockFrom, type FieldReader } from './fields';
+import { createFieldReader, readFields, wallClockFrom, type FieldReader } from './fields';
 import { decodeBatteryPct } from './simple';
 
 export const COLMI = { setTime: 0x01, battery: 0x03, steps: 0x43, sleep: 0x27 };
@@ -30,8 +30,10 @@ export interface TrackedDay {
   hourlySteps: number[] | null;
 }
 
+const startsDay = (packet: Uint8Array) => packet[0] === COLMI.steps && packet[1] === STEPS_HEADER;
+
 function decodeSlot(packet: Uint8Array) {
-  if (!isColmiReply(COLMI.steps, packet) || packet[1] === STEPS_HEADER) return null;
+  if (!isColmiReply(COLMI.steps, packet)) return null;
   return readFields(packet.subarray(1), (read) => {
     const day = wallClockFrom(2000 + fromBcd(read.u8()), fromBcd(read.u8()), fromBcd(read.u8()));
     const place = { hour: Math.floor(read.u8() / 4), index: read.u8(), count: read.u8() };
@@ -45,7 +47,8 @@ export const isColmiDayEmpty = (packet: Uint8Array) => packet[1] === NO_STEPS;
 
 /** Null unless every slot of the day is there, since a part would lower the day's total. */
 export function decodeColmiSteps(packets: readonly Uint8Array[]): TrackedDay | null {
-  const received = packets.flatMap((packet) => decodeSlot(packet) ?? []);
+  const reply = packets.slice(packets.findLastIndex(startsDay) + 1);
+  const received = reply.flatMap((packet) => decodeSlot(packet) ?? []);
   const last = received.at(-1);
   const ofDay = received.filter(({ date }) => date === last?.date);
   const slots = [...new Map(ofDay.map((slot) => [slot.index, slot])).values()];
@@ -66,8 +69,9 @@ export interface TrackedNight {
   awakeMin: number;
 }
 
-function readNight(read: FieldReader, wakeDate: CalendarDate): TrackedNight {
+function readNight(read: FieldReader, wakeDate: CalendarDate): TrackedNight | null {
   const [startMin, endMin] = [read.u16(), read.u16()];
+  if (startMin === endMin || Math.max(startMin, endMin) * MINUTE_MS > DAY_MS) return null;
   const phases = chunked([...read.take(Math.max(0, read.remaining()))], 2);
   const minutesIn = (wanted: number) =>
     sum(phases.map(([stage, minutes = 0]) => (stage === wanted ? minutes : 0)));
@@ -82,11 +86,13 @@ function readNight(read: FieldReader, wakeDate: CalendarDate): TrackedNight {
   };
 }
 
-/** The ring counts nights back from its own date. */
-export const decodeColmiNights = (payload: Uint8Array, ringDate: CalendarDate): TrackedNight[] =>
-  readFields(payload, (read) =>
-    Array.from({ length: read.u8() }).flatMap(() => {
-      const wakeDate = addDays(ringDate, -read.u8());
-      return readFields(read.take(read.u8()), (night) => readNight(night, wakeDate)) ?? [];
-    }),
-  ) ?? [];
+/** The ring counts nights back from its own date. A damaged night costs none of the others. */
+export function decodeColmiNights(payload: Uint8Array, ringDate: CalendarDate): TrackedNight[] {
+  const read = createFieldReader(payload);
+  return Array.from({ length: read.u8() }).flatMap(() => {
+    const wakeDate = addDays(ringDate, -read.u8());
+    const bytes = read.take(read.u8());
+    if (read.remaining() < 0) return [];
+    return readFields(bytes, (night) => readNight(night, wakeDate)) ?? [];
+  });
+}

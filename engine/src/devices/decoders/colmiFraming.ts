@@ -3,7 +3,6 @@ import { readFields, u16Bytes } from './fields';
 
 const COMMAND_LENGTH = 16;
 const BULK_START = 0xbc;
-const BULK_HEADER_LENGTH = 6;
 
 const checksum = (packet: Uint8Array) => sum([...packet.subarray(0, COMMAND_LENGTH - 1)]) & 0xff;
 
@@ -38,20 +37,26 @@ export const colmiBulkMessage = (type: number, payload: readonly number[]) =>
     ...payload,
   ]);
 
-/** Takes notifications in turn, and returns the payload that one completes if it is of `type`. */
+/** Null while bytes are missing. */
+const readBulkMessage = (bytes: readonly number[]) =>
+  readFields(Uint8Array.from(bytes).subarray(1), (read) => {
+    const [type, length, crc] = [read.u8(), read.u16(), read.u16()];
+    return { type, crc, payload: read.take(length) };
+  });
+
+/**
+ * Takes notifications in turn, and returns the payload that one completes if it is of `type`. Any
+ * of them may start a message, so that one which broke off does not swallow the next.
+ */
 export function createColmiBulkJoiner(type: number) {
-  const joined: number[] = [];
+  let unfinished: number[][] = [];
   return (fragment: Uint8Array): Uint8Array | null => {
-    if (joined.length === 0 && fragment[0] !== BULK_START) return null;
-    joined.push(...fragment);
-    const header = readFields(Uint8Array.from(joined.slice(1, BULK_HEADER_LENGTH)), (read) => ({
-      type: read.u8(),
-      length: read.u16(),
-      crc: read.u16(),
-    }));
-    if (!header || joined.length < BULK_HEADER_LENGTH + header.length) return null;
-    const payload = joined.splice(0).slice(BULK_HEADER_LENGTH, BULK_HEADER_LENGTH + header.length);
-    const isWanted = header.type === type && header.crc === crc16Modbus(payload);
-    return isWanted ? Uint8Array.from(payload) : null;
+    if (fragment[0] === BULK_START) unfinished.push([]);
+    const joined = unfinished.map((bytes) => [...bytes, ...fragment]);
+    const wanted = joined
+      .map(readBulkMessage)
+      .find((message) => message?.type === type && message.crc === crc16Modbus(message.payload));
+    unfinished = wanted ? [] : joined.filter((bytes) => !readBulkMessage(bytes));
+    return wanted?.payload ?? null;
   };
 }

@@ -26,7 +26,7 @@ export function wallClockFrom(
   return exists && isInLimits(year, YEARS) ? time.getTime() : null;
 }
 
-function createFieldReader(bytes: Uint8Array) {
+export function createFieldReader(bytes: Uint8Array) {
   let position = 0;
   const u8 = () => bytes[position++] ?? 0;
   const u16 = () => u8() + u8() * 0x100;
