@@ -149,6 +149,33 @@ test.each([
 });
 
 test.each([
+  ['and stays connected wants a bond', false, 'notBonded', 0],
+  ['as it falls asleep is waited for again', true, 'paired', 1],
+])('a cuff that turns a subscription down %s', async (_, fallsAsleep, status, count) => {
+  const phone = await createPhoneAmongDevices();
+  await phone.pair(phone.cuff);
+  let refusals = fallsAsleep ? 1 : 2;
+  phone.bluetooth.add({
+    ...phone.cuff,
+    accept(central) {
+      const [measurement, ...others] = phone.cuff.accept(central);
+      function onSubscribe() {
+        if (refusals-- <= 0) return measurement.onSubscribe();
+        if (fallsAsleep) setTimeout(central.hangUp, 50);
+        throw new BluetoothError('notSubscribed');
+      }
+      return [{ ...measurement, onSubscribe }, ...others];
+    },
+  });
+  await phone.sync(phone.cuff);
+  measure(phone);
+  await phone.settle();
+
+  expect((await phone.pairing(phone.cuff)).status).toBe(status);
+  expect(await phone.readings()).toHaveLength(count);
+});
+
+test.each([
   ['forgetting it', ({ engine, cuff }) => engine.devices.forget(cuff.bleId), 1],
   ['a wipe', ({ engine }) => engine.wipe(), 0],
 ])('a device keeps its new readings to itself after %s', async (_, end, kept) => {

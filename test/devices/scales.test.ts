@@ -148,6 +148,21 @@ describe.each(['miScaleV1', 'miScaleV2'])('%s', (model) => {
     expect(await phone.weights()).toMatchObject([{ fatPct: null }]);
   });
 
+  test('takes a live weighing from a scale that never answers for its history', async () => {
+    const phone = await createPhoneAmongDevices();
+    const scale = phone[model];
+    phone.bluetooth.add({
+      ...scale,
+      accept: (central) => scale.accept(central).map((each) => ({ ...each, write() {} })),
+    });
+    await phone.pair(scale);
+    await phone.settle(3000);
+    scale.weigh({ weightKg: 72.45 });
+    await phone.settle();
+
+    expect(await kilos(phone)).toEqual([72.45]);
+  });
+
   test('acknowledges history only once all of it is saved', async () => {
     const phone = await phoneOfSomeoneWeighing(70);
     await phone.pair(phone[model]);

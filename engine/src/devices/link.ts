@@ -13,6 +13,9 @@ const CONNECT_RETRIES = 2;
 export const isFault = (error: unknown, fault: BluetoothError['fault']) =>
   error instanceof BluetoothError && error.fault === fault;
 
+export const mayWantBond = (error: unknown) =>
+  isFault(error, 'notBonded') || isFault(error, 'notSubscribed');
+
 function createLink(connection: GattConnection, controller: AbortController, appState: AppState) {
   const closed = connection.closed.then(() => controller.abort());
   const pause = (ms: number) => delayWhileOpen(ms, controller.signal, appState);
@@ -20,10 +23,11 @@ function createLink(connection: GattConnection, controller: AbortController, app
   /** The first touch of a protected attribute makes the system bond, and may itself fail. */
   const bonded = <T>(step: () => Promise<T>) =>
     step().catch(async (error: unknown) => {
-      if (!isFault(error, 'notBonded')) throw error;
+      if (!mayWantBond(error)) throw error;
       await pause(RETRY_AFTER_MS);
-      if (controller.signal.aborted) throw error;
-      return step();
+      if (!controller.signal.aborted) return step();
+      // A device that gave no reason and hung up was just going to sleep.
+      throw isFault(error, 'notBonded') ? error : new BluetoothError('failed', { cause: error });
     });
   const request = <T>(step: () => Promise<T>) =>
     abortIfSlow(bonded(step), STALLED_AFTER_MS, controller);

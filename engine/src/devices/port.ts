@@ -17,7 +17,8 @@ export interface GattAttribute {
 
 export class BluetoothError extends Error {
   constructor(
-    readonly fault: 'disconnected' | 'notBonded' | 'locationOff' | 'failed',
+    /** `notSubscribed`: turned down with no reason given, as for a missing bond or a fading link. */
+    readonly fault: 'disconnected' | 'notBonded' | 'notSubscribed' | 'locationOff' | 'failed',
     options?: ErrorOptions,
   ) {
     super(`Bluetooth: ${fault}`, options);

@@ -4,7 +4,7 @@ import { findProfile } from '../profile/queries';
 import { DRIVERS } from './drivers';
 import { DeviceRefusal, type DriverSession, type Report } from './drivers/driver';
 import { createIntake } from './intake';
-import { isFault, type Link } from './link';
+import { mayWantBond, type Link } from './link';
 import { BluetoothError } from './port';
 import { findPairing } from './queries';
 import type { Pairing } from './tables';
@@ -43,7 +43,7 @@ export function createTransfers(
   function problemOf(error: unknown): TransferProblem {
     if (error instanceof DeviceRefusal) return error.reason;
     if (!(error instanceof BluetoothError)) reportError(error);
-    return isFault(error, 'notBonded') ? 'notBonded' : 'interrupted';
+    return mayWantBond(error) ? 'notBonded' : 'interrupted';
   }
 
   async function read(link: Link, onSaved: (report: Report) => void) {

@@ -21,7 +21,7 @@ const PROTECTED: [
   BleATTErrorCode.InsufficientEncryption,
 ] = [5, 15];
 const BONDING_FAILED: BleAndroidErrorCode.AuthFail = 0x89;
-/** Android drops the reason when a subscription is turned down, and the usual one is bonding. */
+/** Android drops the reason when a subscription is turned down. */
 const NOT_SUBSCRIBED: BleErrorCode.CharacteristicNotifyChangeFailed = 403;
 /* eslint-enable @typescript-eslint/no-unsafe-enum-assignment */
 
@@ -29,7 +29,7 @@ function faultOf({ errorCode, attErrorCode, androidErrorCode }: Partial<BleError
   if (PROTECTED.some((code) => code === attErrorCode) || androidErrorCode === BONDING_FAILED) {
     return 'notBonded';
   }
-  if (errorCode === NOT_SUBSCRIBED && !attErrorCode) return 'notBonded';
+  if (errorCode === NOT_SUBSCRIBED && !attErrorCode) return 'notSubscribed';
   if (ENDED.some((code) => code === errorCode)) return 'disconnected';
   return errorCode === LOCATION_OFF ? 'locationOff' : 'failed';
 }

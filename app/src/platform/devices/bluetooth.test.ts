@@ -232,7 +232,7 @@ describe('a connection', () => {
     [402, { attErrorCode: 5 }, 'notBonded'],
     [403, { attErrorCode: 15 }, 'notBonded'],
     [401, { androidErrorCode: 137 }, 'notBonded'],
-    [403, {}, 'notBonded'],
+    [403, {}, 'notSubscribed'],
     [201, { androidErrorCode: 133 }, 'disconnected'],
     [102, {}, 'disconnected'],
     [401, { attErrorCode: 3 }, 'failed'],

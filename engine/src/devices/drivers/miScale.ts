@@ -56,7 +56,9 @@ async function* fetchHistory(link: Link, history: GattAttribute, clientId: numbe
     }
     yield bytes;
   }
-  throw new BluetoothError('disconnected');
+  if (count) throw new BluetoothError('disconnected');
+  // A scale that ignores these requests, yet is still there, can send its live weighings.
+  await link.write(history, [HISTORY.end]);
 }
 
 function miScale(version: MiScaleVersion): Driver {
