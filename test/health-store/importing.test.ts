@@ -83,6 +83,19 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect((await status()).lastImport.at).toBe(clock.now());
   });
 
+  test('records from 1970 are left out, and the empty decades are not read', async () => {
+    const { store, write, connect, reopen, weights } = await createStorePhone(platform);
+    write('weight', 'scale', '1970-05-04T15:02', 85);
+    write('weight', 'scale', '03-01T07:00', 80);
+
+    await connect('weight');
+    write('weight', 'scale', '1970-05-05T15:02', 85);
+    await reopen();
+
+    expect(await weights()).toMatchObject([{ weightKg: 80 }]);
+    expect(store.reads.length).toBeLessThan(10);
+  });
+
   test('changes are taken page by page', async () => {
     const { store, at, write, connect, reopen, weights } = await createStorePhone(platform);
     write('weight', 'scale', '03-01T07:00', 80);
@@ -271,6 +284,20 @@ describe('Health Connect alone', () => {
       lacksBackground: true,
       hasFailed: false,
     });
+  });
+
+  test('without background access, leaving during the first import leaves no gap', async () => {
+    const phone = await createStorePhone('healthConnect', {
+      settings: { allowsBackground: false },
+    });
+    phone.store.fill(240);
+    let readsLeft = 4;
+    phone.store.hooks.beforeRead = () => --readsLeft === 0 && phone.appState.setActive(false);
+
+    await phone.connect('weight');
+    await phone.reopen();
+
+    expect(await phone.weights()).toHaveLength(240);
   });
 
   test('an expired token leads to a fresh read, without duplicates', async () => {

@@ -9,7 +9,13 @@ import {
 } from '@abt/core';
 import { DAYS_PER_STEP, moveCursor } from './cursors';
 import { readDays } from './days';
-import { isDailyType, type DailyType, type HealthType, type StoreChanges } from './port';
+import {
+  HISTORY_START,
+  isDailyType,
+  type DailyType,
+  type HealthType,
+  type StoreChanges,
+} from './port';
 import { dateIn, type Run } from './run';
 import { takeSamples } from './samples';
 
@@ -27,8 +33,13 @@ function touchedRanges(run: Run, { written }: StoreChanges<DailyType>): DateRang
     .map((dates) => ({ from: dates[0] ?? run.today, to: dates.at(-1) ?? run.today }));
 }
 
+async function readPage<Type extends HealthType>({ store }: Run, type: Type, token: string) {
+  const page = await store.changes(type, token);
+  return page && { ...page, written: page.written.filter(({ start }) => start >= HISTORY_START) };
+}
+
 async function takeDailyPage(run: Run, type: DailyType, token: string) {
-  const page = await run.store.changes(type, token);
+  const page = await readPage(run, type, token);
   if (!page) return null;
   for (const range of touchedRanges(run, page)) {
     await run.commit(await readDays(run, type, range, 'change'));
@@ -45,7 +56,7 @@ async function takeDailyPage(run: Run, type: DailyType, token: string) {
 
 async function takePage(run: Run, type: HealthType, token: string) {
   if (isDailyType(type)) return takeDailyPage(run, type, token);
-  const page = await run.store.changes(type, token);
+  const page = await readPage(run, type, token);
   if (!page) return null;
   const write = await takeSamples(run, type, page);
   await run.commit(async (tx) => {

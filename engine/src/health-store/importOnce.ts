@@ -7,21 +7,26 @@ import type { HealthStore, HealthType } from './port';
 import type { Run, Write } from './run';
 import { noteWatches } from './watches';
 
-/** What a run's `commit` throws once a toggle or a wipe has called it off. */
+/** What a run's `commit` throws once a toggle, a wipe or leaving the app has called it off. */
 export class CalledOff extends Error {}
 
 interface Setting extends Pick<Context, 'db' | 'commit' | 'time' | 'appState'> {
   store: HealthStore;
   /** The user tapped for it. */
   isAskedFor: boolean;
+  /** Has the run called off as soon as the app leaves the screen. */
+  keepToForeground: () => void;
 }
 
 /** Applies revocations, and returns the types to read. None if the store cannot be read now. */
-async function readableTypes({ db, commit, appState, store }: Setting): Promise<HealthType[]> {
+async function readableTypes(setting: Setting): Promise<HealthType[]> {
+  const { db, commit, appState, store, keepToForeground } = setting;
   const wanted = (await readCursors(db)).map(({ type }) => type);
   if (wanted.length === 0 || (await store.availability()) !== 'available') return [];
   const { allowed, inBackground, history, isLocked } = await store.access(wanted);
   if (isLocked || !(appState.isActive() || inBackground)) return [];
+  // A read that slips into the background can come back empty, and would pass for a gap.
+  if (!inBackground) keepToForeground();
 
   const revoked = wanted.filter((type) => allowed?.includes(type) === false);
   await commit(async (tx) => {

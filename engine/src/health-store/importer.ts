@@ -8,6 +8,7 @@ interface Round {
   /** Somebody has asked for an import since the current one began. */
   isDue: boolean;
   isAskedFor: boolean;
+  needsForeground: boolean;
   isCalledOff: boolean;
 }
 
@@ -19,14 +20,26 @@ export function createImporter(
 ) {
   let current: { round: Round; done: Promise<void> } | null = null;
 
+  /** The running import saves nothing more. Nobody waits for it: the store may be slow to answer. */
+  function callOff() {
+    if (current) current.round.isCalledOff = true;
+    current = null;
+  }
+
+  context.appState.onChange((isActive) => {
+    if (!isActive && current?.round.needsForeground) callOff();
+  });
+
   async function work(round: Round) {
+    const keepToForeground = () => void (round.needsForeground = true);
     const commit: Commit = (write) =>
       context.commit((tx) => (round.isCalledOff ? Promise.reject(new CalledOff()) : write(tx)));
     try {
       while (round.isDue && !round.isCalledOff) {
         const { isAskedFor } = round;
         round.isDue = round.isAskedFor = false;
-        await importOnce({ ...context, commit, store, isAskedFor }).catch((error: unknown) => {
+        const setting = { ...context, commit, store, isAskedFor, keepToForeground };
+        await importOnce(setting).catch((error: unknown) => {
           if (round.isCalledOff) return;
           reportError(error);
           return context.commit((tx) => updateConnection(tx, { hasFailed: true }));
@@ -44,15 +57,10 @@ export function createImporter(
         current.round.isAskedFor ||= isAskedFor;
         return current.done;
       }
-      const round = { isDue: true, isAskedFor, isCalledOff: false };
+      const round = { isDue: true, isAskedFor, needsForeground: false, isCalledOff: false };
       current = { round, done: work(round) };
       return current.done;
     },
-
-    /** The running import saves nothing more. Nobody waits for it: the store may be slow to answer. */
-    callOff: () => {
-      if (current) current.round.isCalledOff = true;
-      current = null;
-    },
+    callOff,
   };
 }

@@ -16,6 +16,9 @@ export type SampleType = Exclude<HealthType, DailyType>;
 
 export const isDailyType = (type: HealthType) => type === 'steps' || type === 'heartRate';
 
+/** What is older was stamped by a clock that nobody had set. */
+export const HISTORY_START: Instant = Date.UTC(1980, 0);
+
 export interface StoreRecord extends Span {
   /** The store's own id. */
   id: string;
@@ -84,7 +87,7 @@ export interface HealthStore {
   /** Leads to where access is managed or, before that, to where the store is installed. */
   openSettings: () => Promise<unknown>;
 
-  /** When the oldest record that may be read starts. */
+  /** When the oldest record that may be read starts, from `HISTORY_START` on. */
   earliest: (type: HealthType) => Promise<Instant | null>;
   samples: <Type extends SampleType>(type: Type, span: Span) => Promise<StoreSample<Type>[]>;
   stepTotals: (span: Span, per: 'day' | 'hour') => Promise<(StoreBucket & { steps: number })[]>;

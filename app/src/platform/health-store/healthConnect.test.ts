@@ -181,6 +181,21 @@ test('permission dialogs never overlap, and a failed one does not block the next
   expect((await requests).map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
 });
 
+test.each([
+  [[], [['Steps']]],
+  [['Steps'], [['Steps'], ['ReadHealthDataHistory', 'BackgroundAccessPermission']]],
+])('with %j allowed, the dialogs are %j', async (allowed, dialogs) => {
+  const requestPermission = vi.fn(async (asked) =>
+    asked.filter(({ recordType }) => allowed.includes(recordType)),
+  );
+
+  await adapter({ requestPermission }).requestAccess(['steps']);
+
+  expect(
+    requestPermission.mock.calls.map(([asked]) => asked.map(({ recordType }) => recordType)),
+  ).toEqual(dialogs);
+});
+
 test('the search for pulses skips the pages that a watch fills', async () => {
   const beat = (at, beatsPerMinute) => {
     const time = new Date(at).toISOString();

@@ -1,5 +1,11 @@
 import { DAY_MS, groupBy, MINUTE_MS, sorted, type Span } from '@abt/core';
-import type { HealthStore, HealthType, StoreBucket, StorePulse } from '@abt/engine';
+import {
+  HISTORY_START,
+  type HealthStore,
+  type HealthType,
+  type StoreBucket,
+  type StorePulse,
+} from '@abt/engine';
 import type * as HealthConnect from 'react-native-health-connect';
 import {
   createHealthConnectAccess,
@@ -87,7 +93,7 @@ export function createHealthConnect(
 
     // Without the history permission, a read that reaches further back may fail outright.
     earliest: (type) =>
-      earliestSince(type, 0).catch((error: unknown) => {
+      earliestSince(type, HISTORY_START).catch((error: unknown) => {
         const isForbidden =
           error instanceof Error && 'code' in error && error.code === 'PERMISSION_ERROR';
         if (!isForbidden) throw error;

@@ -21,6 +21,10 @@ const AVAILABILITIES: Record<number, StoreAvailability> = { 2: 'needsInstall', 3
 const STORE_PAGE =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 const HISTORY_PERMISSION = 'android.permission.health.READ_HEALTH_DATA_HISTORY';
+const WIDER_ACCESS: Parameters<AccessLibrary['requestPermission']>[0] = [
+  { accessType: 'read', recordType: 'ReadHealthDataHistory' },
+  { accessType: 'read', recordType: 'BackgroundAccessPermission' },
+];
 
 export function createHealthConnectAccess(
   library: AccessLibrary,
@@ -36,11 +40,12 @@ export function createHealthConnectAccess(
     requestAccess(types) {
       dialog = Promise.allSettled([dialog]).then(async () => {
         await library.initialize();
-        return library.requestPermission([
-          ...types.map((type) => ({ accessType: 'read', recordType: RECORD_TYPES[type] }) as const),
-          { accessType: 'read', recordType: 'ReadHealthDataHistory' },
-          { accessType: 'read', recordType: 'BackgroundAccessPermission' },
-        ]);
+        const granted = await library.requestPermission(
+          types.map((type) => ({ accessType: 'read', recordType: RECORD_TYPES[type] })),
+        );
+        // Asked apart: Android shows no dialog for what was refused twice, and someone who keeps
+        // declining these two must still be able to allow another type.
+        if (granted.length > 0) await library.requestPermission(WIDER_ACCESS);
       });
       return dialog;
     },

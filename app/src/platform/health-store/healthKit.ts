@@ -1,5 +1,5 @@
 import { chunked, HOUR_MS, type Span } from '@abt/core';
-import type { HealthStore, HealthType, StorePulse } from '@abt/engine';
+import { HISTORY_START, type HealthStore, type HealthType, type StorePulse } from '@abt/engine';
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
 import { createQueries, type QueryLibrary } from './healthKitQueries';
 import {
@@ -56,6 +56,7 @@ const overlapping = ({ start, end }: Span) => ({
 const startingWithin = (span: Span) => ({
   date: { ...overlapping(span).date, strictStartDate: true },
 });
+const since = (start: number) => ({ date: { startDate: new Date(start), strictStartDate: true } });
 
 export function createHealthKit(library: HealthKitLibrary, system: IosSystem): HealthStore {
   const queries = createQueries(library);
@@ -85,7 +86,8 @@ export function createHealthKit(library: HealthKitLibrary, system: IosSystem): H
     },
 
     async earliest(type) {
-      const [first] = await queries[type].raw({ limit: 1, ascending: true });
+      const filter = since(HISTORY_START);
+      const [first] = await queries[type].raw({ limit: 1, ascending: true, filter });
       return first?.startDate.getTime() ?? null;
     },
 
@@ -142,7 +144,7 @@ export function createHealthKit(library: HealthKitLibrary, system: IosSystem): H
 
     // HealthKit gives an anchor only with a result. A narrow filter keeps that result small.
     async startToken(type) {
-      const filter = { date: { startDate: new Date(system.now() - HOUR_MS) } };
+      const filter = since(system.now() - HOUR_MS);
       return (await queries[type].changes({ limit: ALL, filter })).token;
     },
 

@@ -83,11 +83,14 @@ export function simulateHealthConnect(system: StoreSystem): HealthConnectLibrary
     ].map((recordType) => ({ accessType: 'read', recordType }));
   }
 
+  /** An app may always read what it wrote itself, so a read of records can come back empty. */
+  const seesOtherApps = () => system.appState.isActive() || settings().allowsBackground;
+
   async function beginRead(call: string, recordType: string | undefined) {
     const type = typeOf(recordType);
     await system.beginRead(call, type);
     const mayRead = granted().some((permission) => permission.recordType === recordType);
-    if (!mayRead || !(system.appState.isActive() || settings().allowsBackground)) {
+    if (!mayRead || (call === 'aggregate' && !seesOtherApps())) {
       throw failure('PERMISSION_ERROR', `The caller may not read ${type}`);
     }
     if (settings().isFailing) throw failure('UNDERLYING_ERROR', 'API call quota exceeded');
@@ -138,6 +141,7 @@ export function simulateHealthConnect(system: StoreSystem): HealthConnectLibrary
       const { pageSize = 1000, pageToken, ascendingOrder = true, dataOriginFilter } = options;
       const all = system
         .readable(await beginRead('records', recordType), spanOf(options))
+        .filter(seesOtherApps)
         .filter(({ writer }) => dataOriginFilter?.includes(WRITERS[writer].dataOrigin) ?? true);
       const offset = Number(pageToken ?? 0);
       const page = (ascendingOrder ? all : all.reverse()).slice(offset, offset + pageSize);
@@ -170,7 +174,9 @@ export function simulateHealthConnect(system: StoreSystem): HealthConnectLibrary
       ] = changesToken?.split(' ') ?? [];
       const all = contents.changesSince(await beginRead('changes', recordType), Number(revision));
       const page = all.slice(0, CHANGES_PER_PAGE);
-      const visible = page.filter(({ record }) => record.start >= system.readableFrom());
+      const visible = page.filter(
+        ({ record }) => seesOtherApps() && record.start >= system.readableFrom(),
+      );
       return {
         upsertionChanges: visible.flatMap(({ record, isDeletion }) =>
           isDeletion ? [] : { record: { ...nativeRecord(record), recordType } },
