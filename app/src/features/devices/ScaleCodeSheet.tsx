@@ -15,7 +15,11 @@ export function ScaleCodeSheet({ onEnter }: { onEnter: (user: DeviceUser) => voi
     resolver: zodResolver(
       z.object({
         slot: fields.whole(SCALE_CONSENT_LIMITS.slot).required,
-        consentCode: fields.whole(SCALE_CONSENT_LIMITS.code).required,
+        consentCode: z
+          .string()
+          .trim()
+          .regex(/^\d{1,4}$/, { error: t('devices.user.codeRule') })
+          .transform(Number),
       }),
     ),
     defaultValues: { slot: '', consentCode: '' },

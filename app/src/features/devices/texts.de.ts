@@ -130,6 +130,7 @@ export const de: typeof en = {
     },
     slot: 'Nummer',
     code: 'PIN',
+    codeRule: 'Gib bis zu vier Ziffern ein.',
     connect: 'Verbinden',
     choose: 'Benutzer wählen',
     yours: 'Du auf diesem Gerät',

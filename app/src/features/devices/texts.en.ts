@@ -125,6 +125,7 @@ export const en = {
     },
     slot: 'User number',
     code: 'PIN',
+    codeRule: 'Enter up to four digits.',
     connect: 'Connect',
     choose: 'Choose user',
     yours: 'You on this device',

@@ -16,11 +16,11 @@ import { useHeartRateFormat } from './useHeartRateFormat';
 
 const HEIGHT = 150;
 const LEAST_SPAN_BPM = 30;
-const MOST_COLUMNS_WITH_LARGE_DOTS = 31;
+const MOST_COLUMNS_WITH_LARGE_DOTS = 14;
 
 export function HeartRateCard({ range }: { range: DateRange }) {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
   const { extremes, mean } = useHeartRateFormat();
@@ -67,12 +67,12 @@ export function HeartRateCard({ range }: { range: DateRange }) {
             x,
             from: minBpm,
             to: maxBpm,
-            color: tones.crimson.soft,
+            color: colors.heart,
           }))}
         />
         <Dots
           points={columns.map(({ x, meanBpm }) => ({ x, y: meanBpm }))}
-          color={colors.heart}
+          color={colors.card}
           radius={columns.length > MOST_COLUMNS_WITH_LARGE_DOTS ? 2 : 3.5}
         />
       </Chart>
