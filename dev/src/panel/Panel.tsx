@@ -5,6 +5,7 @@ import { AccountPanel } from './account/AccountPanel';
 import { ClockPanel } from './ClockPanel';
 import { Action, Section, Switch } from './controls';
 import { DevicesPanel } from './devices/DevicesPanel';
+import { DisplayPanel } from './DisplayPanel';
 import { HealthStorePanel } from './health-store/HealthStorePanel';
 import { RemindersPanel } from './reminders/RemindersPanel';
 
@@ -40,6 +41,7 @@ export function Panel({ phone, starting, onShellRequest }: BrowserPhone) {
         <Switch label="Storage is full" initial={false} onChange={phone.disk.setFull} />
         <small>Last asked of the phone: {shellRequest}</small>
       </Section>
+      <DisplayPanel engine={engine} />
       <RemindersPanel phone={phone} engine={engine} />
       <DevicesPanel phone={phone} engine={engine} />
       <HealthStorePanel phone={phone} engine={engine} />
