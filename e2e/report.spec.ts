@@ -27,7 +27,7 @@ test('a long report lists every reading once, and a note with markup as typed', 
   expect(pages[0]).toMatch(
     /Zoë O’Brien.*Means.*US categories.*Critical readings: 0.*Counted: 359 readings on 90 days.*Left out.*no diagnosis/,
   );
-  for (const page of pages.slice(0, -1)) expect(page).toContain('Zoë O’Brien · born');
+  for (const page of pages) expect(page).toContain('Zoë O’Brien · born');
   const listed = listedReadings(pages);
   expect(listed).toHaveLength(359);
   expect(new Set(listed).size).toBe(359);

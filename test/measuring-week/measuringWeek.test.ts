@@ -131,11 +131,14 @@ test('one week runs at a time, and a stopped one stays with the days it had', as
   expect((await result()).counted).toHaveLength(1);
 });
 
-test('a week that is stopped before it begins is gone', async () => {
+test('a week that is stopped before it begins is gone, and can be planned again', async () => {
   const { engine } = await createTestPhone({ now: '2027-03-10T18:00' });
   await engine.measuringWeek.stop((await engine.measuringWeek.start(PLAN)).id);
 
   expect(await engine.measuringWeek.latest()).toBeNull();
+
+  await engine.measuringWeek.start(PLAN);
+  expect(await engine.measuringWeek.latest()).toMatchObject({ week: PLAN });
 });
 
 test('a reminder time outside its sitting’s hours is refused', async () => {

@@ -63,6 +63,16 @@ test('with too few readings the report gives no verdict and says what one takes'
   }
 });
 
+test('a week that ended early says so', async () => {
+  const { engine, moment, write } = await openDiary();
+  const { id } = await engine.measuringWeek.start({ ...PLAN, startDate: '2027-03-16' });
+  await engine.heart.add(pressure(moment('2027-03-17T07:00'), 150, 95));
+  expect((await write({ weekId: id })).text).toContain('(still running)');
+
+  await engine.measuringWeek.stop(id);
+  expect((await write({ weekId: id })).text).toContain('(ended early) · 16 Mar 2027 – 18 Mar 2027');
+});
+
 test('the first page gives the range of the readings, and says that one was low', async () => {
   const { engine, moment, write } = await openDiary();
   await engine.heart.add(pressure(moment('2027-03-11T07:00'), 150, 95, null));

@@ -18,6 +18,7 @@ export const en = {
     sex: { female: 'female', male: 'male' },
     week: 'Measuring week',
     runningWeek: 'Measuring week (still running)',
+    stoppedWeek: 'Measuring week (ended early)',
     created: 'Created {{date}}',
     answer: {
       under: 'The mean of {{mean}} is under the home limit of {{limit}}.',
@@ -123,6 +124,7 @@ export const de: typeof en = {
     sex: { female: 'weiblich', male: 'männlich' },
     week: 'Messwoche',
     runningWeek: 'Messwoche (läuft noch)',
+    stoppedWeek: 'Messwoche (vorzeitig beendet)',
     created: 'Erstellt am {{date}}',
     answer: {
       under: 'Das Mittel von {{mean}} liegt unter dem Grenzwert von {{limit}}.',

@@ -2,6 +2,7 @@ import { chartSpans, isWithin, mean, type DateRange } from '@abt/core';
 import type { ExtraSeries, Report } from '@abt/engine';
 import { extent } from 'd3-array';
 import { html } from './html';
+import { sheetHeading } from './sheetHeading';
 import type { Wording } from './wording';
 
 export function extrasTable({ extras, range }: Report, wording: Wording) {
@@ -35,7 +36,7 @@ export function extrasTable({ extras, range }: Report, wording: Wording) {
 
   return html`
     <section class="extras">
-      <h2>${t('report.document.extras.title')}</h2>
+      ${sheetHeading(t('report.document.extras.title'), wording)}
       <small>${t('report.document.extras.rows')}</small>
       <table class="ruled">
         <thead>

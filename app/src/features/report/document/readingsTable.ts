@@ -9,11 +9,11 @@ import {
 import type { Report } from '@abt/engine';
 import { pressureText, remarksOn } from '../../heart/pressureTexts';
 import { html } from './html';
+import { sheetHeading } from './sheetHeading';
 import type { Wording } from './wording';
 
-/** Its head names the person, so that a loose sheet finds its way back to the right file. */
 export function readingsTable({ readings, result }: Report, wording: Wording) {
-  const { t, format, date, timeOf, person } = wording;
+  const { t, format, date, timeOf } = wording;
   function row(reading: PressureReading, day: string) {
     const isCritical = criticalReason(reading) !== null;
     const exclusion = result.leftOut.get(reading.id);
@@ -50,12 +50,7 @@ export function readingsTable({ readings, result }: Report, wording: Wording) {
       <table>
         <thead>
           <tr>
-            <td colspan="7">
-              <div class="pair">
-                <h2>${t('report.document.list.title')}</h2>
-                <span class="prose number">${person}</span>
-              </div>
-            </td>
+            <td colspan="7">${sheetHeading(t('report.document.list.title'), wording)}</td>
           </tr>
           <tr>
             <th>${t('entries.date')}</th>

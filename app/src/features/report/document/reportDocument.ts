@@ -1,4 +1,4 @@
-import { isStillDue } from '@abt/core';
+import { isStillDue, MEASURING_WEEK_DAYS, type Sitting } from '@abt/core';
 import type { Report } from '@abt/engine';
 import { chart } from './chart';
 import { extrasTable } from './extrasTable';
@@ -9,10 +9,14 @@ import { readingsTable } from './readingsTable';
 import { STYLESHEET } from './stylesheet';
 import { createWording, type DocumentSettings, type Wording } from './wording';
 
+function stageOf(sittings: Sitting[]) {
+  if (sittings.some(isStillDue)) return 'runningWeek';
+  return sittings.some(({ day }) => day === MEASURING_WEEK_DAYS) ? 'week' : 'stoppedWeek';
+}
+
 function header({ sittings, range }: Report, { today }: DocumentSettings, wording: Wording) {
   const { t, format, date, person } = wording;
-  const kind =
-    sittings && t(`report.document.${sittings.some(isStillDue) ? 'runningWeek' : 'week'}`);
+  const kind = sittings && t(`report.document.${stageOf(sittings)}`);
   return html`
     <header>
       <h1>${t('report.document.title')}</h1>

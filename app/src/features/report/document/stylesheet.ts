@@ -13,7 +13,7 @@ const RULES = `
   body { margin: 0 auto; color: black; font: 9pt/1.35 Helvetica, Roboto, Arial, sans-serif; }
   h1, h2, p { margin: 0; }
   h1 { font-size: 17pt; }
-  h2 { margin: 11pt 0 3pt; font-size: 10pt; }
+  h2 { margin: 11pt 0 3pt; font-size: 10pt; white-space: nowrap; }
   header { padding-bottom: 6pt; border-bottom: 1.5pt solid; overflow-wrap: anywhere; }
   footer { margin-top: 11pt; }
   small, footer { color: dimgray; font-size: 8pt; }
