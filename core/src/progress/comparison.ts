@@ -31,6 +31,7 @@ const WEIGHED_DAYS_NEEDED = { inWeek: 1, before: 2 };
 /** A trend does not stray this far by chance, however uneven its course. */
 const CLEAR_SHARE_OF_WEIGHT = 0.01;
 const LEAST_WEIGHT_DIFFERENCE_KG = 0.2;
+const WEIGHT_STANDARD_ERRORS = 1.3;
 
 export const valuesIn = (days: readonly DailyValue[], range: DateRange): number[] =>
   days.filter(({ date }) => isWithin(date, range)).map(({ value }) => value);
@@ -64,6 +65,9 @@ function criticalT(degreesOfFreedom: number): number {
   return z + (z ** 3 + z) / (4 * degreesOfFreedom);
 }
 
+/** Few days understate their own persistence. Fitted to simulated diaries. */
+const shortDiaryFactor = (days: number) => 1 + (10 / days) ** 2;
+
 /** A change must exceed the person's own variation, by a t-test, and `leastDifference`. */
 export const compareWeek = (
   days: readonly DailyValue[],
@@ -77,8 +81,9 @@ export const compareWeek = (
     const inWeek = valuesIn(days, week).length;
     const degreesOfFreedom = residuals.length - 2;
     const variance = sum(residuals.map((day) => day.value ** 2)) / degreesOfFreedom;
+    const widening = persistence(residuals) * shortDiaryFactor(residuals.length);
     const standardError = Math.sqrt(
-      variance * persistence(residuals) * (1 / inWeek + 1 / (residuals.length - inWeek)),
+      variance * widening * (1 / inWeek + 1 / (residuals.length - inWeek)),
     );
     const ordinary = criticalT(degreesOfFreedom) * standardError;
     return Math.abs(value - usual) >= Math.max(leastDifference, ordinary);
@@ -86,12 +91,26 @@ export const compareWeek = (
 
 export type WeighedDay = DailyValue & { trend: number };
 
-/** A t-test would take a steady loss for variation, so the weekly rate judges the trend. */
+/** From the steps between weighings, so that a steady loss adds nothing to it. Needs three. */
+function scatterOf(weights: readonly number[]): number {
+  const steps = weights.slice(1).map((kg, index) => kg - (weights[index] ?? kg));
+  const meanStep = sum(steps) / steps.length;
+  return Math.sqrt(sum(steps.map((step) => (step - meanStep) ** 2)) / (2 * (steps.length - 1)));
+}
+
+/**
+ * A t-test would take a steady loss for variation, so the weekly rate judges the trend. The scatter
+ * guards whoever weighs seldom, since one weight then moves the trend far.
+ */
 export function compareWeightTrend(days: readonly WeighedDay[], week: DateRange): Comparison {
   const trend = days.map((day) => ({ date: day.date, value: day.trend }));
   return compare(trend, week, WEIGHED_DAYS_NEEDED, (value, usual) => {
     const difference = Math.abs(value - usual);
     const rateAgrees = weeklyRate(days, week.to).direction === (value > usual ? 'up' : 'down');
-    return difference >= (rateAgrees ? LEAST_WEIGHT_DIFFERENCE_KG : CLEAR_SHARE_OF_WEIGHT * usual);
+    const least = rateAgrees ? LEAST_WEIGHT_DIFFERENCE_KG : CLEAR_SHARE_OF_WEIGHT * usual;
+    const inWeek = valuesIn(days, week).length;
+    const standardError =
+      scatterOf(days.map((day) => day.value)) * Math.sqrt(1 / inWeek + 1 / (days.length - inWeek));
+    return difference >= Math.max(least, WEIGHT_STANDARD_ERRORS * standardError);
   });
 }
