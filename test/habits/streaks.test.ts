@@ -156,3 +156,13 @@ test('after ten years, a check and a pause take the same statements and rows as 
 
   expect(await workAfter(3650)).toEqual(await workAfter(30));
 });
+
+test('the last week is whole when a recount’s year ends in the middle of it', async () => {
+  const { engine } = await createTestPhone();
+  const past = lastDays(368, '2027-03-10');
+  await engine.habits.adopt(STAIRS, { from: past.from });
+  await engine.habits.check(STAIRS, datesIn(past));
+
+  const week = datesIn(lastDays(7, past.to)).map((date) => ({ date, method: 'manual' }));
+  expect(await engine.habits.list()).toMatchObject([{ streak: 368, week }]);
+});

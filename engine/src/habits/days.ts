@@ -59,11 +59,11 @@ async function checksByHabit(db: Db, { from, to }: DateRange) {
 }
 
 /** Each habit with every date of the range, earliest first. */
-export async function habitDaysWithin(
+export async function habitDaysWithin<Habit extends AdoptedHabit>(
   db: Db,
-  habits: readonly AdoptedHabit[],
+  habits: readonly Habit[],
   range: DateRange,
-): Promise<{ habit: AdoptedHabit; days: HabitDay[] }[]> {
+): Promise<{ habit: Habit; days: HabitDay[] }[]> {
   if (habits.length === 0) return [];
   const dates = datesIn(range);
   const checks = await checksByHabit(db, range);

@@ -7,6 +7,7 @@ import {
   streaksAfter,
   type AdoptedHabit,
   type CalendarDate,
+  type DateRange,
   type HabitDay,
   type Streaks,
 } from '@abt/core';
@@ -32,6 +33,15 @@ export interface HabitProgress extends AdoptedHabit, Streaks {
 const REACH_BACK_DAYS = 2;
 
 const earliestOf = (dates: readonly CalendarDate[]) => dates.reduce((a, b) => (b < a ? b : a));
+
+/** Counting years in one go, as after a restore, would keep the screen from answering. */
+const DAYS_PER_READ = 365;
+
+function* stretchesOf(range: DateRange): Generator<DateRange> {
+  for (let { from } = range; from <= range.to; from = addDays(from, DAYS_PER_READ)) {
+    yield { from, to: earliestOf([addDays(from, DAYS_PER_READ - 1), range.to]) };
+  }
+}
 
 async function latestCheckpoints(db: Db, before: CalendarDate) {
   const { date } = streakCheckpoints;
@@ -59,19 +69,26 @@ export async function countStreaks(db: Db, today: CalendarDate) {
   };
 
   const passed: Checkpoint[] = [];
-  const habits = (await habitDaysWithin(db, adopted, uncounted)).map(
-    ({ habit, days }): HabitProgress => {
-      const start = startOf(habit);
-      let streaks: Streaks = { streak: start.streak, bestStreak: start.bestStreak };
-      for (const day of days.filter(({ date }) => date > start.date)) {
-        streaks = streaksAfter(streaks, day, today);
-        if (day.date < week.from && isoWeekday(day.date) === 7) {
-          passed.push({ userHabitId: habit.id, date: day.date, ...streaks });
-        }
+  function countOn({ habit, days }: { habit: HabitProgress; days: HabitDay[] }): HabitProgress {
+    const start = startOf(habit);
+    let streaks: Streaks = { streak: habit.streak, bestStreak: habit.bestStreak };
+    for (const day of days.filter(({ date }) => date > start.date)) {
+      streaks = streaksAfter(streaks, day, today);
+      if (day.date < week.from && isoWeekday(day.date) === 7) {
+        passed.push({ userHabitId: habit.id, date: day.date, ...streaks });
       }
-      return { ...habit, ...streaks, week: days.filter(({ date }) => isWithin(date, week)) };
-    },
-  );
+    }
+    const ofWeek = days.filter(({ date }) => isWithin(date, week));
+    return { ...habit, ...streaks, week: [...habit.week, ...ofWeek] };
+  }
+
+  let habits = adopted.map((habit): HabitProgress => {
+    const { streak, bestStreak } = startOf(habit);
+    return { ...habit, streak, bestStreak, week: [] };
+  });
+  for (const stretch of stretchesOf(uncounted)) {
+    habits = (await habitDaysWithin(db, habits, stretch)).map(countOn);
+  }
   return { habits, passed };
 }
 
