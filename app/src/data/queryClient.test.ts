@@ -1,5 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createQueryClient, createRefresh } from './queryClient';
 
 test('a change during a screen’s first read reaches that screen', async () => {
@@ -15,4 +15,26 @@ test('a change during a screen’s first read reaches that screen', async () => 
   createRefresh(client)();
 
   await expect.poll(() => screen.getCurrentResult().data).toBe(8200);
+});
+
+test('during a stream of changes the screens read less often, and end on the last value', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const client = createQueryClient();
+  let imported = 0;
+  const queryFn = vi.fn(() => new Promise((resolve) => setTimeout(resolve, 50, imported)));
+  const screen = new QueryObserver(client, { queryKey: ['count'], queryFn });
+  screen.subscribe(() => undefined);
+  const refresh = createRefresh(client);
+
+  while (imported < 200) {
+    imported++;
+    refresh();
+    await vi.advanceTimersByTimeAsync(20);
+  }
+  expect(screen.getCurrentResult().data).toBeGreaterThan(180);
+  await vi.advanceTimersByTimeAsync(500);
+
+  expect(screen.getCurrentResult().data).toBe(200);
+  expect(queryFn.mock.calls.length).toBeLessThan(30);
 });
