@@ -15,5 +15,8 @@ if (!accountIds) {
 const { DATABASE_URL } = readSettingsOrExit();
 await migrate(DATABASE_URL);
 const db = connect(DATABASE_URL);
-for (const id of accountIds) console.log(id, (await eraseAccount(db, id)) ? 'erased' : 'not found');
+for (const id of accountIds) {
+  // In the words of the server's log, so that the same search finds both.
+  console.log(`erasing account ${id}:`, (await eraseAccount(db, id)) ? 'done' : 'not found');
+}
 await db.$client.end();

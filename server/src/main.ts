@@ -6,10 +6,15 @@ import { createSmtpDelivery } from './sign-in/codeDelivery';
 
 const settings = readSettingsOrExit();
 
-await migrate(settings.DATABASE_URL).catch((error: unknown) => {
-  console.error('The server cannot start: the database at DATABASE_URL is not usable.', error);
+const exitBecause = (reason: string) => (error: unknown) => {
+  const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
+  console.error(`The server cannot start: ${reason} (${message || String(code)}).`);
   process.exit(1);
-});
+};
+
+await migrate(settings.DATABASE_URL).catch(
+  exitBecause('the database at DATABASE_URL is not usable'),
+);
 
 const db = connect(settings.DATABASE_URL);
 const server = await buildServer(
@@ -26,4 +31,6 @@ function shutDown() {
 }
 process.once('SIGINT', shutDown).once('SIGTERM', shutDown);
 
-await server.listen({ host: settings.HOST, port: settings.PORT });
+await server
+  .listen({ host: settings.HOST, port: settings.PORT })
+  .catch(exitBecause('it cannot listen at HOST and PORT'));

@@ -8,6 +8,16 @@ const url = (protocol: RegExp, error: string) => z.url({ protocol, error, abort:
 const secureUrl = (error: string) =>
   url(/^https?$/, error).refine((value) => value.startsWith('https:') || isLoopback(value), error);
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const isProxyList = (list: string) =>
+  list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success);
+
 const settingsSchema = z.object({
   DATABASE_URL: url(/^postgres(ql)?$/, 'the postgres:// address of the database'),
   SMTP_URL: url(/^smtps?$/, 'the smtp:// or smtps:// address of the mail server'),
@@ -19,7 +29,10 @@ const settingsSchema = z.object({
   MAIL_FROM: z.email({ error: 'the e-mail address that sends the codes' }).optional(),
   HOST: text('the interface to listen on').optional(),
   PORT: z.coerce.number({ error: 'the port to listen on' }).int().min(0).max(65_535),
-  TRUSTED_PROXIES: text('addresses or ranges, with commas between them').default('loopback'),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(isProxyList, 'IP addresses or ranges, with commas between them')
+    .default('loopback'),
   WEB_REDIRECT_URI: secureUrl('the page that ends a sign-in in a browser build').optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -73,6 +73,13 @@ test('the page and the mail speak German, and forgive capitals and spaces', asyn
   );
 });
 
+test('an address may have an umlaut in its domain', async () => {
+  const { page, code } = await askForCode('kim@müller.example');
+  const grant = new URL((await page.submit({ code })).redirect).searchParams.get('code');
+
+  expect(await exchange(grant)).toMatchObject({ email: 'kim@xn--mller-kva.example' });
+});
+
 test('the page leads back only to the app', async () => {
   const elsewhere = { redirect_uri: 'other.app://signed-in' };
 

@@ -4,6 +4,7 @@ import helmet from '@fastify/helmet';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { readFile } from 'node:fs/promises';
+import { domainToASCII } from 'node:url';
 import { z } from 'zod';
 import { assetPath } from '../assets';
 import { clientOf, limit, mailboxOf } from '../limits/rateLimits';
@@ -25,6 +26,10 @@ const checkboxSchema = z.stringbool().default(false);
 const emailSchema = z.email().max(254);
 const languageSchema = signInRequestSchema.pick({ language: true }).catch({ language: 'en' });
 
+/** Not every browser does this to an address such as kim@müller.de. */
+const withAsciiDomain = (email: string) =>
+  email.replace(/(?<=@)[\p{L}\p{M}\d.-]+$/u, (domain) => domainToASCII(domain) || domain);
+
 const sendPage = (reply: FastifyReply, status: number, page: string) =>
   reply.code(status).type('text/html; charset=utf-8').send(page);
 
@@ -36,7 +41,7 @@ export const signInRoutes: FastifyPluginAsyncZod<Services> = async (server, serv
     redirect_uri: z.literal([APP_REDIRECT_URI, ...webRedirects]),
   });
   const emailFormSchema = requestSchema.extend({
-    email: z.string().trim().toLowerCase(),
+    email: z.string().trim().toLowerCase().transform(withAsciiDomain),
     consent: checkboxSchema,
     age: checkboxSchema,
   });

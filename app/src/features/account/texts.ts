@@ -85,7 +85,7 @@ export const en = {
     message:
       'This erases the account of {{email}} with all its data on our server, and then everything on this phone. It cannot be undone.',
     noAccount:
-      'This phone has no account, so there is nothing to erase on our server. This deletes everything on this phone. It cannot be undone.',
+      'This phone has no account, so this deletes only what is on the phone. It cannot be undone. If you have an account from before, sign in first to erase it too.',
     signInFirst: 'You are signed out, so we first mail you a code to make sure it is you.',
     confirm: 'Delete all my data',
     outcomes: {
@@ -207,7 +207,7 @@ export const de: typeof en = {
     message:
       'Das Konto von {{email}} wird mit allen Daten von unserem Server gelöscht, danach alles auf diesem Handy. Das lässt sich nicht rückgängig machen.',
     noAccount:
-      'Dieses Handy hat kein Konto, auf unserem Server gibt es also nichts zu löschen. Gelöscht wird alles auf diesem Handy. Das lässt sich nicht rückgängig machen.',
+      'Dieses Handy hat kein Konto, gelöscht wird also nur, was auf dem Handy ist. Das lässt sich nicht rückgängig machen. Hast du ein Konto von früher, melde dich zuerst an, um es mitzulöschen.',
     signInFirst:
       'Du bist abgemeldet. Wir schicken dir zuerst einen Code, um sicherzugehen, dass du es bist.',
     confirm: 'Alle meine Daten löschen',
