@@ -99,6 +99,42 @@ test('restoring keeps the newer of each record, and this phone’s own settings'
   expect(await second.engine.preferences.get()).toMatchObject({ theme: 'light' });
 });
 
+test('restoring after onboarding anew: what was typed stays, and defaults give way', async () => {
+  const old = await createTestPhone();
+  const chosen = {
+    stepGoal: 11_000,
+    weightGoalKg: 75,
+    weightGoalStartKg: 84,
+    companionName: 'Pip',
+    companionLook: 'ears',
+  };
+  await old.engine.profile.update(chosen);
+  await old.engine.preferences.update({ language: 'en', textSize: 'largest' });
+  const { sex, birthDate, createdAt } = await old.engine.profile.get();
+  const backup = await backUp(old);
+
+  const phone = await createTestPhone({ profile: null });
+  const { profile, preferences } = phone.engine;
+  phone.setTime('2027-04-01T09:00');
+  const typed = { sex, birthDate, heightCm: 171, units: 'imperial' };
+  await profile.create({ ...typed, weightKg: null });
+  await profile.update({ companionName: 'Momo' });
+  await preferences.update({ language: 'de' });
+
+  expect(await importFile(phone.engine, backup)).toBe(1);
+  expect(await profile.get()).toMatchObject({
+    ...chosen,
+    ...typed,
+    companionName: 'Momo',
+    createdAt,
+  });
+  expect(await preferences.get()).toMatchObject({ language: 'de', textSize: 'largest' });
+
+  await profile.update({ weightGoalKg: null, weightGoalStartKg: null });
+  expect(await importFile(phone.engine, backup)).toBe(0);
+  expect(await profile.get()).toMatchObject({ weightGoalKg: null });
+});
+
 test('a backup that is cut off, altered or from a later version is refused and changes nothing', async () => {
   const old = await createTestPhone();
   await old.engine.body.add(weight(old.moment('2027-03-10T07:30'), 80.5));

@@ -3,10 +3,14 @@ import {
   bedMoment,
   MINUTE_MS,
   pressureCategory,
+  RECORD_KINDS,
+  schemaOf,
   sleepStages,
   takenMoment,
   wakeMoment,
+  type Fields,
   type Moment,
+  type RecordKind,
 } from '@abt/core';
 import { FileRefusal, readFile, type Question } from '@abt/engine';
 import { openDiskFile } from './diskFile';
@@ -27,30 +31,9 @@ function iso({ at, offsetMin }: Moment) {
 
 const NO_STAGES = { deepMin: 0, lightMin: 0, awakeMin: 0 };
 
-async function describeFile(path: string | undefined) {
-  if (!path) throw new Error('Usage: npm run -s read-file -- FILE');
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const { found, backup } = await readFile(openDiskFile(path), {
-    now: Date.now(),
-    timeZone,
-    units: 'metric',
-    ask,
-  });
-  if (backup) {
-    const counts = [...backup.versions].map(
-      ([kind, { records }]) => [kind, records.length] as const,
-    );
-    return { backup: { madeOn: backup.madeOn, ...Object.fromEntries(counts) } };
-  }
+type PrintedKind = 'activityDay' | 'sleepSession' | 'bodyMeasurement' | 'pressureReading';
 
-  const { records, skipped } = found;
-  if (Object.values(records).every((list) => list.length === 0)) {
-    const reasons = skipped.map(
-      ({ reason, lines }) =>
-        `${en.skipReasons[reason]}: ${fill(lines.length > 1 ? en.lines_other : en.lines_one, { lines: lines.join(', ') })}`,
-    );
-    throw new Error([en.nothingFound, ...reasons].join('\n'));
-  }
+function describeRecords(records: { [Kind in PrintedKind]: Fields<Kind>[] }) {
   return {
     activityDays: records.activityDay.map(({ date, steps }) => ({ date, steps })),
     sleepSessions: records.sleepSession.map((session) => ({
@@ -75,8 +58,45 @@ async function describeFile(path: string | undefined) {
       const category = pressureCategory(reading);
       return { takenAt: iso(takenMoment(reading)), systolic, diastolic, pulse, category, note };
     }),
-    skipped,
   };
+}
+
+async function describeFile(path: string | undefined) {
+  if (!path) throw new Error('Usage: npm run -s read-file -- FILE');
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const { found, backup } = await readFile(openDiskFile(path), {
+    now: Date.now(),
+    timeZone,
+    units: 'metric',
+    ask,
+  });
+  if (backup) {
+    const saved = <Kind extends RecordKind>(kind: Kind) =>
+      schemaOf(kind)
+        .array()
+        .parse(backup.versions.get(kind)?.records ?? []);
+    const counts = RECORD_KINDS.map((kind) => [kind, saved(kind).length] as const);
+    return {
+      ...describeRecords({
+        activityDay: saved('activityDay'),
+        sleepSession: saved('sleepSession'),
+        bodyMeasurement: saved('bodyMeasurement'),
+        pressureReading: saved('pressureReading'),
+      }),
+      skipped: [],
+      backup: { madeOn: backup.madeOn, ...Object.fromEntries(counts) },
+    };
+  }
+
+  const { records, skipped } = found;
+  if (Object.values(records).every((list) => list.length === 0)) {
+    const reasons = skipped.map(
+      ({ reason, lines }) =>
+        `${en.skipReasons[reason]}: ${fill(lines.length > 1 ? en.lines_other : en.lines_one, { lines: lines.join(', ') })}`,
+    );
+    throw new Error([en.nothingFound, ...reasons].join('\n'));
+  }
+  return { ...describeRecords(records), skipped };
 }
 
 function explain(error: Error): string {

@@ -1,6 +1,5 @@
 import {
   ageOn,
-  DEFAULT_STEP_GOAL,
   isInLimits,
   PROFILE_ID,
   PROFILE_LIMITS,
@@ -11,21 +10,13 @@ import type { Context } from '../context';
 import { typedOrigin } from '../readings/commands';
 import { Refusal } from '../refusal';
 import { requireRecord, saveRecords } from '../writes/edit';
+import { DEFAULTS } from './defaults';
 import { findProfile } from './queries';
 
 export type Onboarding = Pick<Profile, 'sex' | 'birthDate' | 'heightCm' | 'units'> & {
   weightKg: number | null;
 };
 export type ProfileChanges = Partial<Omit<Profile, 'id' | 'createdAt'>>;
-
-const DEFAULTS = {
-  id: PROFILE_ID,
-  stepGoal: DEFAULT_STEP_GOAL,
-  weightGoalKg: null,
-  weightGoalStartKg: null,
-  companionName: null,
-  companionLook: 'sprout',
-} as const;
 
 const WEIGHT_ALONE = { fatPct: null, musclePct: null, boneKg: null, waterPct: null, note: null };
 

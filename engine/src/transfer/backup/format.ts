@@ -1,7 +1,5 @@
 import { calendarDateSchema, RECORD_KINDS, stampSchema, tombstoneSchema } from '@abt/core';
 import { z } from 'zod';
-import { storedPreferences } from '../../preferences';
-import { habitReminderTimes, remindsOfSittings } from '../../reminders/settings';
 
 // JSON Lines: a header, a line for each record, deletion and setting, then a checksum.
 
@@ -9,9 +7,6 @@ export const BACKUP_FORMAT = 'activity-body-tracker-backup';
 /** Raise it with every change that an older app would misread or drop. */
 export const BACKUP_VERSION = 1;
 export const BACKUP_ENTRY = 'backup.jsonl';
-
-/** The phone's own state that a person would miss on a new phone. */
-export const BACKED_UP_SETTINGS = [storedPreferences, habitReminderTimes, remindsOfSittings];
 
 export const versionSchema = z.object({
   format: z.literal(BACKUP_FORMAT),

@@ -11,7 +11,6 @@ import { fileNameOf, headOf, streamText, type Content } from '../files/content';
 import { FILE_LIMITS, FileRefusal } from '../files/limits';
 import type { Task } from '../task';
 import {
-  BACKED_UP_SETTINGS,
   BACKUP_ENTRY,
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -19,10 +18,11 @@ import {
   lineSchema,
   versionSchema,
 } from './format';
+import { BACKED_UP_SETTINGS, type SettingRestorer } from './settings';
 
 export interface Backup {
   madeOn: CalendarDate;
-  settings: { key: string; value: unknown }[];
+  settings: SettingRestorer[];
   versions: Map<RecordKind, { records: Stamped<RecordKind>[]; tombstones: Tombstone[] }>;
 }
 
@@ -49,7 +49,7 @@ function emptyBackup(header: unknown): Backup {
 function take(backup: Backup, line: z.infer<typeof lineSchema>) {
   if (line.type === 'setting') {
     const setting = BACKED_UP_SETTINGS.find(({ key }) => key === line.key);
-    if (setting) backup.settings.push({ key: line.key, value: setting.schema.parse(line.value) });
+    if (setting) backup.settings.push(setting.restorerOf(line.value));
   } else if (line.type !== 'end') {
     const ofKind = backup.versions.get(line.kind) ?? { records: [], tombstones: [] };
     backup.versions.set(line.kind, ofKind);

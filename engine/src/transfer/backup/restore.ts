@@ -1,6 +1,8 @@
-import type { CalendarDate, RecordKind } from '@abt/core';
-import { localValues } from '../../store/tables';
+import { profileSchema, type CalendarDate, type RecordKind } from '@abt/core';
+import { continuedProfile } from '../../profile/defaults';
+import { findProfile } from '../../profile/queries';
 import type { Commit, Transaction } from '../../writes/commit';
+import { saveRecords } from '../../writes/edit';
 import { mergeVersions } from '../../writes/merge';
 import { createTask, inBatches, shareOut, type Task, type TaskOptions } from '../task';
 import type { Backup } from './read';
@@ -12,6 +14,15 @@ export interface BackupPreview {
   counts: Partial<Record<RecordKind, number>>;
   /** All or nothing. Resolves with the number of records that were missing or older. */
   store: (options?: TaskOptions) => Promise<number>;
+}
+
+/** Onboarding on a new phone makes a profile that is newer than the backup's, but knows less. */
+async function continueProfile(tx: Transaction, versions: Backup['versions']) {
+  const saved = profileSchema.optional().parse(versions.get('profile')?.records[0]);
+  const own = await findProfile(tx.db);
+  if (!saved || !own || own.createdAt <= saved.createdAt) return false;
+  await saveRecords(tx, 'profile', [continuedProfile(saved, own)]);
+  return true;
 }
 
 async function restore(tx: Transaction, { madeOn, settings, versions }: Backup, task: Task) {
@@ -32,11 +43,8 @@ async function restore(tx: Transaction, { madeOn, settings, versions }: Backup, 
     await inBatches(part, all.records, (records) => merge({ records }));
     await inBatches(part.part(1, 1), all.tombstones, (tombstones) => merge({ tombstones }));
   }
-  // Settings have no stamp: one that was chosen on this phone stays.
-  for (const setting of settings) {
-    await tx.db.insert(localValues).values(setting).onConflictDoNothing();
-    tx.touchLocal(setting.key);
-  }
+  if (await continueProfile(tx, versions)) kept++;
+  for (const restoreSetting of settings) await restoreSetting(tx);
   await noteBackup(tx, madeOn);
   return kept;
 }

@@ -7,7 +7,8 @@ import { localValues, tombstones } from '../../store/tables';
 import type { Transaction } from '../../writes/commit';
 import { zipOf } from '../files/zip';
 import { shareOut, type Task } from '../task';
-import { BACKED_UP_SETTINGS, BACKUP_ENTRY, BACKUP_FORMAT, BACKUP_VERSION } from './format';
+import { BACKUP_ENTRY, BACKUP_FORMAT, BACKUP_VERSION } from './format';
+import { BACKED_UP_SETTINGS } from './settings';
 
 const PAGE = 'id > ? ORDER BY id LIMIT 500';
 
