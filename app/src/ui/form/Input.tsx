@@ -1,24 +1,30 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Text, useTextStyle } from '../Text';
 import { space, useTheme } from '../theme';
 import { useFieldBox } from './Field';
 
 export interface InputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
   label: string;
   unit?: string;
   invalid?: boolean;
 }
 
-export function Input({ label, unit, invalid, onFocus, onBlur, ...props }: InputProps) {
+export function Input({ ref, label, unit, invalid, onFocus, onBlur, ...props }: InputProps) {
   const { colors, scheme } = useTheme();
-  const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+  const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
+  const text = props.value ?? '';
   const takesNumber = props.inputMode === 'numeric' || props.inputMode === 'decimal';
+  // Typing replaces a number. Selecting comes late, and in an empty field would take the first digit.
+  const selectsOnFocus = takesNumber && (textAtFocus ?? text) !== '';
   const { fontFamily, fontSize } = useTextStyle(takesNumber ? 'heading' : 'body');
   return (
-    <View style={useFieldBox({ invalid, focused })}>
+    <View style={useFieldBox({ invalid, focused: textAtFocus !== null })}>
       <TextInput
+        ref={input}
         aria-label={unit === undefined ? label : `${label}, ${unit}`}
         aria-invalid={invalid}
         allowFontScaling={false}
@@ -26,13 +32,15 @@ export function Input({ label, unit, invalid, onFocus, onBlur, ...props }: Input
         placeholderTextColor={colors.outline}
         // Else iOS leaves a field of several lines under the keyboard.
         scrollEnabled={false}
-        selectTextOnFocus={takesNumber}
+        selectTextOnFocus={selectsOnFocus}
         onFocus={(event) => {
-          setFocused(true);
+          setTextAtFocus(text);
+          // On iOS, `selectTextOnFocus` applies neither to a tap nor to `autoFocus`.
+          if (selectsOnFocus && Platform.OS === 'ios') input.current?.setSelection(0, text.length);
           onFocus?.(event);
         }}
         onBlur={(event) => {
-          setFocused(false);
+          setTextAtFocus(null);
           onBlur?.(event);
         }}
         style={[styles.input, { fontFamily, fontSize, color: colors.ink }]}
