@@ -1,6 +1,7 @@
 import {
   bedMoment,
   elapsedMin,
+  meanDeepMin,
   meanSleep,
   MINUTE_MS,
   momentOn,
@@ -61,6 +62,13 @@ describe('nights and naps', () => {
       { date: '2027-03-09', totalMin: 150 },
       { date: DATE, totalMin: 300 },
     ]);
+  });
+
+  test('a night with only its time awake does not lower the mean of deep sleep', () => {
+    const awakeOnly = from('manual', '23:00', '06:30', { awakeMin: 20 }, '2027-03-09');
+    const staged = from('manual', '23:00', '06:30', { deepMin: 90 });
+    expect(meanDeepMin(sleepDays([awakeOnly, staged]))).toBe(90);
+    expect(meanDeepMin(sleepDays([awakeOnly]))).toBeNull();
   });
 
   test('the longest block is the night whatever the hour, and naps add to the day', () => {

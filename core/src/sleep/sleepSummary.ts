@@ -1,4 +1,4 @@
-import { sum } from '../numbers/statistics';
+import { mean, sum } from '../numbers/statistics';
 import { DAY_MS, MINUTE_MS } from '../time/calendar';
 import { localTime, type Moment, type TimeOfDay } from '../time/moment';
 import type { SleepDay } from './sleepDays';
@@ -20,6 +20,10 @@ export function meanSleep(days: readonly SleepDay[]) {
 }
 
 export type SleepPart = keyof ReturnType<typeof meanSleep>['parts'];
+
+/** A night without any deep sleep is one where only the time awake is known. */
+export const meanDeepMin = (days: readonly SleepDay[]) =>
+  mean(days.flatMap(({ night }) => night.stages?.deepMin || []));
 
 /** Two groups of times that lie about five hours apart fall below this. */
 const LEAST_AGREEMENT = 0.8;

@@ -20,7 +20,7 @@ export function NightDetails({ day: { night, naps, asleepMin } }: { day: SleepDa
       <StageBar stages={stages} />
       {stages && (
         <Row wrap gap="md">
-          {STAGES.map((stage) => (
+          {STAGES.filter((stage) => stages[`${stage}Min`] > 0).map((stage) => (
             <Stack key={stage} accessible style={{ flexGrow: 1 }}>
               <PartLabel part={stage} />
               <Text variant="label">{sleepFormat.minutes(stages[`${stage}Min`])}</Text>

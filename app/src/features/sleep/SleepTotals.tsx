@@ -1,4 +1,4 @@
-import { bedMoment, mean, meanSleep, usualTime, wakeMoment, type SleepDay } from '@abt/core';
+import { bedMoment, meanDeepMin, meanSleep, usualTime, wakeMoment, type SleepDay } from '@abt/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { Columns } from '../../ui/Stack';
@@ -7,7 +7,7 @@ import { StatCard } from '../entries/StatCard';
 export function SleepTotals({ days }: { days: SleepDay[] }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const deepMin = mean(days.flatMap(({ night }) => night.stages?.deepMin ?? []));
+  const deepMin = meanDeepMin(days);
 
   function usual(momentOf: typeof bedMoment) {
     const time = usualTime(days.map(({ night }) => momentOf(night)));
