@@ -97,19 +97,16 @@ export function Curve({
   );
 }
 
-/** A goal or a limit. */
+/** A goal or a limit. The plain line below the dashes keeps it visible across bars. */
 export function ReferenceLine({ value }: { value: number }) {
   const { colors } = useTheme();
   const { y, width } = usePlot();
+  const ends = { x1: 0, x2: width, y1: y(value), y2: y(value) };
   return (
-    <Line
-      x1={0}
-      x2={width}
-      y1={y(value)}
-      y2={y(value)}
-      stroke={colors.muted}
-      strokeDasharray="4 4"
-    />
+    <>
+      <Line {...ends} stroke={colors.card} />
+      <Line {...ends} stroke={colors.muted} strokeDasharray="4 4" />
+    </>
   );
 }
 
