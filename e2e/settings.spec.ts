@@ -28,6 +28,26 @@ test('onboarding names the allowed ranges in the chosen units', async ({ phone }
   await expect(phone.row('Body')).toContainText('101.3 lb');
 });
 
+test.describe('on an American phone', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the month comes first, quick typing loses no digit, and times have AM and PM', async ({
+    phone,
+  }) => {
+    await phone.tap('Use locally');
+    await phone.choose('Female');
+    await phone.app.getByRole('textbox').first().click();
+    await phone.page.keyboard.type('04111960');
+    await phone.fill({ 'Height, ft': 5, 'Height, in': 9 });
+    await phone.tap('Get started');
+
+    await phone.add('Sleep', { 'Bed time': 1030, 'Wake time': 6 });
+    await expect(phone.row('Sleep')).toContainText(/7\sh\s30\smin/);
+    await phone.tab('Settings');
+    await expect(phone.row('Profile')).toContainText('born Apr 11, 1960');
+  });
+});
+
 test('saving the profile in other units leaves an untouched height alone', async ({ phone }) => {
   await phone.onboard({ heightCm: 180 });
   await phone.tab('Settings');

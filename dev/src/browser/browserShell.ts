@@ -11,8 +11,12 @@ export function createBrowserShell() {
     for (const listener of listeners.all()) listener(request);
     return Promise.resolve();
   };
+  // In a browser, expo-localization does not know the kind of clock.
+  const { hour12 } = new Intl.DateTimeFormat(navigator.language, {
+    hour: 'numeric',
+  }).resolvedOptions();
   const shell: Shell = {
-    locale: () => readLocale(Localization),
+    locale: () => ({ ...readLocale(Localization), uses24HourClock: !hour12 }),
     haptic: (kind) => void tell(`Haptic: ${kind}`),
     openWebPage: (url) => Promise.resolve(window.open(url, '_blank', 'noopener')),
     dial: (phoneNumber) => tell(`Dial ${phoneNumber}`),
