@@ -53,6 +53,12 @@ test('the companion moves without a render per frame, and stops out of sight', a
   await phone.tab('Today');
   await expect.poll(() => framesInASecond(phone)).toBeGreaterThan(0);
 
+  await phone.add('Blood pressure', { Systolic: 185, Diastolic: 95 });
+  await expect(phone.heading('This reading is very high')).toBeVisible();
+  await expect.poll(() => framesInASecond(phone)).toBe(0);
+  await phone.tap('I have read this');
+  await expect.poll(() => framesInASecond(phone)).toBeGreaterThan(0);
+
   await phone.page.setViewportSize({ width: 320, height: 480 });
   await phone.row('Tip of the day').scrollIntoViewIfNeeded();
   await expect.poll(() => framesInASecond(phone)).toBe(0);

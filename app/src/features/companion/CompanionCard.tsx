@@ -1,10 +1,10 @@
 import type { Mood } from '@abt/core';
-import { useIsFocused } from '@react-navigation/native';
 import { MotiView } from 'moti';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../data/profile';
 import { CompanionFigure } from '../../ui/companion/CompanionFigure';
+import { useIsCovered } from '../../ui/overlay/Layer';
 import { Quantity } from '../../ui/Quantity';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -29,9 +29,9 @@ export function CompanionCard() {
   const { companionLook } = useProfile();
   const name = useCompanionName();
   const { mood, score, concern, nextStep } = useCompanionState();
-  const isFocused = useIsFocused();
+  const isCovered = useIsCovered();
   const isTopInSight = useIsTopInSight();
-  const isInSight = isFocused && isTopInSight;
+  const isInSight = isTopInSight && !isCovered;
   const reaction = useReaction(isInSight);
 
   function sentence() {

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
@@ -8,6 +8,7 @@ import { useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '../../ui/Button';
 import { CompanionFigure } from '../../ui/companion/CompanionFigure';
 import { IconBadge } from '../../ui/Icon';
+import { useIsCovered } from '../../ui/overlay/Layer';
 import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -53,7 +54,7 @@ export function WelcomeScreen() {
             mood="thriving"
             look="sprout"
             size={isRoomy ? 170 : 96}
-            lively={useIsFocused()}
+            lively={!useIsCovered()}
           />
           <Text variant={isRoomy ? 'title' : 'heading'} align="center">
             {t('onboarding.headline')}

@@ -1,5 +1,10 @@
-import type { PropsWithChildren } from 'react';
+import { createContext, use, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+const CoveredContext = createContext(false);
+
+/** True beneath another screen, a sheet or the warning. */
+export const useIsCovered = () => use(CoveredContext);
 
 /** Fills the window. While covered, it is out of reach of fingers, screen readers and the keyboard. */
 export function Layer({ covered, children }: PropsWithChildren<{ covered: boolean }>) {
@@ -10,7 +15,7 @@ export function Layer({ covered, children }: PropsWithChildren<{ covered: boolea
       style={[StyleSheet.absoluteFill, covered && { pointerEvents: 'none' }]}
       {...outOfReach}
     >
-      {children}
+      <CoveredContext value={useIsCovered() || covered}>{children}</CoveredContext>
     </View>
   );
 }
