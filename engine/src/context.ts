@@ -10,6 +10,8 @@ import { createWipe } from './writes/wipe';
 /** Opens the database and builds what all subjects share. */
 export async function createContext(ports: BasePorts) {
   const store = createStore(ports.sql);
+  // Otherwise deleted rows stay readable in the file's free pages.
+  await store.sql.values('PRAGMA secure_delete = ON', []);
   await migrate(store, migrations);
   const time = createTime(ports.clock);
   // Only ties between equal stamps depend on the writer, so it need not outlive the process.
@@ -21,7 +23,7 @@ export async function createContext(ports: BasePorts) {
     appState: ports.appState,
     randomId: ports.randomId,
     ...writes,
-    ...createWipe(store, writes.commit),
+    ...createWipe(store, writes.commit, ports),
     ...createLifecycle(ports),
   };
 }

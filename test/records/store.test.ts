@@ -66,3 +66,19 @@ test('a wipe empties every table', async () => {
     expect(await ports.sql.values(`SELECT * FROM ${table}`, []), table).toEqual([]);
   }
 });
+
+test('a wipe that cannot tidy up still succeeds, and leaves nothing readable in the file', async () => {
+  const sql = await openTestDatabase();
+  const { engine, disk, errors, moment } = await createTestPhone({ sql });
+  await engine.body.add({ ...weight(moment('2027-03-10T08:00'), 80), note: 'a private note' });
+  await engine.idle();
+  engine.onChange(() => disk.setFull(true));
+
+  await engine.wipe();
+  await engine.idle();
+
+  expect(errors.splice(0)).toMatchObject([{ message: 'database or disk is full' }]);
+  const file = new TextDecoder().decode(sql.file());
+  expect(file).toContain('body_measurements');
+  expect(file).not.toContain('a private note');
+});

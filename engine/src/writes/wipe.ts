@@ -1,5 +1,6 @@
 import { RECORD_KINDS } from '@abt/core';
 import { createListeners } from '../listeners';
+import type { BasePorts } from '../ports';
 import type { Store } from '../store/store';
 import type { Commit } from './commit';
 
@@ -13,7 +14,11 @@ interface WipeSteps {
   after?: () => Promise<unknown>;
 }
 
-export function createWipe(store: Store, commit: Commit) {
+export function createWipe(
+  store: Store,
+  commit: Commit,
+  { reportError }: Pick<BasePorts, 'reportError'>,
+) {
   const subjects = createListeners<WipeSteps>();
 
   async function wipe(): Promise<void> {
@@ -24,9 +29,9 @@ export function createWipe(store: Store, commit: Commit) {
       for (const [name] of tables) await sql.values(`DELETE FROM "${String(name)}"`, []);
       for (const kind of RECORD_KINDS) touch(kind, []);
     });
-    for (const { after } of subjects.all()) await after?.();
-    // Deleted rows stay readable in the file's free pages until it is rebuilt.
-    await store.sql.values('VACUUM', []);
+    // The diary is gone, so a step that fails now neither fails the wipe nor stops the others.
+    for (const { after } of subjects.all()) await after?.().catch(reportError);
+    await store.sql.values('VACUUM', []).catch(reportError);
   }
 
   return { wipe, onWipe: subjects.add };
