@@ -1,4 +1,4 @@
-import { createEngine, type Engine } from '@abt/engine';
+import { createEngine } from '@abt/engine';
 import { randomUUID } from 'expo-crypto';
 import * as Localization from 'expo-localization';
 import * as Sqlite from 'expo-sqlite';
@@ -9,6 +9,7 @@ import { createClock } from './clock';
 import { createDevicesPorts } from './devices';
 import { createHealthStorePorts } from './health-store';
 import { createRemindersPorts } from './reminders';
+import { shareAttempt } from './shareAttempt';
 import { openSqlite } from './sqlite';
 import { createTransferPorts } from './transfer';
 
@@ -24,15 +25,7 @@ const ports = {
   ...createTransferPorts(),
 };
 
-let opening: Promise<Engine> | undefined;
-
-/** The screens and background work share one engine. After a failure, the next call tries again. */
-export function openEngine(): Promise<Engine> {
-  opening ??= openSqlite(Sqlite)
-    .then((sql) => createEngine({ ...ports, sql }))
-    .catch((error: unknown) => {
-      opening = undefined;
-      throw error;
-    });
-  return opening;
-}
+/** The screens and background work share one engine. */
+export const openEngine = shareAttempt(async () =>
+  createEngine({ ...ports, sql: await openSqlite(Sqlite) }),
+);

@@ -1,7 +1,7 @@
 import { App } from '@abt/app/src/App';
 import { Suspense, use } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { Panel } from '../panel/Panel';
+import { StoragePanel } from '../panel/StoragePanel';
 import type { BrowserPhone } from './browserPhone';
 import './workbench.css';
 
@@ -20,16 +20,13 @@ export function Workbench({ opening }: { opening: Promise<BrowserPhone | null> }
   return (
     <div className="workbench">
       <main className="phone">
-        <App openEngine={() => browserPhone.starting} shell={browserPhone.shell} />
+        <App openEngine={browserPhone.openEngine} shell={browserPhone.shell} />
       </main>
       <aside className="panel" aria-label="Developer panel">
-        <ErrorBoundary
-          fallback={<p>The engine did not start. Clearing this site’s data starts afresh.</p>}
-        >
-          <Suspense>
-            <Panel {...browserPhone} />
-          </Suspense>
-        </ErrorBoundary>
+        <Suspense>
+          <Panel {...browserPhone} />
+        </Suspense>
+        <StoragePanel phone={browserPhone.phone} />
       </aside>
     </div>
   );

@@ -1,5 +1,6 @@
+import { shareAttempt } from '@abt/app/src/platform/shareAttempt';
 import { openSqlite } from '@abt/app/src/platform/sqlite';
-import { createEngine } from '@abt/engine';
+import { createEngine, type Engine } from '@abt/engine';
 import * as Sqlite from 'expo-sqlite';
 import { createSimulatedAppState } from '../stand-ins/appState';
 import { createMovableClock, type ClockSetting } from '../stand-ins/clock';
@@ -40,7 +41,14 @@ export async function openBrowserPhone() {
     ...accountSetup,
     ...transferSetup,
   });
-  return { phone, starting: createEngine(phone.ports), ...createBrowserShell() };
+  // The app opens the engine, and again after a failure. The panel waits for the one that starts.
+  let onStarted: (engine: Engine) => void;
+  const starting = new Promise<Engine>((resolve) => (onStarted = resolve));
+  const openEngine = shareAttempt(async () => {
+    onStarted(await createEngine(phone.ports));
+    return starting;
+  });
+  return { phone, openEngine, starting, ...createBrowserShell() };
 }
 
 export type BrowserPhone = NonNullable<Awaited<ReturnType<typeof openBrowserPhone>>>;

@@ -38,7 +38,6 @@ export function Panel({ phone, starting, onShellRequest }: BrowserPhone) {
           initial={false}
           onChange={(isAway) => phone.appState.setActive(!isAway)}
         />
-        <Switch label="Storage is full" initial={false} onChange={phone.disk.setFull} />
         <small>Last asked of the phone: {shellRequest}</small>
       </Section>
       <DisplayPanel engine={engine} />

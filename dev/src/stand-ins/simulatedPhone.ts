@@ -1,7 +1,7 @@
 import type { BasePorts, Ports } from '@abt/engine';
 import { createAccountStandIns, type AccountSetup } from './account';
 import { createDevicesStandIns } from './devices';
-import { createFillableDisk } from './disk';
+import { createFaultyDisk } from './disk';
 import { createHealthStoreStandIns } from './health-store';
 import { createRemindersStandIns } from './reminders';
 import type { Surroundings } from './surroundings';
@@ -12,7 +12,7 @@ type Setup = Surroundings & AccountSetup & TransferSetup & Pick<BasePorts, 'sql'
 /** All the engine's ports, and the handles that operate them. It runs in Node and in the browser. */
 export function createSimulatedPhone(setup: Setup) {
   const { clock, appState, reportError } = setup;
-  const disk = createFillableDisk(setup.sql);
+  const disk = createFaultyDisk(setup.sql, setup.storage);
   const { ports: remindersPorts, ...reminders } = createRemindersStandIns(setup);
   const { ports: devicesPorts, ...devices } = createDevicesStandIns(setup);
   const { ports: healthStorePorts, ...healthStore } = createHealthStoreStandIns(setup);
