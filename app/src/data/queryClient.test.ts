@@ -38,3 +38,18 @@ test('during a stream of changes the screens read less often, and end on the las
   expect(screen.getCurrentResult().data).toBe(200);
   expect(queryFn.mock.calls.length).toBeLessThan(30);
 });
+
+test('a change drops what a closed screen read, and keeps what an opening one has so far', async () => {
+  const client = createQueryClient();
+  const refresh = createRefresh(client);
+  let steps = 0;
+  const read = (name) => ({ queryKey: [name], queryFn: async () => steps });
+  await Promise.all([client.fetchQuery(read('opening')), client.fetchQuery(read('closed'))]);
+  new QueryObserver(client, read('closed')).subscribe(() => undefined)();
+
+  steps = 8200;
+  refresh();
+
+  await expect.poll(() => client.getQueryData(['opening'])).toBe(8200);
+  expect(client.getQueryData(['closed'])).toBeUndefined();
+});

@@ -24,6 +24,11 @@ const restAfter = (readingMs: number) =>
 export function createRefresh(client: QueryClient): () => void {
   let isRunning = false;
   let isDue = false;
+  // A screen that is still opening observes nothing yet. Without its reads it would start over.
+  const wasShown = new WeakSet();
+  client.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'observerRemoved') wasShown.add(query);
+  });
 
   async function run() {
     isRunning = true;
@@ -33,7 +38,11 @@ export function createRefresh(client: QueryClient): () => void {
       // A first read is not started anew, and may have begun before the change.
       isDue = client.isFetching({ predicate: ({ state }) => state.data === undefined }) > 0;
       // Dropped, so that a screen never opens on outdated values.
-      client.removeQueries({ type: 'inactive', fetchStatus: 'idle' });
+      client.removeQueries({
+        type: 'inactive',
+        fetchStatus: 'idle',
+        predicate: (query) => wasShown.has(query),
+      });
       await client.invalidateQueries({ refetchType: 'all' });
       readingMs = performance.now() - start;
     }
