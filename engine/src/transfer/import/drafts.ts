@@ -22,7 +22,12 @@ import type { StageMinutes } from './sleepSamples';
 
 export const FROM_FILE = { source: 'file', deviceId: null } as const;
 
-const COMPOSITION_LIMITS = { ...BODY_LIMITS, musclePct: REPORTED_MUSCLE_LIMITS };
+const COMPOSITION_LIMITS = {
+  ...BODY_LIMITS,
+  musclePct: REPORTED_MUSCLE_LIMITS,
+  // Less than that is the litres or glasses that somebody drank.
+  waterPct: { ...BODY_LIMITS.waterPct, min: 20 },
+};
 
 const readingAt = ({ at, offsetMin }: FileTime, note: string | null) => ({
   edited: false,

@@ -3,7 +3,8 @@ import { dictionary, keyOf } from './words';
 
 // Every parser gives null for a missing value and NaN for one that cannot be read.
 
-const KG_PER = { kg: 1, lb: KG_PER_LB, st: 14 * KG_PER_LB, g: 0.001 };
+export const LB_PER_STONE = 14;
+const KG_PER = { kg: 1, lb: KG_PER_LB, st: LB_PER_STONE * KG_PER_LB, g: 0.001 };
 const MINUTES_PER = { h: 60, min: 1, s: 1 / 60, ms: 1 / 60_000 };
 
 export type MassUnit = keyof typeof KG_PER;
@@ -49,7 +50,8 @@ export function parseAmount(text: string, unit?: Unit): Amount | null {
     return { value: written ? value : NaN, unit: written };
   }
   const [, stones, pounds] = /^(\d+) ?st ?(\d+(?:[.,]\d+)?)(?: ?lbs?)?$/i.exec(text) ?? [];
-  if (stones && pounds) return { value: 14 * Number(stones) + decimal(pounds), unit: 'lb' };
+  if (stones && pounds)
+    return { value: LB_PER_STONE * Number(stones) + decimal(pounds), unit: 'lb' };
   return isBlank(text) ? null : { value: NaN };
 }
 

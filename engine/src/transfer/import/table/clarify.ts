@@ -63,7 +63,7 @@ export async function settleMassUnit(
   job: Job,
 ): Promise<MassUnit | undefined> {
   if (isMassUnit(weight.unit)) return weight.unit;
-  if (/gewicht/i.test(weight.title)) return 'kg';
+  if (/gewicht(?!.*pfund)/i.test(weight.title)) return 'kg';
   const bare = rows
     .filter(({ cells }) => cells[weight.index]?.trim())
     .slice(0, WEIGHTS_TO_JUDGE_BY)

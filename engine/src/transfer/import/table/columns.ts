@@ -1,7 +1,7 @@
 import { isMassUnit, UNIT_WORDS, type Unit } from '../spelling/amounts';
 import { dayPartMs } from '../spelling/times';
 import { dictionary, wordsOf } from '../spelling/words';
-import { VOCABULARY, type ColumnNames, type Field } from './vocabulary';
+import { PRESSURE_FIELDS, VOCABULARY, type ColumnNames, type Field } from './vocabulary';
 
 export interface Column {
   index: number;
@@ -21,6 +21,19 @@ export const createLexicon = (names: ColumnNames) =>
 
 export const COMMON_LEXICON = createLexicon(VOCABULARY);
 
+/** In a title, these make something else of a measure's name: a goal, a mean, or what was drunk. */
+const NOT_MEASURED = new Set(
+  wordsOf(`goal target ziel soll average avg mean durchschnitt schnitt mittel mittelwert trend change
+    difference diff differenz veränderung loss lost l ml liter litres liters oz cups glasses gläser`),
+);
+
+/** Of a title that is not understood as a whole, such as "Steps with the dog". */
+export function mentionedFields(title: string): Field[] {
+  const words = wordsOf(title.slice(0, MAX_TITLE_LENGTH));
+  if (words.some((word) => NOT_MEASURED.has(word))) return [];
+  return words.flatMap((word) => COMMON_LEXICON.get(word)?.field ?? []);
+}
+
 export function columnOf(title: string, index: number, lexicon = COMMON_LEXICON): Column {
   const text = title.slice(0, MAX_TITLE_LENGTH).replace(/^com\.[\w.]+\./i, '');
   const words = wordsOf(text);
@@ -35,13 +48,17 @@ export function columnOf(title: string, index: number, lexicon = COMMON_LEXICON)
 
   const exact = lexicon.get(words.join('')) ?? lexicon.get(name.join(''));
   if (exact) return { ...column, ...exact, clockMs };
+  if (words.some((word) => NOT_MEASURED.has(word))) return { ...column, rank: Infinity };
+  const numbered = lexicon.get(name.join('').replace(/^[1-3]|[1-3]$/, ''));
+  if (numbered && PRESSURE_FIELDS.includes(numbered.field))
+    return { ...column, ...numbered, clockMs };
   const isBareUnit = name.length === 0 && isMassUnit(unit) && unit !== 'g';
   const field = isBareUnit ? 'weight' : lexicon.get(outsideBrackets.join(''))?.field;
   return { ...column, field, rank: Infinity, clockMs };
 }
 
 /** "Weight (Ana)" beside "Weight (Ben)" names neither as the weight. */
-export const withoutRivals = (columns: readonly Column[]): Column[] =>
+const withoutRivals = (columns: readonly Column[]): Column[] =>
   columns.map((column) => {
     const { field, rank, unit, clockMs, title } = column;
     const rivals = (other: Column) =>
@@ -55,29 +72,26 @@ export const withoutRivals = (columns: readonly Column[]): Column[] =>
       : column;
   });
 
+/** In grams, or beside carbohydrates, fat and water are what was eaten and drunk. */
+function withoutFood(columns: readonly Column[]): Column[] {
+  const listsFood = columns.some(({ title }) => /carb|kohlenhydrat/i.test(title));
+  const isFood = ({ title, unit }: Column) =>
+    /^(fat|fett|water|wasser)\b/i.test(title) && (unit ? unit === 'g' : listsFood);
+  return columns.map((column) => (isFood(column) ? { ...column, field: undefined } : column));
+}
+
+const withPoundsAfterStones = (columns: readonly Column[]): Column[] =>
+  columns.map((column, index) => {
+    const before = columns[index - 1];
+    const followsStones = before?.field === 'weight' && before.unit === 'st';
+    return followsStones && column.field === 'weight' && column.unit === 'lb'
+      ? { ...column, field: 'pounds' }
+      : column;
+  });
+
+/** Corrects what each title says by itself, in view of the others. */
+export const readTogether = (columns: readonly Column[]) =>
+  withPoundsAfterStones(withoutFood(withoutRivals(columns)));
+
 export const hasAny = (columns: readonly Column[], fields: readonly Field[]) =>
   columns.some(({ field }) => field && fields.includes(field));
-
-/** The columns that make up one entry of a row. */
-export type Layout = Partial<Record<Field, Column>>;
-
-const SHARED_FIELDS: readonly Field[] = ['date', 'time', 'zone', 'weightUnit', 'note'];
-
-/** A diary can have several readings side by side, such as the morning's and the evening's. */
-export function layoutsOf(columns: readonly Column[]): Layout[] {
-  const isReading = ({ field }: Column) => field === 'systolic' || field === 'pressure';
-  const isTimedWeight = ({ field, clockMs }: Column) => field === 'weight' && clockMs;
-  const count = Math.max(1, columns.filter(isReading).length, columns.filter(isTimedWeight).length);
-
-  return Array.from({ length: count }, (_, nth) => {
-    const layout: Layout = {};
-    for (const field of new Set(columns.flatMap((column) => column.field ?? []))) {
-      const all = columns.filter((column) => column.field === field);
-      if (count > 1 && all.length > 1 && field !== 'date') layout[field] = all[nth];
-      else if (nth === 0 || SHARED_FIELDS.includes(field)) {
-        layout[field] = all.reduce((best, next) => (next.rank < best.rank ? next : best));
-      }
-    }
-    return layout;
-  });
-}

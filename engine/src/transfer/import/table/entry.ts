@@ -4,7 +4,7 @@ import type { Job } from '../job';
 import { isBlank } from '../spelling/amounts';
 import type { DateOrder, WrittenDate } from '../spelling/dates';
 import { parseOffset, parseTimeCell, type WrittenTime } from '../spelling/times';
-import type { Layout } from './columns';
+import type { Layout } from './layouts';
 import { cellAt, type Row } from './rows';
 import type { Field } from './vocabulary';
 
@@ -67,8 +67,11 @@ export function createEntryReader(layout: Layout, order: DateOrder, job: Job) {
       return placeInTime({ ...time, offsetMin: time.offsetMin ?? offsetMin }, where, order);
     }
 
+    const clock = /\d$/.test(text('time'))
+      ? text('time') + text('halfOfDay')
+      : text('time') || text('halfOfDay');
     const written = writtenTime(
-      layout.date || layout.time ? [text('date'), text('time')] : [text('day') || text('start')],
+      layout.date || layout.time ? [text('date'), clock] : [text('day') || text('start')],
     );
     const date = written?.date ?? null;
     return {

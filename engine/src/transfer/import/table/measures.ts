@@ -1,6 +1,13 @@
-import { DAY_MS, type ReportedStage } from '@abt/core';
+import { DAY_MS, HOUR_MS, MAX_SLEEP_MIN, MINUTE_MS, type ReportedStage } from '@abt/core';
 import type { Findings } from '../findings';
-import { inKg, parseAmount, parseMinutes, UNIT_WORDS, type Unit } from '../spelling/amounts';
+import {
+  inKg,
+  LB_PER_STONE,
+  parseAmount,
+  parseMinutes,
+  UNIT_WORDS,
+  type Unit,
+} from '../spelling/amounts';
 import { DATE_ORDERS } from '../spelling/dates';
 import { parseTimeCell, type WrittenTime } from '../spelling/times';
 import { keyOf } from '../spelling/words';
@@ -15,7 +22,10 @@ export function readWeight(entry: TableEntry, massUnit: Unit | undefined, findin
     parseAmount(text(field), layout[field]?.unit ?? unit);
   const rowUnit = layout.weightUnit && UNIT_WORDS.get(keyOf(text('weightUnit')));
   const weight = amount('weight', rowUnit ?? massUnit);
-  const weightKg = weight ? inKg(weight) : NaN;
+  const pounds = amount('pounds');
+  // From a stone on, the pounds are the whole weight once more.
+  const restKg = !pounds || pounds.value >= LB_PER_STONE ? 0 : inKg(pounds);
+  const weightKg = weight ? inKg(weight) + restKg : NaN;
 
   function share(field: Field) {
     if (!text(field)) return null;
@@ -68,11 +78,19 @@ const SAMSUNG_STAGES: Partial<Record<number, ReportedStage>> = {
   40004: 'rem',
 };
 
+/** `11:00` to `6:30` can only be a night on a twelve-hour clock. */
+function bedClockOf(bedMs: number, wakeMs: number): number {
+  const isTooLong = (wakeMs - bedMs + DAY_MS) % DAY_MS > MAX_SLEEP_MIN * MINUTE_MS;
+  const isLateEvening = bedMs >= 8 * HOUR_MS && bedMs < 13 * HOUR_MS;
+  return isTooLong && isLateEvening ? (bedMs + DAY_MS / 2) % DAY_MS : bedMs;
+}
+
 /** With bare times of day, the row's date is the one of waking up. */
 function sleepSpan({ date, place }: TableEntry, bed: WrittenTime | null, wake: WrittenTime | null) {
   if (!bed || !wake || bed.clockMs === null || wake.clockMs === null)
     return { start: null, end: null };
-  const overnightMs = bed.clockMs > wake.clockMs ? DAY_MS : 0;
+  const bedClockMs = bed.date ? bed.clockMs : bedClockOf(bed.clockMs, wake.clockMs);
+  const overnightMs = bedClockMs > wake.clockMs ? DAY_MS : 0;
   const moved = (from: WrittenTime['date'], ms: number) =>
     from && {
       ...from,
@@ -80,7 +98,7 @@ function sleepSpan({ date, place }: TableEntry, bed: WrittenTime | null, wake: W
     };
   const wakeDate = wake.date ?? moved(bed.date, overnightMs) ?? date;
   return {
-    start: place({ ...bed, date: bed.date ?? moved(wakeDate, -overnightMs) }),
+    start: place({ ...bed, clockMs: bedClockMs, date: bed.date ?? moved(wakeDate, -overnightMs) }),
     end: place({ ...wake, date: wakeDate }),
   };
 }

@@ -2,9 +2,10 @@ import { forEachPaced, type Task } from '../../task';
 import type { Job } from '../job';
 import type { DateOrder } from '../spelling/dates';
 import { ownRows, settleMassUnit } from './clarify';
-import { hasAny, layoutsOf } from './columns';
+import { hasAny } from './columns';
 import { createEntryReader, type TableEntry } from './entry';
 import type { TableFormat } from './formats';
+import { layoutsOf } from './layouts';
 import { readPressure, readSleep, readWeight } from './measures';
 import { isHeading } from './rows';
 import type { Section } from './sections';
@@ -37,7 +38,8 @@ export async function readSection(
       unit: column.unit ?? (column.field && format.units?.[column.field]),
     })),
   );
-  const [{ person, weight, weightUnit } = {}] = layouts;
+  const { person } = layouts.find((layout) => layout.person) ?? {};
+  const { weight, weightUnit } = layouts.find((layout) => layout.weight) ?? {};
   const rows = person ? await ownRows(section.rows, person, job) : section.rows;
   const massUnit = weight && !weightUnit ? await settleMassUnit(rows, weight, job) : undefined;
   const hasSleep = await holdsSleep(section, job);

@@ -3,20 +3,14 @@ import { FileRefusal } from '../../files/limits';
 import { shareOut, type Task } from '../../task';
 import type { Job } from '../job';
 import { settleDateOrder } from './clarify';
-import { hasAny } from './columns';
 import { HOME_MADE, TABLE_FORMATS } from './formats';
 import { isOwnHeader, readOwnTable } from './ownTable';
 import { readSection } from './readSection';
 import { delimiterOf, parseRows } from './rows';
 import { findSections, type Section } from './sections';
-import { askForColumns } from './unnamedColumns';
-import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
+import { settleColumns } from './unnamedColumns';
 
 const HEAD_LENGTH = 8192;
-
-const isUnderstood = ({ columns }: Section) =>
-  hasAny(columns, [...MEASURE_FIELDS, ...SLEEP_FIELDS, 'end']) &&
-  hasAny(columns, ['systolic']) === hasAny(columns, ['diastolic']);
 
 /** Between commas, an unquoted `81,4` is two cells, and moves all later ones out of place. */
 function withoutShiftedRows(section: Section, { findings }: Job): Section {
@@ -39,8 +33,8 @@ export async function readTable(content: Content, job: Job, task: Task) {
   const top = `${job.fileName}\n${head}`;
   const format =
     TABLE_FORMATS.find(({ marks }) => marks.every((mark) => mark.test(top))) ?? HOME_MADE;
-  const sections = (await findSections(rows, format, task.part(0.2, 0.25))).filter(isUnderstood);
-  if (sections.length === 0) sections.push(await askForColumns(rows, format, job));
+  const titled = await findSections(rows, format, task.part(0.2, 0.25));
+  const sections = await settleColumns(titled, rows, format, job);
   if (format.app) job.findings.apps.add(format.app);
   else {
     for (const { field, title } of sections.flatMap(({ columns }) => columns)) {

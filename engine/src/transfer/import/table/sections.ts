@@ -1,18 +1,19 @@
 import { forEachPaced, type Task } from '../../task';
 import { UNIT_WORDS } from '../spelling/amounts';
+import { parseDate } from '../spelling/dates';
 import { dayPartMs } from '../spelling/times';
-import { keyOf } from '../spelling/words';
+import { keyOf, wordsOf } from '../spelling/words';
 import {
   columnOf,
   COMMON_LEXICON,
   createLexicon,
   hasAny,
-  withoutRivals,
+  readTogether,
   type Column,
 } from './columns';
 import type { TableFormat } from './formats';
 import { cellAt, type Row } from './rows';
-import { TIME_FIELDS } from './vocabulary';
+import { MEASURE_FIELDS, TIME_FIELDS } from './vocabulary';
 
 /** A header and the rows below it. A file can hold several. */
 export interface Section {
@@ -42,6 +43,29 @@ function withDayParts(columns: Column[], above: Row | undefined): Column[] {
   });
 }
 
+const mayBeName = (label: string) =>
+  /^\D+$/.test(label) && !wordsOf(label).some(dayPartMs) && !parseDate(`1 ${label} 2000`);
+
+/** The same title below "Ana" and below "Ben" names neither column. */
+function withOwners(columns: Column[], above: Row | undefined): Column[] {
+  let label = '';
+  const labelled = columns.map((column) => {
+    label = (above && cellAt(above, column.index)) || label;
+    return { column, owner: mayBeName(label) ? label : '' };
+  });
+  return labelled.map(({ column, owner }) => {
+    const isDisputed =
+      owner &&
+      hasAny([column], [...MEASURE_FIELDS, 'pulse', 'fat', 'muscle', 'water', 'bone']) &&
+      labelled.some(
+        (other) => other.owner && other.owner !== owner && other.column.title === column.title,
+      );
+    return isDisputed
+      ? { ...column, title: `${column.title} (${owner})`, field: undefined }
+      : column;
+  });
+}
+
 export async function findSections(rows: readonly Row[], format: TableFormat, task: Task) {
   const ownNames = createLexicon(format.columns ?? {});
   const lexicon = format.onlyOwnColumns ? ownNames : new Map([...COMMON_LEXICON, ...ownNames]);
@@ -63,7 +87,7 @@ export async function findSections(rows: readonly Row[], format: TableFormat, ta
     if (filled.length > 1 && !hasValues && hasAny(columns, TIME_FIELDS)) {
       sections.push({
         line: row.line,
-        columns: withoutRivals(withDayParts(columns, lastHeading)),
+        columns: readTogether(withOwners(withDayParts(columns, lastHeading), lastHeading)),
         rows: [],
       });
     } else if (open?.rows.length === 0 && filled.some(isSubtitle)) {

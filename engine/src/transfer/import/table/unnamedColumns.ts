@@ -3,11 +3,11 @@ import type { Job } from '../job';
 import { COLUMN_CHOICES } from '../questions';
 import { isBlank } from '../spelling/amounts';
 import { parseTime } from '../spelling/times';
-import { columnOf, hasAny, withoutRivals, type Column } from './columns';
+import { columnOf, hasAny, mentionedFields, readTogether, type Column } from './columns';
 import type { TableFormat } from './formats';
 import { cellAt, type Row } from './rows';
 import { byPosition, startsWithDigit, type Section } from './sections';
-import { MEASURE_FIELDS } from './vocabulary';
+import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
 
 const ROWS_TO_JUDGE_BY = 100;
 const MAX_QUESTIONS = 12;
@@ -17,8 +17,39 @@ const isClock = (text: string) => parseTime(text)?.date === null;
 const countsRows = (values: string[]) =>
   values.every((value, index) => Number(value) === index + 1);
 
+const valuesOf = ({ rows }: Section, { index }: Column) =>
+  rows
+    .slice(0, ROWS_TO_JUDGE_BY)
+    .map((row) => cellAt(row, index))
+    .filter((text) => !isBlank(text));
+
+const unnamedWith = (section: Section, test: (text: string) => boolean) =>
+  section.columns.filter((column) => {
+    const values = column.field ? [] : valuesOf(section, column);
+    return 2 * values.filter(test).length > values.length;
+  });
+
+const unnamedNumbers = (section: Section) =>
+  unnamedWith(section, (text) => startsWithDigit(text) && !parseTime(text)).filter(
+    (column) => !countsRows(valuesOf(section, column)),
+  );
+
+async function askAbout(columns: Column[], section: Section, job: Job) {
+  if (columns.length > MAX_QUESTIONS) throw new FileRefusal('fileUnknown');
+  for (const column of columns) {
+    const answer = await job.ask({
+      topic: 'column',
+      line: section.rows[0]?.line ?? section.line,
+      column: column.title || String(column.index + 1),
+      example: valuesOf(section, column).slice(0, 3).join(' · '),
+      options: COLUMN_CHOICES,
+    });
+    if (answer !== 'other') column.field = answer;
+  }
+}
+
 /** For a table whose titles are missing or unknown: finds its dates, and asks about its numbers. */
-export async function askForColumns(rows: Row[], format: TableFormat, job: Job): Promise<Section> {
+async function askForColumns(rows: Row[], format: TableFormat, job: Job): Promise<Section> {
   const firstIndex = rows
     .slice(0, ROWS_TO_JUDGE_BY)
     .findIndex(
@@ -32,7 +63,7 @@ export async function askForColumns(rows: Row[], format: TableFormat, job: Job):
   const above = rows[firstIndex - 1];
   const isTitled = above?.cells.length === first.cells.length && !above.cells.some(startsWithDigit);
   const columns = byPosition(
-    withoutRivals(
+    readTogether(
       first.cells.map((_, index) => columnOf(isTitled ? cellAt(above, index) : '', index)),
     ),
     format.positions,
@@ -41,35 +72,40 @@ export async function askForColumns(rows: Row[], format: TableFormat, job: Job):
   const section = { line: first.line, columns, rows: body };
   if (format.positions && hasAny(columns, MEASURE_FIELDS)) return section;
 
-  const valuesOf = ({ index }: Column) =>
-    body
-      .slice(0, ROWS_TO_JUDGE_BY)
-      .map((row) => cellAt(row, index))
-      .filter((text) => !isBlank(text));
-  const unnamedWith = (test: (text: string) => boolean) =>
-    columns.filter(
-      (column) =>
-        !column.field && 2 * valuesOf(column).filter(test).length > valuesOf(column).length,
-    );
-
-  const [date] = unnamedWith(isDate);
+  const [date] = unnamedWith(section, isDate);
   if (date && !hasAny(columns, ['date'])) date.field = 'date';
-  const [time] = unnamedWith(isClock);
+  const [time] = unnamedWith(section, isClock);
   if (time && !hasAny(columns, ['time'])) time.field = 'time';
 
-  const numbers = unnamedWith((text) => startsWithDigit(text) && !parseTime(text)).filter(
-    (column) => !countsRows(valuesOf(column)),
-  );
-  if (numbers.length > MAX_QUESTIONS) throw new FileRefusal('fileUnknown');
-  for (const column of numbers) {
-    const answer = await job.ask({
-      topic: 'column',
-      line: first.line,
-      column: column.title || String(column.index + 1),
-      example: valuesOf(column).slice(0, 3).join(' · '),
-      options: COLUMN_CHOICES,
-    });
-    if (answer !== 'other') column.field = answer;
-  }
+  await askAbout(unnamedNumbers(section), section, job);
   return section;
+}
+
+/** With a title such as "Weight Ana", unless another column is known to be the weight. */
+function doubtfulColumns(section: Section): Column[] {
+  const lackingIn = ({ title }: Column) =>
+    mentionedFields(title).filter(
+      (field) => !hasAny(section.columns, [field]) && COLUMN_CHOICES.some((each) => each === field),
+    );
+  const doubtful = unnamedNumbers(section).filter((column) => lackingIn(column).length > 0);
+  return doubtful.flatMap(lackingIn).some((field) => MEASURE_FIELDS.includes(field))
+    ? doubtful
+    : [];
+}
+
+const isUnderstood = ({ columns }: Section) =>
+  hasAny(columns, [...MEASURE_FIELDS, ...SLEEP_FIELDS, 'end']) &&
+  hasAny(columns, ['systolic']) === hasAny(columns, ['diastolic']);
+
+/** The sections to read, once the user has named the columns that their titles leave open. */
+export async function settleColumns(titled: Section[], rows: Row[], format: TableFormat, job: Job) {
+  const sections: Section[] = [];
+  for (const section of titled) {
+    const doubtful = format.app ? [] : doubtfulColumns(section);
+    if (isUnderstood(section)) await askAbout(doubtful, section, job);
+    else if (doubtful.length > 0) await askAbout(unnamedNumbers(section), section, job);
+    else continue;
+    sections.push(section);
+  }
+  return sections.length > 0 ? sections : [await askForColumns(rows, format, job)];
 }

@@ -5,8 +5,10 @@
 export const VOCABULARY = {
   date: `date time, date and time, datum uhrzeit, datum und uhrzeit, datum zeit, measurement date,
     time of measurement, measurement time, measured at, taken at, date, datum, messdatum,
+    datum der messung, zeit der messung, zeitpunkt der messung,
     messzeitpunkt, zeitpunkt, gemessen am, timestamp, zeitstempel, activity date, fecha, data, day, tag`,
   time: 'time, time of day, uhrzeit, zeit, messzeit, tageszeit, hora, heure, ora, tijd',
+  halfOfDay: 'am pm',
   zone: 'time zone, zeitzone, utc offset',
   person: 'user, user name, user id, person, benutzer, nutzer, name',
   note: `note, notes, comment, comments, remark, remarks, memo, notiz, notizen, kommentar,
@@ -36,7 +38,8 @@ export const VOCABULARY = {
     unregelmäßiger herzschlag festgestellt, unregelmäßiger herzschlag, unregelmäßiger puls,
     arrhythmie, herzrhythmusstörung, se detectó latido arrítmico`,
 
-  steps: `steps, step count, total steps, daily steps, schritte, schrittzahl, anzahl schritte,
+  steps: `steps, step count, total steps, daily steps, steps walked, steps taken,
+    schritte, schrittzahl, anzahl schritte,
     gesamtschritte, total de pasos, pasos, nombre de pas`,
 
   bedTime: `bed time, went to bed, sleep start, fell asleep, schlafbeginn, schlafenszeit, bettzeit,
@@ -58,7 +61,8 @@ export const VOCABULARY = {
  */
 type SamsungField = 'day' | 'zoneFromUtc' | 'counter' | 'sleepId' | 'stage';
 
-export type Field = keyof typeof VOCABULARY | SamsungField;
+/** `pounds` stand beside a weight in stones. */
+export type Field = keyof typeof VOCABULARY | SamsungField | 'pounds';
 export type ColumnNames = Partial<Record<Field, string>>;
 
 export const TIME_FIELDS: readonly Field[] = ['date', 'day', 'time', 'start', 'bedTime'];
@@ -70,6 +74,8 @@ export const MEASURE_FIELDS: readonly Field[] = [
   'pressure',
   'steps',
 ];
+
+export const PRESSURE_FIELDS: readonly Field[] = ['systolic', 'diastolic', 'pressure', 'pulse'];
 
 export const SLEEP_FIELDS: readonly Field[] = [
   'bedTime',

@@ -1,0 +1,91 @@
+import { expect, test } from 'vitest';
+import { read } from './support';
+
+const NOON = '2027-03-01 12:00 +60';
+
+test('tables side by side keep their own dates and times', async () => {
+  const months = await read('Datum;Gewicht;;Datum;Gewicht\n13.01.2027;81,4;;13.02.2027;80,1');
+  expect(months.weights).toEqual([
+    { at: '2027-01-13 12:00 +60', weightKg: 81.4 },
+    { at: '2027-02-13 12:00 +60', weightKg: 80.1 },
+  ]);
+  expect(await read('Date,Steps,,Date,Weight\n2027-02-20,9000,,2027-03-01,81.4')).toEqual({
+    steps: [['2027-02-20', 9000]],
+    weights: [{ at: NOON, weightKg: 81.4 }],
+  });
+  expect(await read('Date,Time,kg,Time,Sys,Dia\n2027-03-01,07:00,81.4,20:00,130,80')).toEqual({
+    weights: [{ at: '2027-03-01 07:00 +60', weightKg: 81.4 }],
+    pressures: [{ at: '2027-03-01 20:00 +60', systolic: 130, diastolic: 80 }],
+  });
+});
+
+test.each(['12,7', '12.5,175', '12.5,'])('stones and pounds in two columns: %s', async (cells) => {
+  expect(await read(`Date,Stone,Pounds\n2027-03-01,${cells}`)).toEqual({
+    weights: [{ at: NOON, weightKg: 79.38 }],
+  });
+});
+
+test('AM and PM in a column of their own', async () => {
+  const { pressures } = await read(
+    'Date,Time,AM/PM,BP\n2027-03-01,7:30,AM,135/85\n2027-03-01,8:15,PM,128/80\n2027-03-02,,PM,126/80',
+  );
+  expect(pressures.map(({ at }) => at.slice(11, 16))).toEqual(['07:30', '20:15', '20:00']);
+});
+
+test('bed times on a twelve-hour clock', async () => {
+  const { sleep } = await read(
+    'Date,Bedtime,Wake time\n2027-03-02,11:00,6:30\n2027-03-03,12:30,7:00\n2027-03-04,9:00,15:00',
+  );
+  expect(sleep).toEqual([
+    { bed: '2027-03-01 23:00 +60', minutes: 450 },
+    { bed: '2027-03-03 00:30 +60', minutes: 390 },
+    { bed: '2027-03-04 09:00 +60', minutes: 360 },
+  ]);
+});
+
+test('numbered readings count, and goals and means do not', async () => {
+  const table = `Date,Sys 1,Dia 1,Sys 2,Dia 2,Sys (average),Dia (average),Weight (goal)
+2027-03-01,135,85,131,83,133,84,75`;
+  expect(await read(table)).toEqual({
+    pressures: [
+      { at: NOON, systolic: 135, diastolic: 85 },
+      { at: NOON, systolic: 131, diastolic: 83 },
+    ],
+    unread: ['Sys (average)', 'Dia (average)', 'Weight (goal)'],
+  });
+});
+
+test.each([
+  ['Carbs,Fat,Water', '220,55,64'],
+  ['Fat (g),Water (oz)', '55,64'],
+  ['Wasser', '2.5'],
+])('food and drink are no part of the body: %s', async (titles, cells) => {
+  const { weights } = await read(`Date,kg,${titles}\n2027-03-01,81.4,${cells}`);
+  expect(weights).toEqual([{ at: NOON, weightKg: 81.4 }]);
+});
+
+test('a couple’s table asks whose columns are whose', async () => {
+  const below = await read(
+    ';Ana;;;Ben\nDatum;Sys;Dia;Puls;Sys;Dia;Puls\n01.03.2027;118;76;60;150;95;80',
+    {
+      answers: ['other', 'other', 'other', 'systolic', 'diastolic', 'pulse'],
+    },
+  );
+  expect(below.questions[0].column).toBe('Sys (Ana)');
+  expect(below.pressures).toEqual([{ at: NOON, systolic: 150, diastolic: 95, pulse: 80 }]);
+
+  const beside = await read('Datum;Gewicht Ana;Gewicht Ben;Schritte\n01.03.2027;61,4;88;9000', {
+    answers: ['weight', 'other'],
+  });
+  expect(beside).toMatchObject({ weights: [{ weightKg: 61.4 }], unread: ['Gewicht Ben'] });
+});
+
+test('a German title in Pfund is not taken for kilograms', async () => {
+  const { weights } = await read('Datum;Gewicht (Pfund)\n01.03.2027;175', { answers: ['lb'] });
+  expect(weights).toEqual([{ at: NOON, weightKg: 79.38 }]);
+});
+
+test('a skipped line counts once, however many values it has', async () => {
+  const { skipped } = await read('Datum;Gewicht;Schritte\n01.03.2027;81;9000\nMittel;81;9000');
+  expect(skipped).toEqual([['unreadableTime', 3]]);
+});
