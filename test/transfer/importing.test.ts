@@ -105,9 +105,15 @@ test('import freezes: 10,000 rows show progress, let other work run, and 185/95 
 });
 
 test.each([
-  ['cancelling', ({ cancellation }) => cancellation.abort(), /cancelled/],
-  ['a full disk', ({ disk }) => disk.setFull(true), /disk is full/],
-])('%s halfway leaves the data as it was', async (_, interrupt, message) => {
+  ['cancelling', ({ cancellation }) => cancellation.abort(), /cancelled/, []],
+  // A disk that takes no write cannot lose the mark of the unfinished import either.
+  [
+    'a full disk',
+    ({ disk }) => disk.setFull(true),
+    /disk is full/,
+    [['unfinishedImport', '"table.csv"']],
+  ],
+])('%s halfway leaves the data as it was', async (_, interrupt, message, marks) => {
   const database = (await createTestPhone()).ports.sql;
   const cancellation = new AbortController();
   let inserts = 0;
@@ -122,11 +128,33 @@ test.each([
   const found = await preview(phone.engine, hourlyPressureTable(1500));
   const error = await found.store({ signal: cancellation.signal }).catch((failure) => failure);
   expect((error.cause ?? error).message).toMatch(message);
-  expect(await dump(phone)).toEqual(before);
+  expect(await dump(phone)).toEqual({
+    ...before,
+    local_values: [...before.local_values, ...marks],
+  });
 });
 
 test('a file can be imported before onboarding', async () => {
   const { engine } = await createTestPhone({ profile: null });
   await importFile(engine, TABLE);
   expect(await engine.body.entries(FIRST_PAGE)).toMatchObject([{ source: 'file' }, {}]);
+});
+
+test('an app that was ended while it stored a file says so at its next start', async () => {
+  const database = (await createTestPhone()).ports.sql;
+  let end;
+  const ended = new Promise((resolve) => (end = resolve));
+  function values(statement, params) {
+    if (!statement.includes('INTO pressure_readings')) return database.values(statement, params);
+    end(database.values('ROLLBACK', []));
+    return new Promise(() => undefined);
+  }
+  const table = hourlyPressureTable(3);
+  void importFile((await createTestPhone({ sql: { values } })).engine, table, { name: 'bp.csv' });
+  await ended;
+
+  const { engine } = await createTestPhone({ sql: database });
+  expect(await engine.transfer.interruptedFile()).toBe('bp.csv');
+  expect(await importFile(engine, table)).toBe(3);
+  expect(await engine.transfer.interruptedFile()).toBeNull();
 });

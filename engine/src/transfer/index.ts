@@ -13,6 +13,7 @@ import { lastImport, undoImport } from './import/lastImport';
 import { previewImport, type ImportPreview } from './import/preview';
 import type { Ask } from './import/questions';
 import { readContents } from './import/readContents';
+import { createInterruption } from './interruption';
 import type { PickedFile, TransferPorts } from './ports';
 import { createTask, type TaskOptions } from './task';
 
@@ -33,10 +34,12 @@ export async function readFile(file: PickedFile, situation: Situation, task = cr
 }
 
 export function createTransfer(
-  { db, sql, commit, time, onWipe }: Context,
+  { db, sql, commit, time, spawn, onWipe }: Context,
   { files }: TransferPorts,
 ) {
+  const interruption = createInterruption(db, commit);
   onWipe({ after: files.removeCopies });
+  spawn(files.removePicked());
 
   return {
     pickFile: files.pick,
@@ -51,13 +54,17 @@ export function createTransfer(
         const units = (await findProfile(db))?.units ?? null;
         const situation = { now: time.now(), timeZone: time.timeZone(), units, ask };
         const { backup, found } = await readFile(file, situation, task.part(0, 0.9));
+        const commitFile = interruption.storing(file.name);
         return backup
-          ? previewBackup(commit, backup)
-          : await previewImport(commit, file.name, found, task.part(0.9, 1));
+          ? previewBackup(commitFile, backup)
+          : await previewImport({ commit, commitFile }, file.name, found, task.part(0.9, 1));
       } finally {
         file.close();
       }
     },
+    /** The name of the file that was being stored when the app was ended. */
+    interruptedFile: interruption.fileName,
+    dismissInterruption: interruption.dismiss,
     lastImport: () => lastImport.read(db),
     undoImport: (options?: TaskOptions) => commit((tx) => undoImport(tx, createTask(options))),
 

@@ -18,6 +18,8 @@ export interface Files {
   pick: () => Promise<PickedFile | null>;
   /** Resolves when the share sheet closes. Neither phone tells whether the file was saved. */
   share: (file: OutgoingFile) => Promise<void>;
+  /** Deletes the copy of a picked file that was never closed. It can take gigabytes. */
+  removePicked: () => Promise<void>;
   /** Deletes the temporary copies of picked and shared files. */
   removeCopies: () => Promise<void>;
 }

@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { OnboardingSignIn } from '../account/OnboardingSignIn';
+import { InterruptedNotice } from '../transfer/InterruptedNotice';
 import { OnboardingTransfer } from '../transfer/OnboardingTransfer';
 
 const PROMISES = [
@@ -48,6 +49,7 @@ export function WelcomeScreen() {
         </OnboardingSignIn>
       }
     >
+      <InterruptedNotice />
       <Stack gap={isRoomy ? 'lg' : 'gap'} justify="center" style={{ flexGrow: 1 }}>
         <Stack align="center" gap="sm">
           <CompanionFigure

@@ -19,6 +19,7 @@ import { WeeklyReviewCard } from '../progress/WeeklyReviewCard';
 import { HeldUpAlarmNotice } from '../reminders/HeldUpAlarmNotice';
 import { SleepTile } from '../sleep/SleepTile';
 import { BackupNudge } from '../transfer/BackupNudge';
+import { InterruptedNotice } from '../transfer/InterruptedNotice';
 import { AddSheet } from './AddSheet';
 
 export function TodayScreen() {
@@ -41,6 +42,7 @@ export function TodayScreen() {
       <TodayCompanion />
       <HeldReadingsNotice />
       <HeldUpAlarmNotice />
+      <InterruptedNotice />
       <TodaySitting />
       <Columns>
         <ActivityTile />

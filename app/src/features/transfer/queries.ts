@@ -5,3 +5,6 @@ export const useBackupStatus = () =>
 
 export const useLastImport = () =>
   useEngineQuery(['transfer', 'lastImport'], ({ transfer }) => transfer.lastImport());
+
+export const useInterruptedFile = () =>
+  useEngineQuery(['transfer', 'interruptedFile'], ({ transfer }) => transfer.interruptedFile());

@@ -50,6 +50,12 @@ export const en = {
   preparing: 'Preparing the file',
   undoing: 'Undoing the import',
   unchanged: 'Nothing was changed',
+  interrupted: {
+    title: 'The import was interrupted',
+    message: 'Nothing from “{{fileName}}” was saved. Your diary is as it was.',
+    dismiss: 'Dismiss',
+    retry: 'Import again',
+  },
 
   kinds: {
     activityDay: 'Steps',
@@ -244,6 +250,12 @@ export const de: typeof en = {
   preparing: 'Datei wird erstellt',
   undoing: 'Import wird entfernt',
   unchanged: 'Nichts wurde verändert',
+  interrupted: {
+    title: 'Der Import wurde unterbrochen',
+    message: 'Aus „{{fileName}}“ wurde nichts gespeichert. Dein Tagebuch ist unverändert.',
+    dismiss: 'Ausblenden',
+    retry: 'Neu importieren',
+  },
 
   kinds: {
     activityDay: 'Schritte',

@@ -117,3 +117,11 @@ test('removing the copies clears exports, picked files and reports, and nothing 
   await files.removeCopies();
   expect([...disk.keys()]).toEqual(['cache/font.ttf']);
 });
+
+test('a picked file that was left behind is removed, and a shared one stays', async () => {
+  const { files, disk } = createPhone({ picked: [1] });
+  await files.pick();
+  await files.share(csv([1]));
+  await files.removePicked();
+  expect([...disk.keys()]).toEqual(['cache/exports/a.csv']);
+});

@@ -9,9 +9,10 @@ interface Libraries {
   sharing: Pick<typeof Sharing, 'shareAsync'>;
 }
 
+// Folders in the cache: ours, expo-document-picker's and expo-print's.
 const EXPORTS = 'exports';
-/** Ours, and those that expo-document-picker and expo-print write to. */
-const CACHE_FOLDERS = [EXPORTS, 'DocumentPicker', 'Print'];
+const PICKED = 'DocumentPicker';
+const PRINTED = 'Print';
 
 const UTI_BY_MIME_TYPE = {
   'text/csv': 'public.comma-separated-values-text',
@@ -23,6 +24,14 @@ const promised = <T>(work: () => T) => Promise.resolve().then(work);
 
 export function createFiles({ picker, fileSystem, sharing }: Libraries): Files {
   const { Directory, File, FileMode, Paths } = fileSystem;
+  const removeFolders = (...names: string[]) =>
+    promised(() => {
+      for (const name of names) {
+        const folder = new Directory(Paths.cache, name);
+        if (folder.exists) folder.delete();
+      }
+    });
+
   return {
     async pick() {
       // Any type, since Android's providers label CSV in many ways. A copy, since a cloud
@@ -59,12 +68,7 @@ export function createFiles({ picker, fileSystem, sharing }: Libraries): Files {
       await sharing.shareAsync(file.uri, { mimeType, UTI: UTI_BY_MIME_TYPE[mimeType] });
     },
 
-    removeCopies: () =>
-      promised(() => {
-        for (const name of CACHE_FOLDERS) {
-          const folder = new Directory(Paths.cache, name);
-          if (folder.exists) folder.delete();
-        }
-      }),
+    removePicked: () => removeFolders(PICKED),
+    removeCopies: () => removeFolders(EXPORTS, PICKED, PRINTED),
   };
 }

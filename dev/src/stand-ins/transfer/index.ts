@@ -31,6 +31,7 @@ export function createTransferStandIns({ pickFile, onShare }: TransferSetup) {
         onShare?.(lastShared);
         return Promise.resolve();
       },
+      removePicked: () => Promise.resolve(),
       removeCopies() {
         lastShared = null;
         return Promise.resolve();

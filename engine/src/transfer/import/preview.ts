@@ -21,7 +21,7 @@ export interface ImportPreview extends Omit<Found, 'records'> {
 }
 
 export async function previewImport(
-  commit: Commit,
+  { commit, commitFile }: { commit: Commit; commitFile: Commit },
   fileName: string,
   { records, ...report }: Found,
   task: Task,
@@ -62,7 +62,7 @@ export async function previewImport(
 
   // Plans again, because a sync can have brought records while the preview was open.
   const store: ImportPreview['store'] = ({ bringBackDeleted = false, ...options } = {}) =>
-    commit(async (tx) => {
+    commitFile(async (tx) => {
       const storing = createTask(options);
       const batches = await plan((work) => work(tx), storing.part(0, 0.2));
       const wanted = batches.map(({ kind, changes }) => ({
