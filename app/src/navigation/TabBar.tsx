@@ -47,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
-    minWidth: 72,
+    paddingHorizontal: space.sm,
     maxWidth: MAX_CONTENT_WIDTH / 4,
     alignItems: 'center',
     gap: 2,
