@@ -1,4 +1,5 @@
-import '@formatjs/intl-pluralrules/polyfill.js';
+// Forced, since the entry that detects the need matches against every locale at each launch.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/de.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { createInstance } from 'i18next';
