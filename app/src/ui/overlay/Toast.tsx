@@ -16,6 +16,7 @@ const [ToastContext, useToast] = requiredContext<(toast: Toast | null) => void>(
 export { useToast };
 
 const SHOWN_MS = 4000;
+const SHOWN_PER_LETTER_MS = 70;
 const SHOWN_WITH_ACTION_MS = 10_000;
 const ABOVE_MAIN_ACTION = 84;
 
@@ -27,7 +28,9 @@ export function ToastHost({ children }: PropsWithChildren) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const leastMs = toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
+    const readingMs = toast.message.length * SHOWN_PER_LETTER_MS;
+    const timer = setTimeout(() => setToast(null), Math.max(leastMs, readingMs));
     return () => clearTimeout(timer);
   }, [toast]);
 
