@@ -2,6 +2,7 @@ import { createLifecycle } from './lifecycle';
 import type { BasePorts } from './ports';
 import { migrate } from './store/migrate';
 import migrations from './store/migrations.json';
+import { watchRoom } from './store/room';
 import { createStore } from './store/store';
 import { createTime } from './time';
 import { createCommit } from './writes/commit';
@@ -9,7 +10,8 @@ import { createWipe } from './writes/wipe';
 
 /** Opens the database and builds what all subjects share. */
 export async function createContext(ports: BasePorts) {
-  const store = createStore(ports.sql);
+  const { sql, storage } = watchRoom(ports.sql);
+  const store = createStore(sql);
   // Otherwise deleted rows stay readable in the file's free pages.
   await store.sql.values('PRAGMA secure_delete = ON', []);
   await migrate(store, migrations);
@@ -19,6 +21,7 @@ export async function createContext(ports: BasePorts) {
   return {
     db: store.db,
     sql: store.sql,
+    storage,
     time,
     appState: ports.appState,
     randomId: ports.randomId,

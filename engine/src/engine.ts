@@ -21,7 +21,7 @@ import { ingest, type Drafts } from './writes/ingest';
 /** The app without its screens. Rejects with a `MigrationError` if the database cannot be opened. */
 export async function createEngine(ports: Ports) {
   const context = await createContext(ports);
-  const { time, appState, onChange, start, runInBackground, idle, wipe } = context;
+  const { storage, time, appState, onChange, start, runInBackground, idle, wipe } = context;
   return {
     profile: createProfile(context),
     preferences: createPreferences(context),
@@ -40,6 +40,7 @@ export async function createEngine(ports: Ports) {
     account: createAccount(context, ports),
     reminders: createReminders(context, ports),
     ingest: (drafts: Drafts) => context.commit((tx) => ingest(tx, drafts)),
+    storage,
     time,
     appState,
     onChange,

@@ -38,16 +38,19 @@ test('a write made during a failing transaction is kept', async () => {
   expect(await store.sql.values('SELECT * FROM notes', [])).toEqual([['kept']]);
 });
 
-test('a save on a full disk fails, changes nothing, and works again later', async () => {
+test('a save on a full disk fails, changes nothing, and is known of until one works again', async () => {
   const { engine, disk, moment } = await createTestPhone();
   const save = () => engine.body.add(weight(moment('2027-03-10T08:00'), 80));
 
   disk.setFull(true);
   await expect(save()).rejects.toThrow();
   expect(await engine.body.entries(FIRST_PAGE)).toEqual([]);
+  await engine.transfer.backUp();
+  expect(engine.storage.isFull()).toBe(true);
 
   disk.setFull(false);
   await save();
+  expect(engine.storage.isFull()).toBe(false);
   expect(await engine.body.entries(FIRST_PAGE)).toMatchObject([{ weightKg: 80 }]);
 });
 

@@ -21,6 +21,7 @@ import { SleepTile } from '../sleep/SleepTile';
 import { BackupNudge } from '../transfer/BackupNudge';
 import { InterruptedNotice } from '../transfer/InterruptedNotice';
 import { AddSheet } from './AddSheet';
+import { FullStorageNotice } from './FullStorageNotice';
 
 export function TodayScreen() {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function TodayScreen() {
         />
       }
     >
+      <FullStorageNotice />
       <SyncBadge />
       <TodayCompanion />
       <HeldReadingsNotice />
