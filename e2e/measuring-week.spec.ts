@@ -16,6 +16,8 @@ async function startWeek(phone) {
 }
 
 test('a week on a two-user cuff ends in a report with the protocol mean', async ({ phone }) => {
+  // Forty-two measurements, each through the simulated cuff.
+  test.slow();
   await phone.onboard();
   await phone.setClock('2027-03-11T06:50');
   await pairCuff(phone);
