@@ -25,6 +25,18 @@ test.each(['12,7', '12.5,175', '12.5,'])('stones and pounds in two columns: %s',
   });
 });
 
+test('the pounds of a weight in stones are not added to its kilograms', async () => {
+  const { weights } = await read('Date,kg,st,lb\n2027-03-01,81.4,12,11.5');
+  expect(weights).toEqual([{ at: NOON, weightKg: 81.4 }]);
+});
+
+test('a gym log’s weights are not taken for the body’s without asking', async () => {
+  const found = await read('Date,Exercise,Weight,Reps\n2027-03-01,Squat,60,8', {
+    answers: ['other', 'other'],
+  });
+  expect(found.weights).toBeUndefined();
+});
+
 test('AM and PM in a column of their own', async () => {
   const { pressures } = await read(
     'Date,Time,AM/PM,BP\n2027-03-01,7:30,AM,135/85\n2027-03-01,8:15,PM,128/80\n2027-03-02,,PM,126/80',

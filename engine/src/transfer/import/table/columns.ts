@@ -30,7 +30,7 @@ const NOT_MEASURED = new Set(
 /** Of a title that is not understood as a whole, such as "Steps with the dog". */
 export function mentionedFields(title: string): Field[] {
   const words = wordsOf(title.slice(0, MAX_TITLE_LENGTH));
-  if (words.some((word) => NOT_MEASURED.has(word))) return [];
+  if (words.some((word) => NOT_MEASURED.has(word) || /^(min|max)/.test(word))) return [];
   return words.flatMap((word) => COMMON_LEXICON.get(word)?.field ?? []);
 }
 
@@ -80,6 +80,13 @@ function withoutFood(columns: readonly Column[]): Column[] {
   return columns.map((column) => (isFood(column) ? { ...column, field: undefined } : column));
 }
 
+/** Beside repetitions, a plain "Weight" is what was lifted. */
+function withoutLifts(columns: readonly Column[]): Column[] {
+  const listsSets = columns.some(({ title }) => /^(reps|repetitions|wiederholungen)$/i.test(title));
+  const isLift = ({ title }: Column) => listsSets && /^(weight|gewicht)/i.test(title);
+  return columns.map((column) => (isLift(column) ? { ...column, field: undefined } : column));
+}
+
 const withPoundsAfterStones = (columns: readonly Column[]): Column[] =>
   columns.map((column, index) => {
     const before = columns[index - 1];
@@ -91,7 +98,7 @@ const withPoundsAfterStones = (columns: readonly Column[]): Column[] =>
 
 /** Corrects what each title says by itself, in view of the others. */
 export const readTogether = (columns: readonly Column[]) =>
-  withPoundsAfterStones(withoutFood(withoutRivals(columns)));
+  withPoundsAfterStones(withoutLifts(withoutFood(withoutRivals(columns))));
 
 export const hasAny = (columns: readonly Column[], fields: readonly Field[]) =>
   columns.some(({ field }) => field && fields.includes(field));

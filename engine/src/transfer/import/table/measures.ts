@@ -22,7 +22,7 @@ export function readWeight(entry: TableEntry, massUnit: Unit | undefined, findin
     parseAmount(text(field), layout[field]?.unit ?? unit);
   const rowUnit = layout.weightUnit && UNIT_WORDS.get(keyOf(text('weightUnit')));
   const weight = amount('weight', rowUnit ?? massUnit);
-  const pounds = amount('pounds');
+  const pounds = weight?.unit === 'st' ? amount('pounds') : null;
   // From a stone on, the pounds are the whole weight once more.
   const restKg = !pounds || pounds.value >= LB_PER_STONE ? 0 : inKg(pounds);
   const weightKg = weight ? inKg(weight) + restKg : NaN;

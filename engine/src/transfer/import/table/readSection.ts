@@ -15,7 +15,7 @@ import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
 /** A start and an end alone could as well be workouts. */
 async function holdsSleep({ line, columns }: Section, job: Job) {
   if (hasAny(columns, SLEEP_FIELDS) || /sleep|schlaf/i.test(job.fileName)) return true;
-  if (hasAny(columns, MEASURE_FIELDS)) return false;
+  if (hasAny(columns, MEASURE_FIELDS) || !hasAny(columns, ['end'])) return false;
   const example = columns
     .filter(({ field }) => field === 'start' || field === 'end')
     .map(({ title }) => title)
