@@ -2,7 +2,17 @@ import { DAY_MS } from '@abt/core';
 import { expect, test } from 'vitest';
 import { writeEveryKind } from './support/everyKind';
 import { loseReply, loseRequest, newEmail } from './support/phones';
-import { backend, newPhone, signedIn, weigh, weightsOf, weightsOn } from './support/scene';
+import {
+  backend,
+  newPhone,
+  signedIn,
+  useBackend,
+  weigh,
+  weightsOf,
+  weightsOn,
+} from './support/scene';
+
+useBackend();
 
 const requestDeletion = ({ engine }) => engine.account.requestDeletion('en');
 

@@ -8,7 +8,9 @@ import { promisify } from 'node:util';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { scripts } from '../../server/package.json';
 import { connectPhone, newEmail } from './support/phones';
-import { backend, signedIn, weigh, weightsOf } from './support/scene';
+import { backend, signedIn, useBackend, weigh, weightsOf } from './support/scene';
+
+useBackend();
 
 // The server as it ships: built, and run by plain Node in a folder far from any node_modules.
 
@@ -17,8 +19,6 @@ const home = await mkdtemp(join(tmpdir(), 'abt-server-'));
 const cwd = join(home, 'dist');
 afterAll(() => rm(home, { recursive: true }));
 await run('npm', ['run', 'build', '-w', 'server', '--', cwd]);
-
-const { settings } = backend.services;
 
 test('it refuses to start, and names each setting that is missing or wrong', async () => {
   const env = {
@@ -50,7 +50,7 @@ test('it refuses to start, and names each setting that is missing or wrong', asy
 test('it serves a phone, and on SIGTERM finishes the push that is under way', async () => {
   const port = await getPort();
   const url = `http://127.0.0.1:${port}`;
-  const env = { ...settings, HOST: '127.0.0.1', PORT: String(port) };
+  const env = { ...backend.services.settings, HOST: '127.0.0.1', PORT: String(port) };
   // As npm runs it: through a shell, which is all that npm passes the signal to.
   const server = spawn(scripts.start, { cwd: home, env, shell: true });
   const exited = once(server, 'exit');
@@ -93,7 +93,11 @@ test('the manual’s command erases the accounts in a log, whatever else the log
   await writeFile(join(cwd, 'server.log'), ['\n> start\n', ...backend.logs, byLetter]);
   const [command] = /^.*xargs.*$/m.exec(await readFile('docs/operating.md', 'utf8'));
 
-  const { stdout } = await run(command, { cwd, env: { ...settings, PORT: '0' }, shell: true });
+  const { stdout } = await run(command, {
+    cwd,
+    env: { ...backend.services.settings, PORT: '0' },
+    shell: true,
+  });
   await phone.sync();
 
   expect(stdout).toBe(`erasing account ${goneId}: not found\n${byLetter}`);

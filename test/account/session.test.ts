@@ -1,7 +1,17 @@
 import { DAY_MS, MINUTE_MS } from '@abt/core';
 import { expect, test } from 'vitest';
 import { loseReply, loseRequest, newEmail } from './support/phones';
-import { backend, newPhone, signedIn, weigh, weightsOf, weightsOn } from './support/scene';
+import {
+  backend,
+  newPhone,
+  signedIn,
+  useBackend,
+  weigh,
+  weightsOf,
+  weightsOn,
+} from './support/scene';
+
+useBackend();
 
 test('cancelling stays local, and an unreachable server is said so before any page opens', async () => {
   const phone = await newPhone();

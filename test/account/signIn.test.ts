@@ -3,8 +3,10 @@ import { hash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { sweep } from '../../server/src/database/sweep';
 import { newEmail } from './support/phones';
-import { backend, signedIn } from './support/scene';
+import { backend, signedIn, useBackend } from './support/scene';
 import { CONSENT, newClient, visit } from './support/signInPage';
+
+useBackend();
 
 const VERIFIER = 'v'.repeat(43);
 const REQUEST = {

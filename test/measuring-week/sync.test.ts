@@ -1,8 +1,10 @@
 import { weekResult } from '@abt/core';
 import { expect, test } from 'vitest';
-import { signedIn, syncInTurn } from '../account/support/scene';
+import { signedIn, syncInTurn, useBackend } from '../account/support/scene';
 import { pressure } from '../support/entries';
 import { PLAN, PROTOCOL_WEEK } from './protocolWeek';
+
+useBackend();
 
 test('a week that two phones start and share is one week, with one result on both', async () => {
   const phones = await signedIn({ now: '2027-03-18T09:00' }, { now: '2027-03-18T09:00' });

@@ -3,8 +3,10 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { asUser } from '../../server/src/database/connect';
 import { writeEveryKind } from '../account/support/everyKind';
-import { backend, signedIn, syncInTurn, weigh } from '../account/support/scene';
+import { backend, signedIn, syncInTurn, useBackend, weigh } from '../account/support/scene';
 import { reported, weight } from '../support/entries';
+
+useBackend();
 
 async function apiOf(phone) {
   const { accessToken } = JSON.parse(await phone.keychain.read());

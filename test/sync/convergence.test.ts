@@ -2,8 +2,10 @@ import { activityDayId, DAY_MS, isNewer, MINUTE_MS } from '@abt/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { connectPhone, loseReply, loseRequest, newEmail } from '../account/support/phones';
-import { backend, syncInTurn } from '../account/support/scene';
+import { backend, syncInTurn, useBackend } from '../account/support/scene';
 import { pressure, reportedSteps } from '../support/entries';
+
+useBackend();
 
 const { SYNC_RUNS = 5, SYNC_SEED = 1 } = process.env;
 

@@ -6,11 +6,14 @@ import {
   newPhone,
   signedIn,
   syncInTurn,
+  useBackend,
   weigh,
   weightsOf,
   weightsOn,
 } from '../account/support/scene';
 import { FIRST_PAGE, pressure, reported, reportedSteps, weight } from '../support/entries';
+
+useBackend();
 
 // Ways in which plain last-write-wins with a timestamp for a cursor loses data.
 

@@ -7,11 +7,14 @@ import {
   newPhone,
   signedIn,
   syncInTurn,
+  useBackend,
   weigh,
   weightsOf,
   weightsOn,
 } from '../account/support/scene';
 import { FIRST_PAGE, pressure, reported } from '../support/entries';
+
+useBackend();
 
 test('a new phone gets the profile and every kind of record, page by page, through a lost connection', async () => {
   const first = await newPhone();

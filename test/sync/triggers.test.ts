@@ -1,7 +1,16 @@
 import { MINUTE_MS } from '@abt/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { loseRequest } from '../account/support/phones';
-import { newPhone, signedIn, weigh, weightsOf, weightsOn } from '../account/support/scene';
+import {
+  newPhone,
+  signedIn,
+  useBackend,
+  weigh,
+  weightsOf,
+  weightsOn,
+} from '../account/support/scene';
+
+useBackend();
 
 async function open({ engine }) {
   onTestFinished(engine.start());

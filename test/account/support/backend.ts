@@ -1,4 +1,4 @@
-import { afterAll, expect } from 'vitest';
+import { expect } from 'vitest';
 import { settings as devSettings } from '@abt/dev/src/backend/settings';
 import { connect } from '../../../server/src/database/connect';
 import { migrate } from '../../../server/src/database/migrate';
@@ -7,7 +7,7 @@ import { createSmtpDelivery } from '../../../server/src/sign-in/codeDelivery';
 import { createTestDatabase } from './database';
 import { startMailServer } from './mailServer';
 
-/** Two instances of the real server, started together on one new database. They serve one test file. */
+/** Two instances of the real server, started together on one new database. */
 export async function startBackend() {
   const database = await createTestDatabase();
   const mail = await startMailServer();
@@ -34,12 +34,6 @@ export async function startBackend() {
   }
   const instances = await Promise.all([startInstance(), startInstance()]);
 
-  afterAll(async () => {
-    for (const { server } of instances) server.server.closeAllConnections();
-    await Promise.all([mail.close(), ...instances.map(({ server }) => server.close())]);
-    await database.drop();
-  });
-
   async function begin(statement) {
     const client = await database.pool.connect();
     await client.query(statement);
@@ -53,6 +47,12 @@ export async function startBackend() {
     mail,
     logs,
     advance: (ms) => (aheadMs += ms),
+
+    async stop() {
+      for (const { server } of instances) server.server.closeAllConnections();
+      await Promise.all([mail.close(), ...instances.map(({ server }) => server.close())]);
+      await database.drop();
+    },
 
     /** Holds up whoever needs the table in that way. Returns the function that lets them go on. */
     lock: async (table, mode = 'EXCLUSIVE') =>

@@ -1,9 +1,16 @@
-import { expect, onTestFinished } from 'vitest';
+import { beforeAll, expect, onTestFinished } from 'vitest';
 import { FIRST_PAGE, weight } from '../../support/entries';
 import { startBackend } from './backend';
 import { connectPhone, newEmail } from './phones';
 
-export const backend = await startBackend();
+export let backend;
+
+/** Gives the test file that calls it a `backend` of its own. */
+export const useBackend = () =>
+  beforeAll(async () => {
+    backend = await startBackend();
+    return backend.stop;
+  });
 
 /** The test fails if the phone leaves anything in `errors`. */
 export async function newPhone(options = {}) {
