@@ -73,11 +73,15 @@ test('another account is asked about the diary, and can be deleted after signing
   await backend.query('DELETE FROM sessions WHERE user_id = $1', [
     await backend.accountIdOf(first),
   ]);
-  await phone.tap('Sync now');
+  await phone.tab('Today');
+  await phone.add('Steps', { Steps: 5000 });
 
   await signIn(phone, second, 'Sign in again');
   await expect(phone.heading('Whose diary is this?')).toBeVisible();
   expect(await backend.rowsOf(second, 'profiles')).toEqual([]);
+  await phone.open('Remove it from this phone');
+  await expect(phone.text('1 change is not synced yet, and will be lost.')).toBeVisible();
+  await phone.button('Close').last().click();
   await phone.open('Upload this diary');
   await expect.poll(() => backend.rowsOf(second, 'profiles')).toHaveLength(1);
 

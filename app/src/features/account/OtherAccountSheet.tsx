@@ -8,6 +8,7 @@ import { Sheet } from '../../ui/overlay/Sheet';
 import { useCloseSheet, useOpenSheet } from '../../ui/overlay/sheets';
 import { Text } from '../../ui/Text';
 import { useAccountStatus } from './queries';
+import { UnsyncedWarning } from './UnsyncedWarning';
 
 export function OtherAccountSheet() {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function OtherAccountSheet() {
         onConfirm={() => account.decide('wipe').then(close)}
       >
         <Text>{t('settings.wipe.message')}</Text>
+        {email !== newcomer && <UnsyncedWarning />}
       </TypedConfirmSheet>,
     );
 
