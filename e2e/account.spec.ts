@@ -73,15 +73,11 @@ test('another account is asked about the diary, and can be deleted after signing
   await backend.query('DELETE FROM sessions WHERE user_id = $1', [
     await backend.accountIdOf(first),
   ]);
-  await phone.tab('Today');
-  await phone.add('Steps', { Steps: 5000 });
+  await phone.tap('Sync now');
 
   await signIn(phone, second, 'Sign in again');
   await expect(phone.heading('Whose diary is this?')).toBeVisible();
   expect(await backend.rowsOf(second, 'profiles')).toEqual([]);
-  await phone.open('Remove it from this phone');
-  await expect(phone.text('1 change is not synced yet, and will be lost.')).toBeVisible();
-  await phone.button('Close').last().click();
   await phone.open('Upload this diary');
   await expect.poll(() => backend.rowsOf(second, 'profiles')).toHaveLength(1);
 
@@ -92,4 +88,25 @@ test('another account is asked about the diary, and can be deleted after signing
 
   await expect(phone.button('Use locally')).toBeVisible();
   expect(await backend.tablesMentioning(second)).toEqual([]);
+});
+
+test('making room for another account warns of unsynced changes, and leads on', async ({
+  phone,
+}) => {
+  await phone.onboard();
+  await signInFromSettings(phone, newEmail());
+  await phone.choose('Local');
+  await phone.tap('Sign out');
+  await phone.tab('Today');
+  await phone.add('Steps', { Steps: 5000 });
+  await phone.tab('Settings');
+  await signIn(phone, newEmail());
+
+  await phone.open('Remove it from this phone');
+  await expect(phone.text('1 change is not synced yet, and will be lost.')).toBeVisible();
+  await phone.fill({ 'Type DELETE to confirm': 'delete' });
+  await phone.tap('Delete everything');
+
+  await phone.tap('Continue');
+  await expect(phone.heading('About you')).toBeVisible();
 });

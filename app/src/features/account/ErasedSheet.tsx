@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/useCommand';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/overlay/Sheet';
-import { useCloseSheet, useOpenSheet } from '../../ui/overlay/sheets';
+import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Text } from '../../ui/Text';
 import { WipeSheet } from '../settings/WipeSheet';
 import { useAccountStatus } from './queries';
@@ -10,9 +10,8 @@ import { useAccountStatus } from './queries';
 export function ErasedSheet() {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const close = useCloseSheet();
   const { email } = useAccountStatus();
-  const keep = useCommand(({ account }) => account.signOut().then(close));
+  const keep = useCommand(({ account }) => account.signOut());
 
   return (
     <Sheet

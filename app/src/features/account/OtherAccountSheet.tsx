@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { TypedConfirmSheet } from '../../ui/form/TypedConfirmSheet';
 import { List, ListRow } from '../../ui/List';
 import { Sheet } from '../../ui/overlay/Sheet';
-import { useCloseSheet, useOpenSheet } from '../../ui/overlay/sheets';
+import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Text } from '../../ui/Text';
 import { useAccountStatus } from './queries';
 import { UnsyncedWarning } from './UnsyncedWarning';
@@ -14,17 +14,16 @@ export function OtherAccountSheet() {
   const { t } = useTranslation();
   const { account } = useEngine();
   const openSheet = useOpenSheet();
-  const close = useCloseSheet();
   const { email, newcomerEmail: newcomer } = useAccountStatus();
-  const upload = useCommand(() => account.decide('upload').then(close));
-  const cancel = useCommand(() => account.signOut().then(close));
+  const upload = useCommand(() => account.decide('upload'));
+  const cancel = useCommand(() => account.signOut());
 
   const askToWipe = () =>
     openSheet(
       <TypedConfirmSheet
         title={t('account.other.wipe')}
         confirmLabel={t('settings.wipe.confirm')}
-        onConfirm={() => account.decide('wipe').then(close)}
+        onConfirm={() => account.decide('wipe')}
       >
         <Text>{t('settings.wipe.message')}</Text>
         {email !== newcomer && <UnsyncedWarning />}
