@@ -49,9 +49,9 @@ export function HeartScreen() {
         <MeasuringWeekRow />
         {firstDate !== null && <ReportRow scope={period.range} />}
       </List>
+      <CategoryShares summary={chart.total} />
       <PulseCard chart={chart} range={period.range} />
       <HeartRateCard range={period.range} />
-      <CategoryShares summary={chart.total} />
       <LatestEntries list={pressureEntries} onShowAll={showEntries} />
     </SubjectScreen>
   );
