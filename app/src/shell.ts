@@ -7,7 +7,7 @@ export interface PhoneLocale {
   uses24HourClock: boolean;
 }
 
-export type Haptic = 'tap' | 'success' | 'warning';
+type Haptic = 'tap' | 'success' | 'warning';
 
 /** The phone services that only screens need. The engine has its own ports. */
 export interface Shell {

@@ -15,7 +15,6 @@ import { daysOfHabit, habitDaysWithin } from './days';
 import { countStreaks, type HabitProgress } from './streaks';
 
 export { adoptedHabits } from './adoptions';
-export { HABIT_INPUT_KINDS } from './days';
 
 export type TodaysHabit = HabitProgress & HabitDay;
 

@@ -18,10 +18,7 @@ export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
 export type Drafts = { [Kind in MeasurementKind]?: readonly Fields<Kind>[] };
 
 /** The ids of the drafts, by what became of them. `deleted` ones were deleted by the user. */
-export type IngestOutcome = Record<
-  'added' | 'revised' | 'unchanged' | 'deleted' | 'invalid',
-  string[]
->;
+type IngestOutcome = Record<'added' | 'revised' | 'unchanged' | 'deleted' | 'invalid', string[]>;
 
 /** These depend on when and where a source is read, not on what it measured. */
 const CIRCUMSTANCES = new Set([

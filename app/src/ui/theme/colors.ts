@@ -1,5 +1,5 @@
 /** A colour for marks, a pale ground, and text that reads on that ground and on a card. */
-export interface Tone {
+interface Tone {
   mark: string;
   soft: string;
   text: string;
