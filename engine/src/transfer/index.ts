@@ -39,7 +39,8 @@ export function createTransfer(
 ) {
   const interruption = createInterruption(db, commit);
   onWipe({ after: files.removeCopies });
-  spawn(files.removePicked());
+  // What an import or a wipe left behind, if the app was ended in the middle of it.
+  spawn(findProfile(db).then((profile) => (profile ? files.removePicked() : files.removeCopies())));
 
   return {
     pickFile: files.pick,
