@@ -44,7 +44,10 @@ function readingsOf(columns: readonly Column[]): Layout[] {
 }
 
 export const layoutsOf = (columns: readonly Column[]): Layout[] =>
-  blocksOf(columns, 'date').flatMap((ofDate) =>
+  blocksOf(
+    columns.filter(({ field }) => field),
+    'date',
+  ).flatMap((ofDate) =>
     blocksOf(ofDate, 'time').flatMap((ofTime) => {
       const lacking = SHARED_FIELDS.filter((field) => !hasAny(ofTime, [field]));
       return readingsOf([...ofTime, ...ofDate.filter((column) => hasAny([column], lacking))]);
