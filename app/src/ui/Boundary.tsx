@@ -1,6 +1,6 @@
-import { QueryErrorResetBoundary } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
@@ -12,9 +12,16 @@ interface Props extends PropsWithChildren {
   frame: (title: string, failure: ReactNode) => ReactNode;
 }
 
+/** The cache would throw them again without reading, at a retry and at the next visit. */
+const forgetFailures = (client: QueryClient) =>
+  client.removeQueries({ type: 'inactive', predicate: ({ state }) => state.status === 'error' });
+
 /** Waits for its children's queries, and keeps their crash from taking the app down. */
 export function Boundary({ frame, children }: Props) {
   const { t } = useTranslation();
+  const client = useQueryClient();
+  useEffect(() => () => forgetFailures(client), [client]);
+
   const failure = (retry: () => void) => (
     <EmptyState
       glyph={LifeBuoy}
@@ -26,17 +33,13 @@ export function Boundary({ frame, children }: Props) {
     </EmptyState>
   );
   return (
-    <QueryErrorResetBoundary>
-      {({ reset }) => (
-        <ErrorBoundary
-          onReset={reset}
-          fallbackRender={({ resetErrorBoundary }) =>
-            frame(t('common.crash.sorry'), failure(resetErrorBoundary))
-          }
-        >
-          <WhenReady>{children}</WhenReady>
-        </ErrorBoundary>
-      )}
-    </QueryErrorResetBoundary>
+    <ErrorBoundary
+      onReset={() => forgetFailures(client)}
+      fallbackRender={({ resetErrorBoundary }) =>
+        frame(t('common.crash.sorry'), failure(resetErrorBoundary))
+      }
+    >
+      <WhenReady>{children}</WhenReady>
+    </ErrorBoundary>
   );
 }
