@@ -1,4 +1,32 @@
+import {
+  newEmail,
+  prepareDeletion,
+  signInFromSettings,
+  test as testWithServer,
+} from './support/account';
+import { measurePressure, pairCuff } from './support/devices';
 import { expect, test } from './support/test';
+import { chooseFile } from './support/transfer';
+
+/** Gives the storage one of the panel's faults while `steps` last. */
+async function withFault(phone, label, steps) {
+  await phone.panel.getByLabel(label).check();
+  await steps();
+  await phone.panel.getByLabel(label).uncheck();
+}
+
+/** Ends the app between the server's work and its reply. Resolves once the app has asked again. */
+async function reloadBeforeReply({ page }, method, action) {
+  const isAwaited = (traffic) => traffic.request().method() === method;
+  let reply;
+  await page.route(/\/(sync|account)\b/, async (route) => {
+    if (!reply && isAwaited(route)) reply = await route.fetch();
+    else await route.fallback();
+  });
+  await action();
+  await expect.poll(() => reply?.ok()).toBe(true);
+  await Promise.all([page.waitForResponse(isAwaited), page.reload()]);
+}
 
 test('local use makes no request beyond loading the app', async ({ phone, context, baseURL }) => {
   const requests = [];
@@ -21,17 +49,128 @@ test('local use makes no request beyond loading the app', async ({ phone, contex
   expect(requests).toEqual([]);
 });
 
-test('a full disk is reported, and what was typed is kept', async ({ phone }) => {
+test('a full disk is reported, and what was typed or measured is kept', async ({ phone }) => {
   await phone.onboard();
-  await phone.panel.getByLabel('Storage is full').check();
-  await phone.add('Steps', { Steps: 4321 });
-  await expect(phone.sheet.getByRole('alert')).toContainText('nothing was changed');
+  await withFault(phone, 'Storage is full', async () => {
+    await phone.add('Steps', { Steps: 4321 });
+    await expect(phone.sheet.getByRole('alert')).toContainText('nothing was changed');
+  });
 
-  await phone.panel.getByLabel('Storage is full').uncheck();
   await phone.tap('Save');
   await expect(phone.row('Activity')).toContainText('4,321');
-  await phone.page.reload();
-  await expect(phone.row('Activity')).toContainText('4,321');
+  await pairCuff(phone);
+  await withFault(phone, 'Storage is full', async () => {
+    await phone.page.reload();
+    await expect(phone.row('Activity')).toContainText('4,321');
+    await measurePressure(phone, { systolic: 133, diastolic: 84 });
+    await expect(phone.text('storage is full')).toBeVisible();
+  });
+  await expect(phone.row('Heart')).toContainText('133/84', { timeout: 45_000 });
+  await expect(phone.text('storage is full')).toBeHidden();
+});
+
+test('a reload in the middle of a save, a wipe or an import leaves the diary as it was', async ({
+  phone,
+}) => {
+  async function expectUnchangedAfterReload() {
+    await phone.page.reload();
+    await expect(phone.row('Activity')).toContainText('4,321');
+    await expect(phone.row('Heart')).toContainText('No data yet');
+  }
+  await phone.onboard();
+  await phone.add('Steps', { Steps: 4321 });
+  await expect(phone.sheet).toBeHidden();
+
+  await withFault(phone, 'Saving hangs', () => phone.add('Steps', { Steps: 9999 }));
+  await expect(phone.sheet).toBeVisible();
+  await expectUnchangedAfterReload();
+
+  await phone.tab('Settings');
+  await phone.open('Delete all local data');
+  await phone.fill({ 'Type DELETE to confirm': 'delete' });
+  await withFault(phone, 'Saving hangs', () =>
+    phone.sheet.getByRole('button', { name: /^Delete/ }).click(),
+  );
+  await expectUnchangedAfterReload();
+
+  const hours = Array.from({ length: 30_000 }, (_, hour) => new Date(Date.UTC(2022, 0, 1, hour)));
+  const rows = hours.map((hour) => `${hour.toISOString()},118,76`);
+  await phone.tab('Settings');
+  await phone.open('Import a file');
+  await chooseFile(phone, 'pressure.csv', ['Date,Sys,Dia', ...rows].join('\n'));
+  await phone.tap('Import 30,000 entries');
+  await phone.page.waitForFunction(() => /Saving\s*[3-9]\d/.test(document.body.textContent));
+  await expectUnchangedAfterReload();
+  await expect(phone.text('The import was interrupted')).toBeVisible();
+});
+
+testWithServer(
+  'a sync and a deletion that a reload cuts short are finished afterwards',
+  async ({ phone, backend }) => {
+    const email = newEmail();
+    await phone.onboard();
+    await signInFromSettings(phone, email);
+    await phone.tab('Today');
+
+    await reloadBeforeReply(phone, 'POST', () => phone.add('Steps', { Steps: 4321 }));
+    await expect(phone.row('Activity')).toContainText('4,321');
+    expect(await backend.rowsOf(email, 'activity_days')).toHaveLength(1);
+
+    await prepareDeletion(phone);
+    await reloadBeforeReply(phone, 'DELETE', () => phone.tap('Delete all my data'));
+    await expect(phone.button('Use locally')).toBeVisible();
+    expect(await backend.tablesMentioning(email)).toEqual([]);
+  },
+);
+
+test('a database that cannot be opened is explained, and a retry finds the diary whole', async ({
+  phone,
+}) => {
+  await phone.onboard();
+  await phone.add('Steps', { Steps: 4321 });
+  await expect(phone.sheet).toBeHidden();
+
+  for (const [fault, explanation] of [
+    ['A migration fails', 'It is unchanged, and nothing is lost'],
+    ['The database is newer', 'Update the app to open it'],
+    ['Reading fails', 'Nothing was deleted'],
+  ]) {
+    await withFault(phone, fault, async () => {
+      await phone.page.reload();
+      await phone.tap('Try again');
+      await expect(phone.text(explanation)).toBeVisible();
+    });
+    await phone.tap('Try again');
+    await expect(phone.row('Activity')).toContainText('4,321');
+  }
+});
+
+test('a screen or a sheet that crashes offers a way back, and a second try', async ({ phone }) => {
+  const crash = phone.heading('This could not be shown');
+  await phone.onboard();
+  await phone.tab('Settings');
+  await expect(phone.row('Profile')).toBeVisible();
+  await phone.tab('Today');
+  await phone.add('Weight', { 'Weight, kg': 80 });
+  await expect(phone.row('Body')).toContainText('80.0');
+
+  await withFault(phone, 'Reading fails', async () => {
+    await phone.open('Body');
+    await expect(crash).toBeVisible();
+    await phone.tap('Back');
+    await phone.tab('Settings');
+    await phone.open('Delete all local data');
+    await expect(crash).toBeVisible();
+    await phone.tap('Close');
+    await phone.tab('Habits');
+    await expect(crash).toBeVisible();
+  });
+
+  await phone.tap('Try again');
+  await expect(phone.heading('Habits')).toBeVisible();
+  await phone.tab('Today');
+  await phone.open('Body');
+  await expect(phone.heading('Body')).toBeVisible();
 });
 
 test('Today follows midnight and a journey made in the background', async ({ phone }) => {
