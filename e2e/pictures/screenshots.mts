@@ -22,6 +22,7 @@ async function strip(name, options, visit) {
   const pictures = [];
   await phone.launch();
   await phone.operate('Load 90 days');
+  await phone.launch();
   await visit(phone, async (heading) => {
     await phone.heading(heading).waitFor();
     await page.waitForTimeout(800);
