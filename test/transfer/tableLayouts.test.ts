@@ -101,3 +101,42 @@ test('a skipped line counts once, however many values it has', async () => {
   const { skipped } = await read('Datum;Gewicht;Schritte\n01.03.2027;81;9000\nMittel;81;9000');
   expect(skipped).toEqual([['unreadableTime', 3]]);
 });
+
+test.each([
+  'Date,Type,Value,Unit\n@,Weight,179.456,lb\n@,Steps,9000,count\n@,Sys,130,mmHg\n@,Dia,80,mmHg\n@,Pulse,64,bpm',
+  'Datum;Art;Wert\n@;Puls;64\n@;Gewicht;81,4\n@;Schritte;9.000\n@;Blutdruck;130/80',
+  '@,kg,81.4,Weight\n@,,9000,Steps\n@,mmHg,130/80,BP\n@,bpm,64,Pulse',
+])('each row of a long table is read by its type: %#', async (table) => {
+  expect(await read(table.replaceAll('@', '2027-03-01'))).toEqual({
+    steps: [['2027-03-01', 9000]],
+    weights: [{ at: NOON, weightKg: 81.4 }],
+    pressures: [{ at: NOON, systolic: 130, diastolic: 80, pulse: 64 }],
+  });
+});
+
+test('a long table asks about each unknown type, and lists the rows that it leaves out', async () => {
+  const table = 'Date,Type,Value\n@,Scale,81.4\n@,Glucose,95\n@,Pulse,64\n@,Scale,81,9';
+  const found = await read(table.replaceAll('@', '2027-03-01'), { answers: ['weight', 'other'] });
+  expect(found.questions.map(({ column }) => column)).toEqual(['Scale', 'Glucose']);
+  expect(found.weights).toEqual([{ at: NOON, weightKg: 81.4 }]);
+  expect(found.skipped).toContainEqual(['noMeasurement', 3, 4]);
+  expect(found.skipped).toContainEqual(['extraCells', 5]);
+});
+
+test('a long table with rival columns of values is refused', async () => {
+  const table = 'Date,Type,Plan,Actual\n2027-03-01,Weight,75,81\n2027-03-01,Pulse,60,64';
+  await expect(read(table)).rejects.toMatchObject({ fault: 'fileUnknown' });
+});
+
+test.each([
+  'Year,Month,Day,Weight\n2027,3,1,81.4\n2027,2,30,80',
+  'Year,Month,Day,Weight\n2027,3,2027-03-01,81.4\n2027,3,Mon,80',
+  'Month,Day,Year,Weight\n03,01,27,81.4\n03,02,,80',
+  'Tag;Monat;Jahr;Gewicht\n1.;März;2027;81,4\n2;;2027;80',
+  'Year,Month,Day,Type,Value\n2027,3,1,Weight,81.4\n2027,13,1,Weight,80',
+])('year, month and day in a column each: %#', async (table) => {
+  expect(await read(table)).toEqual({
+    weights: [{ at: NOON, weightKg: 81.4 }],
+    skipped: [['unreadableTime', 3]],
+  });
+});

@@ -3,6 +3,7 @@ import { FileRefusal } from '../../files/limits';
 import { shareOut, type Task } from '../../task';
 import type { Job } from '../job';
 import { settleDateOrder } from './clarify';
+import { joinDateParts } from './dateParts';
 import { HOME_MADE, TABLE_FORMATS } from './formats';
 import { isOwnHeader, readOwnTable } from './ownTable';
 import { readSection } from './readSection';
@@ -34,7 +35,9 @@ export async function readTable(content: Content, job: Job, task: Task) {
   const format =
     TABLE_FORMATS.find(({ marks }) => marks.every((mark) => mark.test(top))) ?? HOME_MADE;
   const titled = await findSections(rows, format, task.part(0.2, 0.25));
-  const sections = await settleColumns(titled, rows, format, job);
+  const settling = task.part(0.25, 0.25);
+  for (const section of titled) await joinDateParts(section, settling);
+  const sections = await settleColumns(titled, rows, format, job, settling);
   if (format.app) job.findings.apps.add(format.app);
   else {
     for (const { field, title } of sections.flatMap(({ columns }) => columns)) {
@@ -42,7 +45,7 @@ export async function readTable(content: Content, job: Job, task: Task) {
     }
   }
 
-  const order = await settleDateOrder(sections, job, task.part(0.25, 0.25));
+  const order = await settleDateOrder(sections, job, settling);
   for (const [section, part] of shareOut(
     task.part(0.25, 1),
     sections,

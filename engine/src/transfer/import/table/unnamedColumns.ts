@@ -1,16 +1,20 @@
 import { FileRefusal } from '../../files/limits';
+import type { Task } from '../../task';
 import type { Job } from '../job';
 import { COLUMN_CHOICES } from '../questions';
-import { isBlank } from '../spelling/amounts';
+import { isBlank, UNIT_WORDS } from '../spelling/amounts';
 import { parseTime } from '../spelling/times';
+import { keyOf } from '../spelling/words';
 import { columnOf, hasAny, mentionedFields, readTogether, type Column } from './columns';
 import type { TableFormat } from './formats';
+import { MAX_QUESTIONS, namesMeasure, widen } from './longTable';
 import { cellAt, type Row } from './rows';
 import { byPosition, startsWithDigit, type Section } from './sections';
 import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
 
 const ROWS_TO_JUDGE_BY = 100;
-const MAX_QUESTIONS = 12;
+const TYPE_TITLE = /(\b(kind|metric|category|art|kategorie)|type?|messart)$/i;
+const VALUE_TITLE = /^(value|wert|messwert)$/i;
 
 const isDate = (text: string) => Boolean(parseTime(text.trim())?.date);
 const isClock = (text: string) => parseTime(text)?.date === null;
@@ -34,6 +38,21 @@ const unnamedNumbers = (section: Section) =>
     (column) => !countsRows(valuesOf(section, column)),
   );
 
+function longColumnsOf(section: Section) {
+  const open = section.columns.filter(({ field }) => !field || field === 'person');
+  const holding = (test: (text: string) => boolean) =>
+    open.filter((column) => valuesOf(section, column).some(test));
+  const [naming] = holding(namesMeasure);
+  const type = naming ?? open.find(({ title }) => TYPE_TITLE.test(title));
+  const [number, rival] = unnamedNumbers(section).filter((column) => column !== type);
+  const value = open.find(({ title }) => VALUE_TITLE.test(title)) ?? (rival ? undefined : number);
+  if (naming && !value) throw new FileRefusal('fileUnknown');
+  const unit =
+    section.columns.find(({ field }) => field === 'weightUnit') ??
+    holding((text) => UNIT_WORDS.has(keyOf(text))).find((column) => column !== type);
+  return type && value && { type, value, unit };
+}
+
 async function askAbout(columns: Column[], section: Section, job: Job) {
   if (columns.length > MAX_QUESTIONS) throw new FileRefusal('fileUnknown');
   for (const column of columns) {
@@ -49,7 +68,7 @@ async function askAbout(columns: Column[], section: Section, job: Job) {
 }
 
 /** For a table whose titles are missing or unknown: finds its dates, and asks about its numbers. */
-async function askForColumns(rows: Row[], format: TableFormat, job: Job): Promise<Section> {
+async function askForColumns(rows: Row[], format: TableFormat, job: Job, task: Task) {
   const firstIndex = rows
     .slice(0, ROWS_TO_JUDGE_BY)
     .findIndex(
@@ -77,6 +96,8 @@ async function askForColumns(rows: Row[], format: TableFormat, job: Job): Promis
   const [time] = unnamedWith(section, isClock);
   if (time && !hasAny(columns, ['time'])) time.field = 'time';
 
+  const long = longColumnsOf(section);
+  if (long) return widen(section, long, job, task);
   await askAbout(unnamedNumbers(section), section, job);
   return section;
 }
@@ -98,14 +119,26 @@ const isUnderstood = ({ columns }: Section) =>
   hasAny(columns, ['systolic']) === hasAny(columns, ['diastolic']);
 
 /** The sections to read, once the user has named the columns that their titles leave open. */
-export async function settleColumns(titled: Section[], rows: Row[], format: TableFormat, job: Job) {
+export async function settleColumns(
+  titled: Section[],
+  rows: Row[],
+  format: TableFormat,
+  job: Job,
+  task: Task,
+) {
   const sections: Section[] = [];
   for (const section of titled) {
+    const mayBeLong = !format.app && !isUnderstood(section) && hasAny(section.columns, ['date']);
+    const long = mayBeLong && longColumnsOf(section);
+    if (long) {
+      sections.push(await widen(section, long, job, task));
+      continue;
+    }
     const doubtful = format.app ? [] : doubtfulColumns(section);
     if (isUnderstood(section)) await askAbout(doubtful, section, job);
     else if (doubtful.length > 0) await askAbout(unnamedNumbers(section), section, job);
     else continue;
     sections.push(section);
   }
-  return sections.length > 0 ? sections : [await askForColumns(rows, format, job)];
+  return sections.length > 0 ? sections : [await askForColumns(rows, format, job, task)];
 }
