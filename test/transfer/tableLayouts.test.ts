@@ -123,6 +123,11 @@ test('a long table asks about each unknown type, and lists the rows that it leav
   expect(found.skipped).toContainEqual(['extraCells', 5]);
 });
 
+test('a long table is read by type even if its values are titled as a weight', async () => {
+  const { weights } = await read('Date,Type,kg\n2027-03-01,Weight,80\n2027-03-01,Muscle,32');
+  expect(weights).toEqual([{ at: NOON, weightKg: 80, musclePct: 40 }]);
+});
+
 test('a long table with rival columns of values is refused', async () => {
   const table = 'Date,Type,Plan,Actual\n2027-03-01,Weight,75,81\n2027-03-01,Pulse,60,64';
   await expect(read(table)).rejects.toMatchObject({ fault: 'fileUnknown' });

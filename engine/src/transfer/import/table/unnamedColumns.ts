@@ -38,13 +38,20 @@ const unnamedNumbers = (section: Section) =>
     (column) => !countsRows(valuesOf(section, column)),
   );
 
+/** As in `Date, Type, kg`, which by its titles alone is a table of weights. */
+const namesSeveralMeasures = (section: Section) =>
+  unnamedWith(section, namesMeasure).some((column) => new Set(valuesOf(section, column)).size > 1);
+
 function longColumnsOf(section: Section) {
   const open = section.columns.filter(({ field }) => !field || field === 'person');
   const holding = (test: (text: string) => boolean) =>
     open.filter((column) => valuesOf(section, column).some(test));
   const [naming] = holding(namesMeasure);
   const type = naming ?? open.find(({ title }) => TYPE_TITLE.test(title));
-  const [number, rival] = unnamedNumbers(section).filter((column) => column !== type);
+  const measures = section.columns.filter((column) => hasAny([column], MEASURE_FIELDS));
+  const [number, rival] = [...measures, ...unnamedNumbers(section)].filter(
+    (column) => column !== type,
+  );
   const value = open.find(({ title }) => VALUE_TITLE.test(title)) ?? (rival ? undefined : number);
   if (naming && !value) throw new FileRefusal('fileUnknown');
   const unit =
@@ -128,7 +135,10 @@ export async function settleColumns(
 ) {
   const sections: Section[] = [];
   for (const section of titled) {
-    const mayBeLong = !format.app && !isUnderstood(section) && hasAny(section.columns, ['date']);
+    const mayBeLong =
+      !format.app &&
+      (!isUnderstood(section) || namesSeveralMeasures(section)) &&
+      hasAny(section.columns, ['date']);
     const long = mayBeLong && longColumnsOf(section);
     if (long) {
       sections.push(await widen(section, long, job, task));
