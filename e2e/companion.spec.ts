@@ -77,6 +77,8 @@ test('it hops for each check, tells of a milestone on any screen and explains it
     await expectHopAfter(() => checkbox(phone, STAIRS).click());
     await phone.operate('+1 day');
     await expectHabit(phone, STAIRS, { checked: false, streak });
+    await phone.page.waitForTimeout(1000);
+    expect((await counts(phone)).hops).toBe(streak);
   }
 
   await phone.open('Details');

@@ -1,5 +1,4 @@
 import type { CompanionLook, Mood, Reaction } from '@abt/core';
-import { MotiView, useDynamicAnimation } from 'moti';
 import { useEffect } from 'react';
 import Animated, {
   Easing,
@@ -25,7 +24,7 @@ const MORPH = { duration: 700 };
 const BREATH = { duration: 1900, easing: Easing.inOut(Easing.sin) };
 const BLINK = { duration: 90 };
 const BETWEEN_BLINKS_MS = 3800;
-const HOP = { type: 'timing', duration: 190 } as const;
+const HOP = { duration: 190 };
 const HOPS: Record<Reaction['kind'], number> = { check: 1, goal: 2, milestone: 3 };
 
 function DrawnPart({
@@ -71,7 +70,8 @@ export function CompanionFigure({ mood, look, size, lively = false, reaction }: 
   const breath = useSharedValue(0);
   const blink = useSharedValue(0);
   const paths = useDerivedValue(() => outline(pose.get(), look, blink.get()));
-  const hop = useDynamicAnimation(() => ({ translateY: 0 }));
+  // Not a Moti sequence, which can play again on a later render.
+  const lift = useSharedValue(0);
 
   useEffect(() => pose.set(withTiming(POSES[mood], MORPH)), [pose, mood]);
 
@@ -92,16 +92,19 @@ export function CompanionFigure({ mood, look, size, lively = false, reaction }: 
 
   useEffect(() => {
     if (!reaction || isStill) return;
-    const hops = Array.from({ length: HOPS[reaction.kind] }, () => [-0.1 * size, 0]);
-    hop.animateTo({ translateY: hops.flat() });
-  }, [reaction, isStill, hop, size]);
+    lift.set(withRepeat(withSequence(withTiming(1, HOP), withTiming(0, HOP)), HOPS[reaction.kind]));
+  }, [reaction, isStill, lift]);
+
+  const hopping = useAnimatedStyle(() => ({
+    transform: [{ translateY: -0.1 * size * lift.get() }],
+  }));
 
   const breathing = useAnimatedStyle(() => ({
     transform: [{ scaleY: 1 + 0.035 * breath.get() }, { scaleX: 1 - 0.012 * breath.get() }],
   }));
 
   return (
-    <MotiView aria-hidden state={hop} transition={HOP}>
+    <Animated.View aria-hidden style={hopping}>
       <Animated.View style={[{ transformOrigin: '50% 92%' }, breathing]}>
         <Svg width={size * 0.85} height={size} viewBox="15 0 170 200">
           {PARTS.map((part) => (
@@ -109,6 +112,6 @@ export function CompanionFigure({ mood, look, size, lively = false, reaction }: 
           ))}
         </Svg>
       </Animated.View>
-    </MotiView>
+    </Animated.View>
   );
 }
