@@ -90,6 +90,18 @@ test('a corrected number warns again, and a new note does not', async () => {
   expect(await engine.heart.pendingWarning()).toMatchObject({ reading: { systolic: 218 } });
 });
 
+test('a normal pulse that a health store adds later does not repeat the warning', async () => {
+  const { engine, moment } = await createTestPhone();
+  const reading = reported('healthStore', pressure(moment('2027-03-10T17:00'), 185, 95));
+  await engine.ingest({ pressureReading: [reading] });
+  await engine.heart.dismissWarning(await engine.heart.pendingWarning());
+
+  await engine.ingest({ pressureReading: [{ ...reading, pulse: 72 }] });
+
+  expect(await engine.heart.latest()).toMatchObject({ pulse: 72 });
+  expect(await engine.heart.pendingWarning()).toBeNull();
+});
+
 test('270/130 cannot be typed, but a cuff’s is kept, warns and takes a note', async () => {
   const { engine, moment } = await createTestPhone();
   const entry = pressure(moment('2027-03-10T17:00'), 270, 130);

@@ -74,6 +74,17 @@ test('a second file adds to the first and lowers nothing, and undo takes back ju
   expect(await engine.transfer.lastImport()).toBeNull();
 });
 
+test('a longer night without stages keeps the stages of the first import', async () => {
+  const { engine } = await createTestPhone();
+  await importFile(engine, 'Date,Bedtime,Wake time,Deep,Awake\n2027-03-02,23:00,06:30,90,20');
+  await importFile(engine, 'Date,Bedtime,Wake time\n2027-03-02,23:00,07:00');
+
+  expect((await engine.sleep.latestDay()).night).toMatchObject({
+    totalMin: 480,
+    stages: { deepMin: 90, awakeMin: 20 },
+  });
+});
+
 test('undo spares what was edited since, and what it removed counts as new again', async () => {
   const { engine } = await createTestPhone();
   await importFile(engine, TABLE);

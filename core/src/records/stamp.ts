@@ -20,3 +20,6 @@ export const stampOfEdit = (now: Instant, previous: Stamp | undefined): number =
 /** What a source reports counts up from 0, so that any edit or deletion by a person beats it. */
 export const stampOfReport = (previous: Stamp | undefined): number =>
   previous ? previous.updatedAt + 1 : 0;
+
+/** A source's stamps count up from 0, while a person's are timestamps. */
+export const isEditStamp = ({ updatedAt }: Stamp): boolean => updatedAt >= Date.UTC(1971, 0);

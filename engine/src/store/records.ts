@@ -1,4 +1,5 @@
 import {
+  isEditStamp,
   localDate,
   takenMoment,
   wakeDate,
@@ -58,6 +59,12 @@ export async function loadVersions<Kind extends RecordKind>(
     live,
     deleted,
     stampOf: (id: string) => live.get(id) ?? deleted.get(id),
+
+    /** False for a record that its source withdrew, or whose import was undone. */
+    isDeletedByUser: (id: string) => {
+      const tombstone = deleted.get(id);
+      return tombstone !== undefined && isEditStamp(tombstone);
+    },
 
     async put(records: readonly StoredRecord<Kind>[]) {
       if (records.length === 0) return;

@@ -1,9 +1,9 @@
-import { isInFuture, schemaOf, stampOfReport, type Fields } from '@abt/core';
+import { criticalReason, isInFuture, schemaOf, stampOfReport, type Fields } from '@abt/core';
 import { queueWarnings } from '../heart/warnings';
 import { loadVersions, type StoredRecord } from '../store/records';
 import type { Transaction } from './commit';
 
-// Measurements that a device, a health store or a file reports.
+// Measurements that a device or a health store reports.
 
 export const MEASUREMENT_KINDS = [
   'activityDay',
@@ -48,8 +48,11 @@ function revises(draft: Fields<MeasurementKind>, stored: Record<string, unknown>
   );
 }
 
-/** Works out what storing the drafts would do. `apply` does it. */
-export async function planIngest<Kind extends MeasurementKind>(
+const getCriticalReason = (record?: Fields<MeasurementKind>) =>
+  record && 'systolic' in record ? criticalReason(record) : null;
+
+/** Stores the drafts that are new or changed, and skips invalid ones. */
+export async function ingestKind<Kind extends MeasurementKind>(
   tx: Transaction,
   kind: Kind,
   drafts: readonly Fields<Kind>[],
@@ -72,13 +75,13 @@ export async function planIngest<Kind extends MeasurementKind>(
   const rows: StoredRecord<Kind>[] = [];
   for (const [id, draft] of valid) {
     const stored = versions.live.get(id);
-    if (versions.deleted.has(id)) outcome.deleted.push(id);
+    if (versions.isDeletedByUser(id)) outcome.deleted.push(id);
     else if (stored && !revises(draft, stored)) outcome.unchanged.push(id);
     else {
       outcome[stored ? 'revised' : 'added'].push(id);
       rows.push(
         Object.assign(draft, {
-          updatedAt: stampOfReport(stored),
+          updatedAt: stampOfReport(versions.stampOf(id)),
           writerId: tx.writerId,
           dirty: true,
         }),
@@ -86,24 +89,26 @@ export async function planIngest<Kind extends MeasurementKind>(
     }
   }
 
-  async function apply() {
-    await versions.put(rows);
-    const written: Fields<MeasurementKind>[] = rows;
-    await queueWarnings(
-      tx,
-      written.filter((record) => 'systolic' in record),
-    );
-    return outcome;
-  }
-  return { outcome, apply };
+  await versions.put(rows);
+
+  // A revision, such as a late pulse, must not repeat the warning for the stored version.
+  const written: Fields<MeasurementKind>[] = rows;
+  await queueWarnings(
+    tx,
+    written
+      .filter((record) => 'systolic' in record)
+      .filter(
+        (reading) => criticalReason(reading) !== getCriticalReason(versions.live.get(reading.id)),
+      ),
+  );
+  return outcome;
 }
 
-/** Stores what is new or has changed. An invalid draft is left out and the rest go on. */
 export async function ingest(tx: Transaction, drafts: Drafts) {
   const outcomes: Partial<Record<MeasurementKind, IngestOutcome>> = {};
   for (const kind of MEASUREMENT_KINDS) {
     const ofKind = drafts[kind];
-    if (ofKind?.length) outcomes[kind] = await (await planIngest(tx, kind, ofKind)).apply();
+    if (ofKind?.length) outcomes[kind] = await ingestKind(tx, kind, ofKind);
   }
   return outcomes;
 }

@@ -42,9 +42,8 @@ export async function isLikelyUsersWeight({ db, now }: Transaction, weighing: Bo
 async function isKnown(tx: Transaction, record: HeldReading['record']) {
   const { id } = record;
   const versions = await loadVersions(tx, kindOf(record), [id]);
-  return (
-    Boolean(versions.stampOf(id) ?? (await findHeldReading(tx.db, id))) || wasDeclined(tx.db, id)
-  );
+  if (versions.live.has(id) || versions.isDeletedByUser(id)) return true;
+  return Boolean(await findHeldReading(tx.db, id)) || wasDeclined(tx.db, id);
 }
 
 interface Arrival {

@@ -1,4 +1,4 @@
-import { stampOfReport } from '@abt/core';
+import { sum } from '@abt/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { localValue } from '../../store/localValue';
@@ -8,6 +8,7 @@ import type { MeasurementKind } from '../../writes/ingest';
 import { mergeVersions } from '../../writes/merge';
 import { importedBatches } from '../tables';
 import type { Task } from '../task';
+import { createImportStamp, isOriginalRecord } from './importStamp';
 import type { Planned } from './plan';
 
 export const lastImport = localValue(
@@ -28,7 +29,7 @@ export async function writeImport(
   batches: PlannedBatch[],
   task: Task,
 ) {
-  const count = batches.reduce((total, { changes }) => total + changes.length, 0);
+  const count = sum(batches.map(({ changes }) => changes.length));
   if (count === 0) return count;
   await tx.db.delete(importedBatches);
   for (const [number, { kind, changes }] of batches.entries()) {
@@ -46,7 +47,7 @@ export async function writeImport(
   return count;
 }
 
-/** Records that have been edited since the import stay. */
+/** Keeps records that were edited after the import, or replaced by their original. */
 export async function undoImport(tx: Transaction, task: Task) {
   const count = await tx.db.$count(importedBatches);
   for (let number = 0; number < count; number++) {
@@ -63,10 +64,10 @@ export async function undoImport(tx: Transaction, task: Task) {
       const stamps = new Map(stored.map((record) => [record.id, record]));
       const reversals = versions.flatMap(({ id, updatedAt, previous }) => {
         const current = stamps.get(id);
-        if (current?.updatedAt !== updatedAt) return [];
+        if (current?.updatedAt !== updatedAt || isOriginalRecord(current)) return [];
         return {
           previous,
-          stamp: { id, updatedAt: stampOfReport(current), writerId: tx.writerId },
+          stamp: { id, ...createImportStamp(current.source, tx.writerId, current) },
         };
       });
       const records = reversals.flatMap(({ previous, stamp }) =>

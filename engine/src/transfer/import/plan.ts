@@ -4,8 +4,8 @@ import {
   MINUTE_MS,
   roundToTenths,
   schemaOf,
+  sleepStages,
   sorted,
-  stampOfReport,
   type Fields,
   type Stamp,
   type Stamped,
@@ -15,7 +15,7 @@ import { recordTables } from '../../store/recordTables';
 import { selectRows } from '../../store/rows';
 import type { Transaction } from '../../writes/commit';
 import type { MeasurementKind } from '../../writes/ingest';
-import { isBySource } from '../../writes/restate';
+import { createImportStamp } from './importStamp';
 
 type Measurement = Fields<MeasurementKind>;
 
@@ -54,6 +54,13 @@ function extent(record: Measurement): number {
   return 'end' in record ? elapsedMin(record) : 0;
 }
 
+/** A longer sleep session without stages keeps those of the stored session. */
+function getStagesToKeep(stored: Measurement, draft: Measurement) {
+  if (!('end' in stored && 'end' in draft) || sleepStages(draft)) return {};
+  const { deepMin, lightMin, awakeMin, remMin } = stored;
+  return { deepMin, lightMin, awakeMin, remMin };
+}
+
 /** A file never lowers or blanks what another brought. Null if it adds nothing. */
 function completed<Kind extends MeasurementKind>(
   kind: Kind,
@@ -62,8 +69,9 @@ function completed<Kind extends MeasurementKind>(
 ) {
   const isEdited = 'edited' in stored && stored.edited;
   if (stored.source !== 'file' || draft.source !== 'file' || isEdited) return null;
-  if (extent(draft) !== extent(stored)) {
-    return extent(draft) > extent(stored) ? { ...draft, id: stored.id } : null;
+  if (extent(draft) < extent(stored)) return null;
+  if (extent(draft) > extent(stored)) {
+    return { ...draft, ...getStagesToKeep(stored, draft), id: stored.id };
   }
   const held: Record<string, unknown> = stored;
   const added = Object.entries(draft).filter(
@@ -118,7 +126,7 @@ export async function planBatch<Kind extends MeasurementKind>(
   batch: readonly Fields<Kind>[],
   draftIds: ReadonlySet<string>,
 ): Promise<Planned<Kind>[]> {
-  const { live, deleted } = await loadVersions(
+  const { live, deleted, isDeletedByUser } = await loadVersions(
     tx,
     kind,
     batch.map(({ id }) => id),
@@ -127,8 +135,7 @@ export async function planBatch<Kind extends MeasurementKind>(
   const alike = groupBy(others, likeness);
   const stamped = (record: Fields<Kind>, previous?: Stamp) => ({
     ...record,
-    updatedAt: stampOfReport(previous),
-    writerId: tx.writerId,
+    ...createImportStamp(record.source, tx.writerId, previous),
   });
 
   return batch.flatMap((draft): Planned<Kind> | [] => {
@@ -139,9 +146,7 @@ export async function planBatch<Kind extends MeasurementKind>(
         ? { verdict: 'completed', record: stamped(record, stored), previous: stored }
         : [];
     }
-    const tombstone = deleted.get(draft.id);
-    // Undoing an import deletes as a source does.
-    const verdict = tombstone && !isBySource(tombstone) ? 'deleted' : 'new';
-    return { verdict, record: stamped(draft, tombstone) };
+    const verdict = isDeletedByUser(draft.id) ? 'deleted' : 'new';
+    return { verdict, record: stamped(draft, deleted.get(draft.id)) };
   });
 }
