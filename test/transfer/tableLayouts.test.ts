@@ -128,9 +128,52 @@ test('a long table is read by type even if its values are titled as a weight', a
   expect(weights).toEqual([{ at: NOON, weightKg: 80, musclePct: 40 }]);
 });
 
-test('a long table with rival columns of values is refused', async () => {
-  const table = 'Date,Type,Plan,Actual\n2027-03-01,Weight,75,81\n2027-03-01,Pulse,60,64';
-  await expect(read(table)).rejects.toMatchObject({ fault: 'fileUnknown' });
+test('a long table with two value columns asks which one to read', async () => {
+  const table = 'Date,Type,Plan,Actual\n2027-03-01,Weight,75,81\n2027-03-01,Steps,8000,6400';
+  expect(await read(table, { answers: ['Actual'] })).toMatchObject({
+    questions: [{ options: ['Plan', 'Actual'], examples: ['75 · 8000', '81 · 6400'] }],
+    weights: [{ weightKg: 81 }],
+    steps: [['2027-03-01', 6400]],
+    unread: ['Plan'],
+  });
+});
+
+test('two weight columns with one title are offered by their numbers', async () => {
+  const table = 'Date,Weight,Weight\n2027-03-01,61,88';
+  expect(await read(table, { answers: ['Weight (3)'] })).toMatchObject({
+    questions: [{ options: ['Weight (2)', 'Weight (3)'] }],
+    weights: [{ weightKg: 88 }],
+  });
+});
+
+test('a text column that names measures does not make a wide table long', async () => {
+  const table = 'Date,kg,Steps,Focus\n2027-03-01,81,9000,Weight\n2027-03-02,80,8000,Steps';
+  expect(await read(table)).toMatchObject({
+    weights: [{ weightKg: 81 }, { weightKg: 80 }],
+    unread: ['Focus'],
+  });
+});
+
+test('sleep stages that can be hours raise a question about their unit', async () => {
+  const table = 'Date,Bedtime,Wake time,Deep,Awake\n2027-03-02,23:00,06:30,1.5,0.25';
+  const { sleep } = await read(table, { answers: ['h'] });
+  expect(sleep).toMatchObject([{ deepMin: 90, awakeMin: 15 }]);
+});
+
+test('a value without a date is reported as skipped', async () => {
+  const { skipped } = await read('Date,kg\n2027-03-01,81\n,80.5');
+  expect(skipped).toEqual([['unreadableTime', 3]]);
+});
+
+test('an unreadable pulse is reported, and its pressure reading is kept', async () => {
+  expect(await read('Date,Sys,Dia,Pulse\n2027-03-01,130,80,6o')).toEqual({
+    pressures: [{ at: NOON, systolic: 130, diastolic: 80 }],
+    skipped: [['valueLeftOut', 2]],
+  });
+});
+
+test('a serial date without a fraction is taken as noon', async () => {
+  expect(await read('Date,kg\n46447,81')).toEqual({ weights: [{ at: NOON, weightKg: 81 }] });
 });
 
 test.each([

@@ -21,6 +21,13 @@ function useOptions(question: Question): { option: string; title: string; detail
       detail: t('transfer.rows', counted(question.rowCounts[index] ?? 0)),
     }));
   }
+  if (question.topic === 'valueColumn') {
+    return question.options.map((option, index) => ({
+      option,
+      title: option,
+      detail: question.examples[index],
+    }));
+  }
   if (question.topic !== 'dateOrder') {
     return question.options.map((option) => ({ option, title: t(`transfer.answers.${option}`) }));
   }

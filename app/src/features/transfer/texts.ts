@@ -116,6 +116,14 @@ export const en = {
       title: 'What is in column “{{column}}”?',
       message: 'From line {{line}} on, it says: {{example}}',
     },
+    valueColumn: {
+      title: 'Which column has your values?',
+      message: 'Several columns could hold them. The others are left out.',
+    },
+    stageUnit: {
+      title: 'Which unit are the sleep stages in?',
+      message: 'The table names no unit. {{example}}',
+    },
     stepRows: {
       title: 'How do a day’s steps count?',
       message: 'The day in line {{line}} has several rows: {{example}}',
@@ -136,6 +144,8 @@ export const en = {
     kg: 'Kilograms (kg)',
     lb: 'Pounds (lb)',
     st: 'Stones (st)',
+    h: 'Hours',
+    min: 'Minutes',
     weight: 'Weight',
     steps: 'Steps',
     systolic: 'Systolic pressure',
@@ -317,6 +327,14 @@ export const de: typeof en = {
       title: 'Was steht in Spalte „{{column}}“?',
       message: 'Ab Zeile {{line}} steht dort: {{example}}',
     },
+    valueColumn: {
+      title: 'In welcher Spalte stehen deine Werte?',
+      message: 'Mehrere Spalten kommen infrage. Die anderen werden weggelassen.',
+    },
+    stageUnit: {
+      title: 'In welcher Einheit stehen die Schlafphasen?',
+      message: 'Die Tabelle nennt keine Einheit. {{example}}',
+    },
     stepRows: {
       title: 'Wie zählen die Schritte eines Tages?',
       message: 'Der Tag in Zeile {{line}} kommt mehrmals vor: {{example}}',
@@ -337,6 +355,8 @@ export const de: typeof en = {
     kg: 'Kilogramm (kg)',
     lb: 'Pounds (lb)',
     st: 'Stones (st)',
+    h: 'Stunden',
+    min: 'Minuten',
     weight: 'Gewicht',
     steps: 'Schritte',
     systolic: 'Systolischer Druck',

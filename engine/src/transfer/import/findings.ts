@@ -89,7 +89,9 @@ export function createFindings({ now, timeZone }: Situation) {
     const key = [time?.written, pressure.systolic, pressure.diastolic].join();
     const repeat = pressureRepeats.get(key) ?? 0;
     pressureRepeats.set(key, repeat + 1);
-    add(line, 'pressureReading', time ? pressureDraft(time, pressure, repeat) : 'unreadableTime');
+    const draft = time ? pressureDraft(time, pressure, repeat) : 'unreadableTime';
+    add(line, 'pressureReading', draft);
+    if (typeof draft !== 'string' && Number.isNaN(pressure.pulse)) skip(line, 'valueLeftOut');
   }
 
   function addSleep(line: number, start: Time, end: Time, stages: StageMinutes) {

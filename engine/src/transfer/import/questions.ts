@@ -29,6 +29,8 @@ export type Question =
   | (About<'dateOrder', DateOrder> & { meanings: Partial<Record<DateOrder, CalendarDate>> })
   | About<'massUnit', 'kg' | 'lb' | 'st'>
   | (About<'column', (typeof COLUMN_CHOICES)[number]> & { column: string })
+  | (About<'valueColumn', string> & { examples: string[] })
+  | About<'stageUnit', 'h' | 'min'>
   | About<'stepRows', 'add' | 'largest'>
   | About<'spans', 'sleep' | 'other'>
   | (About<'person', string> & { rowCounts: number[] });

@@ -68,7 +68,7 @@ export function parseSteps(text: string): number | null {
 }
 
 /** Takes `90`, `1:30` and `1 h 30 min`. */
-export function parseMinutes(text: string, unit: Unit = 'min'): number | null {
+export function parseMinutes(text: string, unit: Unit): number | null {
   const [, hours, minutes] =
     /^(\d+) ?(?::|h|std\.?) ?(\d\d?)(?::\d\d| ?[a-z]+\.?)?$/i.exec(text) ?? [];
   if (hours) return 60 * Number(hours) + Number(minutes);

@@ -84,7 +84,8 @@ export function parseTimeCell(text: string): WrittenTime | null {
   if (time) return time;
   if (/^[345]\d{4}([.,]\d+)?$/.test(text)) {
     const seconds = Math.round((Number(text.replace(',', '.')) * DAY_MS) / 1000);
-    return fromMs(SPREADSHEET_EPOCH + seconds * 1000, null);
+    const serialTime = fromMs(SPREADSHEET_EPOCH + seconds * 1000, null);
+    return /[.,]/.test(text) ? serialTime : { ...serialTime, clockMs: null };
   }
   const typed = TYPED_CLOCK.exec(text);
   const clockMs = typed ? clockMsOf(typed[1], typed[2], '0', typed[3]) : dayPartMs(keyOf(text));

@@ -103,7 +103,7 @@ function sleepSpan({ date, place }: TableEntry, bed: WrittenTime | null, wake: W
   };
 }
 
-export function readSleep(entry: TableEntry, findings: Findings) {
+export function readSleep(entry: TableEntry, stageUnit: Unit, findings: Findings) {
   const { line, layout, text } = entry;
   const bed = text('start') || text('bedTime');
   const wake = text('end') || text('wakeTime');
@@ -113,7 +113,8 @@ export function readSleep(entry: TableEntry, findings: Findings) {
     return hasSleep;
   }
   const { start, end } = sleepSpan(entry, parseTimeCell(bed), parseTimeCell(wake));
-  const minutes = (field: Field) => parseMinutes(text(field), layout[field]?.unit) ?? 0;
+  const minutes = (field: Field) =>
+    parseMinutes(text(field), layout[field]?.unit ?? stageUnit) ?? 0;
   if (text('sleepId')) {
     const stage = SAMSUNG_STAGES[Number(text('stage'))] ?? 'inBed';
     findings.addSleepSample(line, { start, end, stage, writer: 'Samsung', night: text('sleepId') });

@@ -1,14 +1,14 @@
 import { forEachPaced, type Task } from '../../task';
 import type { Job } from '../job';
 import type { DateOrder } from '../spelling/dates';
-import { ownRows, settleMassUnit } from './clarify';
+import { ownRows, resolveStageUnit, settleMassUnit } from './clarify';
 import { hasAny } from './columns';
 import { createEntryReader, type TableEntry } from './entry';
 import type { TableFormat } from './formats';
 import { layoutsOf } from './layouts';
 import { readPressure, readSleep, readWeight } from './measures';
-import { isHeading } from './rows';
-import type { Section } from './sections';
+import { cellAt, isHeading, type Row } from './rows';
+import { startsWithDigit, type Section } from './sections';
 import { createStepRows } from './stepRows';
 import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
 
@@ -24,6 +24,11 @@ async function holdsSleep({ line, columns }: Section, job: Job) {
     (await job.ask({ topic: 'spans', line, example, options: ['sleep', 'other'] })) === 'sleep'
   );
 }
+
+const hasMeasuredValue = (row: Row, { columns }: Section) =>
+  columns.some(
+    (column) => hasAny([column], MEASURE_FIELDS) && startsWithDigit(cellAt(row, column.index)),
+  );
 
 export async function readSection(
   section: Section,
@@ -43,6 +48,7 @@ export async function readSection(
   const rows = person ? await ownRows(section.rows, person, job) : section.rows;
   const massUnit = weight && !weightUnit ? await settleMassUnit(rows, weight, job) : undefined;
   const hasSleep = await holdsSleep(section, job);
+  const stageUnit = format.app ? 'min' : await resolveStageUnit(section, job);
   const stepRows = createStepRows(format, job);
 
   let lastWeight = '';
@@ -59,13 +65,14 @@ export async function readSection(
       readWeighIn(entry),
       readPressure(entry, findings),
       stepRows.read(entry),
-      hasSleep && readSleep(entry, findings),
+      hasSleep && readSleep(entry, stageUnit, findings),
     ].includes(true);
 
   const readers = layouts.map((layout) => createEntryReader(layout, order, job));
   await forEachPaced(task.part(0, 0.9), rows, (row) => {
     const entries = readers.map((entryOf) => entryOf(row));
-    if (isHeading(row) || entries.map(readEntry).includes(true)) return;
+    if (isHeading(row) && !hasMeasuredValue(row, section)) return;
+    if (entries.map(readEntry).includes(true)) return;
     if (entries.some(({ time }) => time)) findings.skip(row.line, 'noMeasurement');
   });
   await stepRows.finish(task.part(0.9, 1));

@@ -7,6 +7,7 @@ import { joinDateParts } from './dateParts';
 import { HOME_MADE, TABLE_FORMATS } from './formats';
 import { isOwnHeader, readOwnTable } from './ownTable';
 import { readSection } from './readSection';
+import { resolveRivalColumns } from './rivalColumns';
 import { delimiterOf, parseRows } from './rows';
 import { findSections, type Section } from './sections';
 import { settleColumns } from './unnamedColumns';
@@ -40,6 +41,7 @@ export async function readTable(content: Content, job: Job, task: Task) {
   const sections = await settleColumns(titled, rows, format, job, settling);
   if (format.app) job.findings.apps.add(format.app);
   else {
+    for (const section of sections) await resolveRivalColumns(section, job);
     for (const { field, title } of sections.flatMap(({ columns }) => columns)) {
       if (!field && title) job.findings.unreadColumns.add(title);
     }

@@ -1,5 +1,5 @@
 import { forEachPaced, type Task } from '../../task';
-import { UNIT_WORDS } from '../spelling/amounts';
+import { isBlank, UNIT_WORDS } from '../spelling/amounts';
 import { parseDate } from '../spelling/dates';
 import { dayPartMs } from '../spelling/times';
 import { keyOf, wordsOf } from '../spelling/words';
@@ -21,6 +21,18 @@ export interface Section {
   columns: Column[];
   rows: Row[];
 }
+
+export const SAMPLE_ROW_COUNT = 100;
+
+/** Returns the non-blank cells of `column` in the first `SAMPLE_ROW_COUNT` rows. */
+export const getSampleValues = ({ rows }: Section, { index }: Column) =>
+  rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map((row) => cellAt(row, index))
+    .filter((text) => !isBlank(text));
+
+export const formatExamples = (section: Section, column: Column) =>
+  getSampleValues(section, column).slice(0, 3).join(' · ');
 
 export const startsWithDigit = (cell: string) => /^\s*\d/.test(cell);
 

@@ -2,17 +2,24 @@ import { FileRefusal } from '../../files/limits';
 import type { Task } from '../../task';
 import type { Job } from '../job';
 import { COLUMN_CHOICES } from '../questions';
-import { isBlank, UNIT_WORDS } from '../spelling/amounts';
+import { UNIT_WORDS } from '../spelling/amounts';
 import { parseTime } from '../spelling/times';
 import { keyOf } from '../spelling/words';
 import { columnOf, hasAny, mentionedFields, readTogether, type Column } from './columns';
 import type { TableFormat } from './formats';
 import { MAX_QUESTIONS, namesMeasure, widen } from './longTable';
+import { chooseValueColumn } from './rivalColumns';
 import { cellAt, type Row } from './rows';
-import { byPosition, startsWithDigit, type Section } from './sections';
+import {
+  byPosition,
+  formatExamples,
+  getSampleValues,
+  SAMPLE_ROW_COUNT,
+  startsWithDigit,
+  type Section,
+} from './sections';
 import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
 
-const ROWS_TO_JUDGE_BY = 100;
 const TYPE_TITLE = /(\b(kind|metric|category|art|kategorie)|type?|messart)$/i;
 const VALUE_TITLE = /^(value|wert|messwert)$/i;
 
@@ -21,43 +28,43 @@ const isClock = (text: string) => parseTime(text)?.date === null;
 const countsRows = (values: string[]) =>
   values.every((value, index) => Number(value) === index + 1);
 
-const valuesOf = ({ rows }: Section, { index }: Column) =>
-  rows
-    .slice(0, ROWS_TO_JUDGE_BY)
-    .map((row) => cellAt(row, index))
-    .filter((text) => !isBlank(text));
-
 const unnamedWith = (section: Section, test: (text: string) => boolean) =>
   section.columns.filter((column) => {
-    const values = column.field ? [] : valuesOf(section, column);
+    const values = column.field ? [] : getSampleValues(section, column);
     return 2 * values.filter(test).length > values.length;
   });
 
 const unnamedNumbers = (section: Section) =>
   unnamedWith(section, (text) => startsWithDigit(text) && !parseTime(text)).filter(
-    (column) => !countsRows(valuesOf(section, column)),
+    (column) => !countsRows(getSampleValues(section, column)),
   );
 
 /** As in `Date, Type, kg`, which by its titles alone is a table of weights. */
 const namesSeveralMeasures = (section: Section) =>
-  unnamedWith(section, namesMeasure).some((column) => new Set(valuesOf(section, column)).size > 1);
+  unnamedWith(section, namesMeasure).some(
+    (column) => new Set(getSampleValues(section, column)).size > 1,
+  );
 
-function longColumnsOf(section: Section) {
+async function findLongColumns(section: Section, job: Job) {
   const open = section.columns.filter(({ field }) => !field || field === 'person');
   const holding = (test: (text: string) => boolean) =>
-    open.filter((column) => valuesOf(section, column).some(test));
+    open.filter((column) => getSampleValues(section, column).some(test));
   const [naming] = holding(namesMeasure);
   const type = naming ?? open.find(({ title }) => TYPE_TITLE.test(title));
   const measures = section.columns.filter((column) => hasAny([column], MEASURE_FIELDS));
-  const [number, rival] = [...measures, ...unnamedNumbers(section)].filter(
-    (column) => column !== type,
-  );
-  const value = open.find(({ title }) => VALUE_TITLE.test(title)) ?? (rival ? undefined : number);
-  if (naming && !value) throw new FileRefusal('fileUnknown');
+  const hasColumnPerMeasure = new Set(measures.map(({ field }) => field)).size > 1;
+  if (!type || hasColumnPerMeasure) return undefined;
+
+  const candidates = [...measures, ...unnamedNumbers(section)].filter((column) => column !== type);
+  // Without a known measure among the types, several numeric columns indicate a wide table.
+  const isWide = !naming && candidates.length > 1;
+  const value =
+    open.find(({ title }) => VALUE_TITLE.test(title)) ??
+    (isWide ? undefined : await chooseValueColumn(candidates, section, job));
   const unit =
     section.columns.find(({ field }) => field === 'weightUnit') ??
     holding((text) => UNIT_WORDS.has(keyOf(text))).find((column) => column !== type);
-  return type && value && { type, value, unit };
+  return value && { type, value, unit };
 }
 
 async function askAbout(columns: Column[], section: Section, job: Job) {
@@ -67,7 +74,7 @@ async function askAbout(columns: Column[], section: Section, job: Job) {
       topic: 'column',
       line: section.rows[0]?.line ?? section.line,
       column: column.title || String(column.index + 1),
-      example: valuesOf(section, column).slice(0, 3).join(' · '),
+      example: formatExamples(section, column),
       options: COLUMN_CHOICES,
     });
     if (answer !== 'other') column.field = answer;
@@ -77,7 +84,7 @@ async function askAbout(columns: Column[], section: Section, job: Job) {
 /** For a table whose titles are missing or unknown: finds its dates, and asks about its numbers. */
 async function askForColumns(rows: Row[], format: TableFormat, job: Job, task: Task) {
   const firstIndex = rows
-    .slice(0, ROWS_TO_JUDGE_BY)
+    .slice(0, SAMPLE_ROW_COUNT)
     .findIndex(
       ({ cells }) =>
         cells.some(isDate) &&
@@ -103,7 +110,7 @@ async function askForColumns(rows: Row[], format: TableFormat, job: Job, task: T
   const [time] = unnamedWith(section, isClock);
   if (time && !hasAny(columns, ['time'])) time.field = 'time';
 
-  const long = longColumnsOf(section);
+  const long = await findLongColumns(section, job);
   if (long) return widen(section, long, job, task);
   await askAbout(unnamedNumbers(section), section, job);
   return section;
@@ -139,7 +146,7 @@ export async function settleColumns(
       !format.app &&
       (!isUnderstood(section) || namesSeveralMeasures(section)) &&
       hasAny(section.columns, ['date']);
-    const long = mayBeLong && longColumnsOf(section);
+    const long = mayBeLong && (await findLongColumns(section, job));
     if (long) {
       sections.push(await widen(section, long, job, task));
       continue;
