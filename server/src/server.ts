@@ -3,7 +3,8 @@ import cors from '@fastify/cors';
 import { sql } from 'drizzle-orm';
 import Fastify, { LogController, type FastifyError } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { sessionRoutes } from './accounts/routes';
+import { accountRoutes } from './accounts/accountRoutes';
+import { sessionRoutes } from './accounts/sessionRoutes';
 import { sweep } from './database/sweep';
 import { logFailure, serializers } from './logging';
 import { Refusal } from './refusal';
@@ -57,6 +58,7 @@ export async function buildServer(services: Services, stream: { write: (line: st
   });
   await server.register(signInRoutes, services);
   await server.register(sessionRoutes, services);
+  await server.register(accountRoutes, services);
   await server.register(syncRoutes, services);
 
   const sweeping = setInterval(() => {

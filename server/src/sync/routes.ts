@@ -1,10 +1,8 @@
 import { countRows, pushSchema, SYNC_PAGE_ROWS } from '@abt/core';
 import compress from '@fastify/compress';
-import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { eraseAccount } from '../accounts/accounts';
-import { createAuthenticate, type Caller } from '../accounts/sessions';
+import { getCaller, requireSession } from '../accounts/authentication';
 import { limit } from '../limits/rateLimits';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -17,26 +15,18 @@ const PUSH_LIMIT_BYTES = 8 * 2 ** 20;
 
 const querystring = z.object({ since: cursorSchema.optional() });
 
-const callerOf = (request: FastifyRequest) => request.getDecorator<Caller>('caller');
-
-/** All that needs a session. It is checked before a body is read. */
 export const syncRoutes: FastifyPluginAsyncZod<Services> = async (server, services) => {
   const { db } = services;
-  const authenticate = createAuthenticate(services);
 
   await server.register(compress, {
     globalCompression: false,
     encodings: ['gzip'],
     requestEncodings: ['gzip'],
   });
-  server.decorateRequest('caller', null);
-  server.addHook('onRequest', async (request) => {
-    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    request.setDecorator('caller', await authenticate(token));
-  });
+  requireSession(server, services);
 
   server.get('/sync', { schema: { querystring } }, async (request, reply) => {
-    const { userId, head } = callerOf(request);
+    const { userId, head } = getCaller(request);
     const { since } = request.query;
     reply.type('application/json; charset=utf-8');
     if (since?.tag === head.tag && since.revision === head.revision) {
@@ -52,22 +42,14 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (server, servic
     {
       schema: { querystring, body: pushSchema },
       bodyLimit: PUSH_LIMIT_BYTES,
-      onRequest: (request) => limit(services, 'pagesPerAccount', callerOf(request).userId),
+      onRequest: (request) => limit(services, 'pagesPerAccount', getCaller(request).userId),
     },
     async (request) => {
-      const { userId } = callerOf(request);
+      const { userId } = getCaller(request);
       const { rows } = request.body;
       if (countRows(rows) > SYNC_PAGE_ROWS) throw new Refusal('tooLarge');
       await limit(services, 'rowsPerAccount', userId, countRows(rows));
       return push(db, userId, request.query.since, rows);
     },
   );
-
-  server.delete('/account', async (request) => {
-    const { userId } = callerOf(request);
-    // Logged first, so that no erasure is missing from those to repeat after a restore.
-    request.log.info({ accountId: userId }, 'erasing account');
-    await eraseAccount(db, userId);
-    return { erased: true };
-  });
 };
