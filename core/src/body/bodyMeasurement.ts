@@ -18,6 +18,8 @@ export const REPORTED_MUSCLE_LIMITS = { min: 1, max: 95 };
 export const COMPOSITION_MEASURES = ['fatPct', 'musclePct', 'waterPct', 'boneKg'] as const;
 export type CompositionMeasure = (typeof COMPOSITION_MEASURES)[number];
 
+export const NO_COMPOSITION = { fatPct: null, musclePct: null, waterPct: null, boneKg: null };
+
 export const BODY_MEASURES = ['weightKg', ...COMPOSITION_MEASURES] as const;
 export type BodyMeasure = (typeof BODY_MEASURES)[number];
 

@@ -1,11 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../time/calendar';
-import { isInFuture, type Moment } from '../time/moment';
+import { isInFuture, wallClockOf, type Moment, type WallClock } from '../time/moment';
 import { momentAt, momentOfWallClock } from '../time/zone';
-
-/** What a clock without a zone shows, passed through `Date.UTC`. */
-export type WallClock = number;
-
-export const wallClockOf = ({ at, offsetMin }: Moment): WallClock => at + offsetMin * MINUTE_MS;
 
 /** What a device's clock showed at a moment on the phone. */
 export interface ClockCheck {

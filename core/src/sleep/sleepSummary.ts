@@ -1,6 +1,6 @@
 import { mean, sum } from '../numbers/statistics';
 import { DAY_MS, MINUTE_MS } from '../time/calendar';
-import { localTime, type Moment, type TimeOfDay } from '../time/moment';
+import { localTime, wallClockOf, type Moment, type TimeOfDay } from '../time/moment';
 import type { SleepDay } from './sleepDays';
 
 /** Mean minutes a day, over at least one day. The parts add up to the total. */
@@ -34,9 +34,7 @@ const LEAST_AGREEMENT = 0.8;
  */
 export function usualTime(moments: readonly Moment[]): TimeOfDay | null {
   const radiansPerMs = (2 * Math.PI) / DAY_MS;
-  const angles = moments.map(
-    ({ at, offsetMin }) => ((at + offsetMin * MINUTE_MS) % DAY_MS) * radiansPerMs,
-  );
+  const angles = moments.map((moment) => (wallClockOf(moment) % DAY_MS) * radiansPerMs);
   const [x, y] = [sum(angles.map(Math.cos)), sum(angles.map(Math.sin))];
   if (Math.hypot(x, y) <= LEAST_AGREEMENT * angles.length) return null;
   const minutes = Math.round(Math.atan2(y, x) / radiansPerMs / MINUTE_MS);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINUTE_MS, type CalendarDate } from './calendar';
+import { DAY_MS, MINUTE_MS, type CalendarDate } from './calendar';
 
 /** Milliseconds since 1970, UTC. */
 export type Instant = number;
@@ -21,8 +21,16 @@ export interface Moment {
   offsetMin: number;
 }
 
-const wallClockText = ({ at, offsetMin }: Moment) =>
-  new Date(at + offsetMin * MINUTE_MS).toISOString();
+/** What a clock without a zone shows, passed through `Date.UTC`. */
+export type WallClock = number;
+
+export const wallClockOf = ({ at, offsetMin }: Moment): WallClock => at + offsetMin * MINUTE_MS;
+
+/** Equals `dayNumber(localDate(moment))`, without formatting and parsing a date. */
+export const getLocalDayNumber = (moment: Moment): number =>
+  Math.floor(wallClockOf(moment) / DAY_MS);
+
+const wallClockText = (moment: Moment) => new Date(wallClockOf(moment)).toISOString();
 
 export const localDate = (moment: Moment): CalendarDate => wallClockText(moment).slice(0, 10);
 export const localTime = (moment: Moment): TimeOfDay => wallClockText(moment).slice(11, 16);

@@ -1,5 +1,12 @@
 import { DAY_MS, MINUTE_MS, type CalendarDate } from './calendar';
-import { localDate, localTime, type Instant, type Moment, type TimeOfDay } from './moment';
+import {
+  localDate,
+  localTime,
+  wallClockOf,
+  type Instant,
+  type Moment,
+  type TimeOfDay,
+} from './moment';
 
 /** Reads numeric fields in a fixed locale: the only part of Intl's zones that Hermes gets right. */
 function createOffsetLookup(timeZone: string) {
@@ -52,7 +59,7 @@ export const momentAt = (at: Instant, timeZone: string): Moment => ({
  */
 export function momentOfWallClock(wallClockMs: number, timeZone: string): Moment {
   const assuming = (offsetMin: number) => momentAt(wallClockMs - offsetMin * MINUTE_MS, timeZone);
-  const fits = ({ at, offsetMin }: Moment) => at + offsetMin * MINUTE_MS === wallClockMs;
+  const fits = (moment: Moment) => wallClockOf(moment) === wallClockMs;
   const beforeChange = assuming(offsetMinAt(wallClockMs - DAY_MS, timeZone));
   if (fits(beforeChange)) return beforeChange;
   const afterChange = assuming(offsetMinAt(wallClockMs + DAY_MS, timeZone));

@@ -8,6 +8,7 @@ import {
   sleepStages,
   takenMoment,
   wakeMoment,
+  wallClockOf,
   type Fields,
   type Moment,
   type RecordKind,
@@ -24,7 +25,9 @@ function ask(question: Question): never {
 }
 
 function iso({ at, offsetMin }: Moment) {
-  const wallClock = new Date(at + offsetMin * MINUTE_MS).toISOString().replace(/(\.000)?Z$/, '');
+  const wallClock = new Date(wallClockOf({ at, offsetMin }))
+    .toISOString()
+    .replace(/(\.000)?Z$/, '');
   const offset = new Date(Math.abs(offsetMin) * MINUTE_MS).toISOString().slice(11, 16);
   return `${wallClock}${offsetMin < 0 ? '-' : '+'}${offset}`;
 }

@@ -1,6 +1,7 @@
 import {
   ageOn,
   isInLimits,
+  NO_COMPOSITION,
   PROFILE_ID,
   PROFILE_LIMITS,
   type CalendarDate,
@@ -17,8 +18,6 @@ export type Onboarding = Pick<Profile, 'sex' | 'birthDate' | 'heightCm' | 'units
   weightKg: number | null;
 };
 export type ProfileChanges = Partial<Omit<Profile, 'id' | 'createdAt'>>;
-
-const WEIGHT_ALONE = { fatPct: null, musclePct: null, boneKg: null, waterPct: null, note: null };
 
 function checkAge(birthDate: CalendarDate, today: CalendarDate) {
   if (!isInLimits(Math.floor(ageOn(birthDate, today)), PROFILE_LIMITS.age))
@@ -37,7 +36,7 @@ export function createProfile(context: Context) {
         if (weightKg === null) return;
         const { at: takenAt, offsetMin } = time.moment();
         await saveRecords(tx, 'bodyMeasurement', [
-          { ...typedOrigin(context), ...WEIGHT_ALONE, takenAt, offsetMin, weightKg },
+          { ...typedOrigin(context), ...NO_COMPOSITION, takenAt, offsetMin, weightKg, note: null },
         ]);
       }),
 

@@ -5,6 +5,7 @@ import {
   elapsedMin,
   isInLimits,
   MAX_SLEEP_MIN,
+  NO_COMPOSITION,
   NOTE_MAX_LENGTH,
   PRESSURE_LIMITS,
   REPORTED_MUSCLE_LIMITS,
@@ -41,10 +42,7 @@ export type Weighing = Pick<BodyMeasurement, 'weightKg' | 'note' | CompositionMe
 
 export const weightAlone = (weightKg: number): Weighing => ({
   weightKg,
-  fatPct: null,
-  musclePct: null,
-  boneKg: null,
-  waterPct: null,
+  ...NO_COMPOSITION,
   note: null,
 });
 

@@ -8,8 +8,6 @@ export interface FileTime extends Moment {
   written: number;
 }
 
-export const wallClockOf = ({ at, offsetMin }: Moment) => at + offsetMin * MINUTE_MS;
-
 const NOON_MS = 12 * HOUR_MS;
 
 /** Without an offset, or in UTC, a time does not say where it was: then `timeZone` stands in. */

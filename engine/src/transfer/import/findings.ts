@@ -3,7 +3,7 @@ import {
   BODY_LIMITS,
   COMPOSITION_MEASURES,
   dateOfDayNumber,
-  DAY_MS,
+  getLocalDayNumber,
   isInLimits,
   joinBodyFat,
   localDate,
@@ -22,7 +22,7 @@ import {
   type Weighing,
   type WrittenPressure,
 } from './drafts';
-import { wallClockOf, type FileTime } from './fileTime';
+import type { FileTime } from './fileTime';
 import type { Situation } from './job';
 import { createSkipList, type SkipReason } from './skipped';
 import { sessionsOf, stagesOf, type SleepSample, type StageMinutes } from './sleepSamples';
@@ -118,7 +118,7 @@ export function createFindings({ now, timeZone }: Situation) {
   }
 
   function stepsOn(line: number, time: FileTime): StepTally {
-    const day = Math.floor(wallClockOf(time) / DAY_MS);
+    const day = getLocalDayNumber(time);
     const ofDay = tallies.get(day) ?? { file, line, tally: createStepTally() };
     tallies.set(day, ofDay);
     return ofDay.tally;

@@ -1,10 +1,10 @@
-import { KG_PER_LB, MINUTE_MS } from '@abt/core';
+import { KG_PER_LB, MINUTE_MS, wallClockOf } from '@abt/core';
 import { z } from 'zod';
 import { wholeText, type Content } from '../files/content';
 import { FileRefusal } from '../files/limits';
 import { forEachPaced, type Task } from '../task';
 import { weightAlone } from './drafts';
-import { placeInTime, wallClockOf } from './fileTime';
+import { placeInTime } from './fileTime';
 import type { Job } from './job';
 import { parseTime } from './spelling/times';
 

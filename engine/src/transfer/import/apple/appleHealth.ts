@@ -1,15 +1,16 @@
 import {
   dateOfDayNumber,
-  DAY_MS,
   deriveId,
+  getLocalDayNumber,
   isInLimits,
   MEASURED_PRESSURE_LIMITS,
+  wallClockOf,
   type ReportedStage,
 } from '@abt/core';
 import { streamAscii, type Content } from '../../files/content';
 import { forEachPaced, type Task } from '../../task';
 import { FROM_FILE, weightAlone } from '../drafts';
-import { wallClockOf, type FileTime } from '../fileTime';
+import type { FileTime } from '../fileTime';
 import type { Job } from '../job';
 import { inKg, UNIT_WORDS } from '../spelling/amounts';
 import { createTimeReader } from './appleTimes';
@@ -73,7 +74,7 @@ export async function readAppleHealth(content: Content, job: Job, task: Task) {
     });
 
   function addHeartRate(bpm: number, time: FileTime, line: number) {
-    const day = Math.floor(wallClockOf(time) / DAY_MS);
+    const day = getLocalDayNumber(time);
     const rates = heartRates.get(day) ?? { line, min: bpm, max: bpm, total: 0, count: 0 };
     heartRates.set(day, rates);
     rates.min = Math.min(rates.min, bpm);

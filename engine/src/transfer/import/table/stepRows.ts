@@ -1,6 +1,6 @@
-import { DAY_MS, groupBy } from '@abt/core';
+import { getLocalDayNumber, groupBy } from '@abt/core';
 import { forEachPaced, type Task } from '../../task';
-import { wallClockOf, type FileTime } from '../fileTime';
+import type { FileTime } from '../fileTime';
 import type { Job } from '../job';
 import { parseSteps } from '../spelling/amounts';
 import type { TableEntry } from './entry';
@@ -47,7 +47,7 @@ export function createStepRows(format: TableFormat, job: Job) {
   }
 
   async function finish(task: Task) {
-    const days = [...groupBy(rows, ({ time }) => Math.floor(wallClockOf(time) / DAY_MS)).values()];
+    const days = [...groupBy(rows, ({ time }) => getLocalDayNumber(time)).values()];
     const shouldAdd = await areParts(days);
     await forEachPaced(task, days, (day) => {
       const combine = shouldAdd ? (a: number, b: number) => a + b : Math.max;
