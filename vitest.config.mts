@@ -1,22 +1,12 @@
 import { defineConfig } from 'vitest/config';
 
-const WITH_SERVER = ['test/{account,sync}/*.test.ts', 'test/*/sync.test.ts'];
-
 export default defineConfig({
   test: {
+    include: ['{core,engine,app,server,dev}/src/**/*.test.ts', 'test/**/*.test.ts'],
+    // Importing the engine and the server for each file would take longer than most files' tests.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    projects: [
-      {
-        extends: true,
-        test: {
-          name: 'phone',
-          include: ['{core,engine,app,server,dev}/src/**/*.test.ts', 'test/**/*.test.ts'],
-          exclude: WITH_SERVER,
-        },
-      },
-      // These share their modules: loading server and engine anew costs as much as a file's tests.
-      { extends: true, test: { name: 'server', include: WITH_SERVER, isolate: false } },
-    ],
+    expect: { poll: { timeout: 10_000 } },
   },
 });
