@@ -1,21 +1,19 @@
 import { expect, test } from './support/test';
 
-test('a reading takes ten touches from Today, and can be edited, deleted and brought back', async ({
-  phone,
-  page,
-}) => {
+test('a reading takes ten touches from Today', async ({ phone, page }) => {
   await phone.onboard();
   await phone.tap('Add entry');
   await phone.tap('Blood pressure');
-  for (const [field, digits] of Object.entries({ Systolic: '128', Diastolic: '82', Pulse: '64' })) {
-    for (const digit of digits) {
-      await expect(phone.field(field)).toBeFocused();
-      await page.keyboard.press(digit);
-    }
-  }
+  await expect(phone.field('Systolic')).toBeFocused();
+  await page.keyboard.type('1288264');
+  await expect(phone.field('Pulse')).toHaveValue('64');
   await phone.tap('Save');
   await expect(phone.row('Heart')).toContainText(/128\/82.*Stage 1/);
+});
 
+test('a reading is charted, and can be edited, deleted and restored', async ({ phone }) => {
+  await phone.onboard();
+  await phone.add('Blood pressure', { Systolic: 128, Diastolic: 82, Pulse: 64 });
   await phone.open('Heart');
   await phone.app.getByRole('img', { name: /^Blood pressure, .* highest systolic is 128/ }).click();
   await expect(phone.app.getByRole('status')).toContainText('128/82 · Stage 1');

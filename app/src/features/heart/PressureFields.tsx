@@ -5,8 +5,10 @@ import {
   PRESSURE_NUMBERS,
 } from '@abt/core';
 import Phone from 'lucide-react-native/icons/phone';
+import { useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
 import { Notice } from '../../ui/Notice';
@@ -35,12 +37,16 @@ function BeyondLimitsNotice({ form: { control } }: { form: PressureForm }) {
 /** In a new reading, the focus moves on as soon as a number can take no further digit. */
 export function PressureFields({ form, isNew }: { form: PressureForm; isNew: boolean }) {
   const { t } = useTranslation();
+  const inputs = useRef<(TextInput | null)[]>([]);
   return (
     <>
       <Columns>
         {PRESSURE_NUMBERS.map((name, index) => (
           <TextField
             key={name}
+            ref={(input) => {
+              inputs.current[index] = input;
+            }}
             control={form.control}
             name={name}
             label={t(`heart.${name}`)}
@@ -50,9 +56,9 @@ export function PressureFields({ form, isNew }: { form: PressureForm; isNew: boo
             // Selecting comes a moment after the focus, and would catch a quick first digit.
             selectTextOnFocus={!isNew}
             onChangeText={(text) => {
-              const next = PRESSURE_NUMBERS[index + 1];
-              if (isNew && next && isCompleteNumber(name, parseWholeNumber(text))) {
-                form.setFocus(next);
+              if (isNew && isCompleteNumber(name, parseWholeNumber(text))) {
+                // `form.setFocus` defers to a timer, so the next keystroke could reach this field.
+                inputs.current[index + 1]?.focus();
               }
             }}
           />
