@@ -6,8 +6,13 @@ async function doubleTap(button, role = 'dialog') {
   await button.evaluate(async (element, selector) => {
     const { x, y, width, height } = element.getBoundingClientRect();
     const before = document.querySelector(selector);
-    element.click();
-    while (document.querySelector(selector) === before) await new Promise(requestAnimationFrame);
+    // Mutation observers run as microtasks, so no timer can expire the tap shield in between.
+    await new Promise((resolve) => {
+      new MutationObserver(() => {
+        if (document.querySelector(selector) !== before) resolve();
+      }).observe(document, { childList: true, subtree: true });
+      element.click();
+    });
     document
       .elementFromPoint(x + width / 2, y + height / 2)
       .dispatchEvent(new MouseEvent('click', { bubbles: true }));

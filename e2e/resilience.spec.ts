@@ -6,7 +6,6 @@ import {
 } from './support/account';
 import { measurePressure, pairCuff } from './support/devices';
 import { expect, test } from './support/test';
-import { chooseFile } from './support/transfer';
 
 /** Gives the storage one of the panel's faults while `steps` last. */
 async function withFault(phone, label, steps) {
@@ -69,39 +68,36 @@ test('a full disk is reported, and what was typed or measured is kept', async ({
   await expect(phone.text('storage is full')).toBeHidden();
 });
 
-test('a reload in the middle of a save, a wipe or an import leaves the diary as it was', async ({
-  phone,
-}) => {
-  async function expectUnchangedAfterReload() {
-    await phone.page.reload();
+test.describe('a reload leaves the diary unchanged', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.onboard();
+    await phone.add('Steps', { Steps: 4321 });
+  });
+
+  test('in the middle of a save', async ({ phone }) => {
+    await phone.tap('Add entry');
+    await phone.tap('Steps');
+    await phone.fill({ Steps: 9999 });
+    await phone.panel.getByLabel('Saving hangs').check();
+    await phone.tap('Save');
+    await expect(phone.sheet).toBeVisible();
+
+    await phone.reloadWithoutDiskFaults();
+
     await expect(phone.row('Activity')).toContainText('4,321');
-    await expect(phone.row('Heart')).toContainText('No data yet');
-  }
-  await phone.onboard();
-  await phone.add('Steps', { Steps: 4321 });
-  await expect(phone.sheet).toBeHidden();
+  });
 
-  await withFault(phone, 'Saving hangs', () => phone.add('Steps', { Steps: 9999 }));
-  await expect(phone.sheet).toBeVisible();
-  await expectUnchangedAfterReload();
+  test('in the middle of a wipe', async ({ phone }) => {
+    await phone.tab('Settings');
+    await phone.open('Delete all local data');
+    await phone.fill({ 'Type DELETE to confirm': 'delete' });
+    await phone.panel.getByLabel('Saving hangs').check();
+    await phone.tap('Delete everything');
 
-  await phone.tab('Settings');
-  await phone.open('Delete all local data');
-  await phone.fill({ 'Type DELETE to confirm': 'delete' });
-  await withFault(phone, 'Saving hangs', () =>
-    phone.sheet.getByRole('button', { name: /^Delete/ }).click(),
-  );
-  await expectUnchangedAfterReload();
+    await phone.reloadWithoutDiskFaults();
 
-  const hours = Array.from({ length: 30_000 }, (_, hour) => new Date(Date.UTC(2022, 0, 1, hour)));
-  const rows = hours.map((hour) => `${hour.toISOString()},118,76`);
-  await phone.tab('Settings');
-  await phone.open('Import a file');
-  await chooseFile(phone, 'pressure.csv', ['Date,Sys,Dia', ...rows].join('\n'));
-  await phone.tap('Import 30,000 entries');
-  await phone.page.waitForFunction(() => /Saving\s*[3-9]\d/.test(document.body.textContent));
-  await expectUnchangedAfterReload();
-  await expect(phone.text('The import was interrupted')).toBeVisible();
+    await expect(phone.row('Activity')).toContainText('4,321');
+  });
 });
 
 testWithServer(

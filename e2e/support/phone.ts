@@ -40,6 +40,12 @@ export function drivePhone(page) {
       await app.getByRole('heading').first().waitFor({ timeout: 90_000 });
     },
 
+    /** The faults last until the page unloads, so that no write can slip in before the reload. */
+    async reloadWithoutDiskFaults() {
+      await page.evaluate(() => localStorage.removeItem('diskFaults'));
+      await page.reload();
+    },
+
     async fill(values) {
       for (const [name, value] of Object.entries(values)) await field(name).fill(String(value));
     },

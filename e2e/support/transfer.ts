@@ -13,3 +13,31 @@ export async function downloadWith(phone, button) {
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
+
+/** Hourly readings of 118/76 from 2022, with one critical 185/95 among them. */
+export function createPressureCsv(rowCount) {
+  const rows = Array.from({ length: rowCount }, (_, hour) => {
+    const timestamp = new Date(Date.UTC(2022, 0, 1, hour)).toISOString();
+    return `${timestamp},${hour === 9 ? '185,95' : '118,76'}`;
+  });
+  return ['Date,Sys,Dia', ...rows].join('\n');
+}
+
+/**
+ * Starts the previewed import, and clicks the control with `controlText` at the first progress
+ * above 0 %. The click runs in the page, because a round trip to Playwright would race the import.
+ */
+export async function clickDuringImport(phone, controlText) {
+  const importButton = phone.button(/^Import [\d,]+ entries$/);
+  await importButton.evaluate(async (button, text) => {
+    const app = button.closest('main');
+    await new Promise((resolve) => {
+      new MutationObserver(() => {
+        if (/Saving\s*[1-9]/.test(app.textContent)) resolve();
+      }).observe(app, { childList: true, characterData: true, subtree: true });
+      button.click();
+    });
+    const controls = [...document.querySelectorAll('button, label')];
+    controls.find((control) => control.textContent === text).click();
+  }, controlText);
+}
