@@ -22,6 +22,7 @@ import { ingest, type Drafts } from './writes/ingest';
 export async function createEngine(ports: Ports) {
   const context = await createContext(ports);
   const { storage, time, appState, onChange, start, runInBackground, idle, wipe } = context;
+  const habits = createHabits(context);
   return {
     profile: createProfile(context),
     preferences: createPreferences(context),
@@ -29,8 +30,8 @@ export async function createEngine(ports: Ports) {
     sleep: createSleep(context),
     body: createBody(context),
     heart: createHeart(context),
-    companion: createCompanion(context),
-    habits: createHabits(context),
+    companion: createCompanion(context, habits.list),
+    habits,
     measuringWeek: createMeasuringWeek(context),
     progress: createProgress(context),
     report: createReport(context),

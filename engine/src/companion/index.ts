@@ -2,13 +2,14 @@ import { companionState, lastDays, MAX_AGE_DAYS, type CompanionState } from '@ab
 import { dayCountsWithin } from '../activity/queries';
 import { latestWeight } from '../body/queries';
 import type { Context } from '../context';
-import { recentHabitTally } from '../habits/queries';
+import { tallyRecentHabits } from '../habits/queries';
+import type { HabitProgress } from '../habits/streaks';
 import { latestReading } from '../heart/queries';
 import { findProfile } from '../profile/queries';
 import { Refusal } from '../refusal';
 import { sleepDaysWithin } from '../sleep/queries';
 
-export function createCompanion({ db, time }: Context) {
+export function createCompanion({ db, time }: Context, listHabits: () => Promise<HabitProgress[]>) {
   async function state(): Promise<CompanionState> {
     const today = time.today();
     const recent = lastDays(MAX_AGE_DAYS.steps + 1, today);
@@ -18,7 +19,7 @@ export function createCompanion({ db, time }: Context) {
       sleepDaysWithin(db, recent),
       latestWeight(db),
       latestReading(db),
-      recentHabitTally(db, today),
+      listHabits(),
     ]);
     if (!profile) throw new Refusal('gone');
     const stepDays = counts.map(({ counted }) => counted);
@@ -31,7 +32,7 @@ export function createCompanion({ db, time }: Context) {
       sleep,
       weight,
       pressure,
-      habits,
+      habits: tallyRecentHabits(habits, today),
     });
   }
   return { state };

@@ -1,6 +1,5 @@
 import {
   datesIn,
-  groupBy,
   habitDay,
   type AdoptedHabit,
   type CalendarDate,
@@ -9,7 +8,7 @@ import {
   type HabitMetric,
   type RecordKind,
 } from '@abt/core';
-import { between, count } from 'drizzle-orm';
+import { and, between, count, inArray, sql } from 'drizzle-orm';
 import { dayCountsWithin } from '../activity/queries';
 import { visibleWeights } from '../body/queries';
 import { visibleReadings } from '../heart/queries';
@@ -49,13 +48,17 @@ const METRIC_READERS: Record<HabitMetric, MetricReader> = {
   bpReading: countOf(visibleReadings),
 };
 
-async function checksByHabit(db: Db, { from, to }: DateRange) {
+/** Each habit's checks as `[date, madeOn]`. One JSON row per habit loads faster than one per check. */
+async function readChecksByHabit(db: Db, habitIds: string[], { from, to }: DateRange) {
   const { habitId, date, madeOn } = habitChecks;
-  const checks = await db
-    .select({ habitId, date, madeOn })
+  const rows = await db
+    .select({ habitId, checks: sql<string>`json_group_array(json_array(${date}, ${madeOn}))` })
     .from(habitChecks)
-    .where(between(date, from, to));
-  return groupBy(checks, (check) => check.habitId);
+    .where(and(between(date, from, to), inArray(habitId, habitIds)))
+    .groupBy(habitId);
+  return new Map(
+    rows.map((row) => [row.habitId, JSON.parse(row.checks) as [CalendarDate, CalendarDate][]]),
+  );
 }
 
 /** Each habit with every date of the range, earliest first. */
@@ -66,12 +69,16 @@ export async function habitDaysWithin<Habit extends AdoptedHabit>(
 ): Promise<{ habit: Habit; days: HabitDay[] }[]> {
   if (habits.length === 0) return [];
   const dates = datesIn(range);
-  const checks = await checksByHabit(db, range);
+  const checks = await readChecksByHabit(
+    db,
+    habits.map(({ habitId }) => habitId),
+    range,
+  );
   return Promise.all(
     habits.map(async (habit) => {
       const evidence = {
         measured: new Map(habit.metric && (await METRIC_READERS[habit.metric](db, range))),
-        madeOn: new Map(checks.get(habit.habitId)?.map(({ date, madeOn }) => [date, madeOn])),
+        madeOn: new Map(checks.get(habit.habitId)),
       };
       return { habit, days: dates.map((date) => habitDay(habit, date, evidence)) };
     }),

@@ -15,23 +15,17 @@ import {
 } from './commands';
 import { daysOfHabit } from './days';
 import { bundledLearnMore } from './learnMore';
+import { createProgressReader } from './progressReader';
 import { dueToday } from './queries';
-import { countStreaks, dropOutdatedCheckpoints, saveCheckpoints } from './streaks';
 import { dismissSuggestion, suggestions } from './suggestions';
 
 export type { LearnMoreRecord } from './learnMore';
 export { dueToday, type TodaysHabit } from './queries';
 export type { HabitProgress } from './streaks';
 
-export function createHabits({ db, time, commit, beforeCommit, spawn, randomId }: Context) {
-  beforeCommit(dropOutdatedCheckpoints);
-
-  async function list() {
-    const { habits, passed } = await countStreaks(db, time.today());
-    // Left to the first reader, so that an import or a sync does not count again after each page.
-    if (passed.length > 0) spawn(commit(saveCheckpoints));
-    return habits;
-  }
+export function createHabits(context: Context) {
+  const { db, time, commit, randomId } = context;
+  const list = createProgressReader(context);
 
   return {
     list,

@@ -9,10 +9,11 @@ import {
   type HabitDay,
   type HabitTally,
 } from '@abt/core';
+import { readInChunks } from '../store/dateChunks';
 import type { Db } from '../store/store';
 import { adoptedHabits, allAdoptions } from './adoptions';
 import { daysOfHabit, habitDaysWithin } from './days';
-import { countStreaks, type HabitProgress } from './streaks';
+import type { HabitProgress } from './streaks';
 
 export { adoptedHabits } from './adoptions';
 
@@ -25,8 +26,10 @@ export const dueToday = (habits: readonly HabitProgress[]): TodaysHabit[] =>
   });
 
 /** For the companion. A removed habit no longer weighs on it. */
-export async function recentHabitTally(db: Db, today: CalendarDate): Promise<HabitTally> {
-  const { habits } = await countStreaks(db, today);
+export function tallyRecentHabits(
+  habits: readonly HabitProgress[],
+  today: CalendarDate,
+): HabitTally {
   const due = dueToday(habits);
   const checked = due.filter(({ method }) => method);
   const days = habits.flatMap(({ week }) => week);
@@ -69,7 +72,7 @@ export async function habitHistories(db: Db, today: CalendarDate) {
   return Promise.all(
     (await allAdoptions(db, today)).map(async (habit) => {
       const lifetime = { from: habit.startedOn, to: habit.removedOn ?? today };
-      const days = await daysOfHabit(db, habit, lifetime);
+      const days = await readInChunks(lifetime, (chunk) => daysOfHabit(db, habit, chunk));
       return {
         ...habit,
         ...days.reduce((streaks, day) => streaksAfter(streaks, day, today), NO_STREAKS),

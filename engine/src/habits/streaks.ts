@@ -1,5 +1,6 @@
 import {
   addDays,
+  ALL_TIME,
   isoWeekday,
   isWithin,
   lastDays,
@@ -11,10 +12,10 @@ import {
   type HabitDay,
   type Streaks,
 } from '@abt/core';
-import { eq, gte, lt, max } from 'drizzle-orm';
-import { replaceRows } from '../store/rows';
+import { eq, lt, max } from 'drizzle-orm';
+import { splitRange } from '../store/dateChunks';
 import type { Db } from '../store/store';
-import type { Change, Transaction } from '../writes/commit';
+import type { Change } from '../writes/commit';
 import { adoptedHabits } from './adoptions';
 import { HABIT_INPUT_KINDS, habitDaysWithin } from './days';
 import { streakCheckpoints } from './tables';
@@ -36,12 +37,6 @@ const earliestOf = (dates: readonly CalendarDate[]) => dates.reduce((a, b) => (b
 
 /** Counting years in one go, as after a restore, would keep the screen from answering. */
 const DAYS_PER_READ = 365;
-
-function* stretchesOf(range: DateRange): Generator<DateRange> {
-  for (let { from } = range; from <= range.to; from = addDays(from, DAYS_PER_READ)) {
-    yield { from, to: earliestOf([addDays(from, DAYS_PER_READ - 1), range.to]) };
-  }
-}
 
 async function latestCheckpoints(db: Db, before: CalendarDate) {
   const { date } = streakCheckpoints;
@@ -86,24 +81,16 @@ export async function countStreaks(db: Db, today: CalendarDate) {
     const { streak, bestStreak } = startOf(habit);
     return { ...habit, streak, bestStreak, week: [] };
   });
-  for (const stretch of stretchesOf(uncounted)) {
-    habits = (await habitDaysWithin(db, habits, stretch)).map(countOn);
+  for (const chunk of splitRange(uncounted, DAYS_PER_READ)) {
+    habits = (await habitDaysWithin(db, habits, chunk)).map(countOn);
   }
   return { habits, passed };
 }
 
-export async function saveCheckpoints(tx: Transaction) {
-  const { passed } = await countStreaks(tx.db, tx.today);
-  await replaceRows(tx.sql, streakCheckpoints, passed);
-}
-
-/** A habit that changed without naming a date, as in a sync, may differ from its first day on. */
-export async function dropOutdatedCheckpoints({ db }: Transaction, { records }: Change) {
+/** The first date whose checkpoint `change` invalidates, or null if it affects no habit. */
+export function findFirstInvalidDate({ records }: Change): CalendarDate | null {
+  // A habit that changed without naming a date, as in a sync, may differ from its first day on.
+  if (records.get('userHabit')?.size === 0) return ALL_TIME.from;
   const dates = HABIT_INPUT_KINDS.flatMap((kind) => [...(records.get(kind) ?? [])]);
-  if (records.get('userHabit')?.size === 0) {
-    await db.delete(streakCheckpoints);
-  } else if (dates.length > 0) {
-    const from = addDays(earliestOf(dates), -REACH_BACK_DAYS);
-    await db.delete(streakCheckpoints).where(gte(streakCheckpoints.date, from));
-  }
+  return dates.length > 0 ? addDays(earliestOf(dates), -REACH_BACK_DAYS) : null;
 }
