@@ -7,6 +7,12 @@ import { overlap } from './overlap';
 import { ServerFailure, type SyncClient } from './ports';
 import type { Run } from './run';
 
+/**
+ * A transaction's size as a fraction of the pages before it. Each commit rewrites most of the
+ * indexes, so transactions of a fixed size would make a first download quadratic.
+ */
+const TRANSACTION_GROWTH = 0.5;
+
 /** A page and its cursor are stored together. To skip an unreadable row would lose it for good. */
 async function storePage(tx: Transaction, { rows, since, more }: PullReply) {
   const { adoptsProfile } = await storedCheckpoint.read(tx.db);
@@ -26,16 +32,41 @@ async function storePage(tx: Transaction, { rows, since, more }: PullReply) {
 }
 
 export async function pull(run: Run, client: SyncClient): Promise<void> {
-  const { since } = await storedCheckpoint.read(run.db);
-  const store = (page: PullReply) => run.commit((tx) => storePage(tx, page));
+  const checkpoint = await storedCheckpoint.read(run.db);
+  let { since } = checkpoint;
+  let hasMore = true;
+  let pageCount = 0;
+  let rowCount = 0;
 
-  let page = await client.pull(since, run.signal);
-  let done = 0;
-  while (page.more) {
-    const current = page;
-    done += countRows(current.rows);
-    run.report({ progress: { direction: 'down', done, total: done + current.remaining } });
-    [page] = await overlap(client.pull(current.since, run.signal), () => store(current));
+  /** Fetches the pages of the next transaction. */
+  async function fetchPages(): Promise<PullReply[]> {
+    const limit = Math.max(1, Math.floor(pageCount * TRANSACTION_GROWTH));
+    const pages: PullReply[] = [];
+    while (hasMore && pages.length < limit) {
+      const page = await client.pull(since, run.signal);
+      pages.push(page);
+      since = page.since;
+      hasMore = page.more;
+      pageCount += 1;
+      rowCount += countRows(page.rows);
+      if (hasMore) {
+        run.report({
+          progress: { direction: 'down', done: rowCount, total: rowCount + page.remaining },
+        });
+      }
+    }
+    return pages;
   }
-  if (page.since !== since) await store(page);
+
+  const storePages = (pages: readonly PullReply[]) =>
+    run.commit(async (tx) => {
+      for (const page of pages) await storePage(tx, page);
+    });
+
+  let pages = await fetchPages();
+  while (pages.at(-1)?.more) {
+    const currentPages = pages;
+    [pages] = await overlap(fetchPages(), () => storePages(currentPages));
+  }
+  if (since !== checkpoint.since) await storePages(pages);
 }
