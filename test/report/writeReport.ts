@@ -3,7 +3,7 @@ import { reportDocument } from '@abt/app/src/features/report/document/reportDocu
 const LOCALE = { languageTags: ['en-GB'], regionCode: 'GB', uses24HourClock: true };
 
 export async function writeReport(engine, scope, { extras = [], language = 'en', name = '' } = {}) {
-  const document = reportDocument(await engine.report.read(scope, extras), {
+  const document = await reportDocument(await engine.report.read(scope, extras), {
     language,
     name,
     profile: await engine.profile.get(),

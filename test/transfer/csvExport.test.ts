@@ -1,8 +1,8 @@
-import { ALL_TIME, RECORD_KINDS } from '@abt/core';
+import { ALL_TIME, datesIn, lastDays, RECORD_KINDS } from '@abt/core';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { pressure, reported, sleep, weight } from '../support/entries';
+import { pressure, reported, reportedSteps, sleep, weight } from '../support/entries';
 import { createTestPhone } from '../support/testPhone';
 import { anyMeasurements } from './diaries';
 import { importFile, preview } from './support';
@@ -53,6 +53,28 @@ test('the zip has a table for every kind of record, with the computed values', a
   expect(firstRow('habit-checks.csv')).toContain('2027-03-10,"Walk 8,000 steps",auto,');
   expect(firstRow('profile.csv')).toContain('male,1990-04-01,180,metric,8000,');
 });
+
+test.for(['activityDay', 'sleepSession', 'bodyMeasurement', 'pressureReading'])(
+  'a %s table that takes several queries has every date once, in order',
+  async (kind) => {
+    const phone = await createTestPhone();
+    const dates = datesIn(lastDays(250, '2027-03-10'));
+    // Just after local midnight, so that the UTC date is the day before.
+    const createDraft = {
+      activityDay: (date) => reportedSteps('file', date, 5000),
+      sleepSession: (date) => reported('file', sleep(date, '00:05', '00:50')),
+      bodyMeasurement: (date) => reported('file', weight(phone.moment(`${date}T00:30`), 80)),
+      pressureReading: (date) => reported('file', pressure(phone.moment(`${date}T00:30`), 120, 80)),
+    }[kind];
+    await phone.engine.ingest({ [kind]: dates.map(createDraft) });
+
+    const [, ...rows] = String(await exported(phone, kind, 'en'))
+      .trim()
+      .split('\r\n');
+
+    expect(rows.map((row) => row.slice(0, 10))).toEqual(dates);
+  },
+);
 
 test('a German table has a byte order mark, semicolons and decimal commas, and text stays text', async () => {
   const phone = await createTestPhone();

@@ -2,6 +2,7 @@ import type { DailyValue, DateRange } from '@abt/core';
 import { dayCountsWithin } from '../activity/queries';
 import { trendDaysWithin } from '../body/history';
 import { sleepDaysWithin } from '../sleep/queries';
+import { readInChunks } from '../store/dateChunks';
 import type { Db } from '../store/store';
 
 export const REPORT_EXTRAS = ['weight', 'sleep', 'activity'] as const;
@@ -27,4 +28,9 @@ const READERS: Record<ReportExtra, Reader> = {
 };
 
 export const readExtras = (db: Db, range: DateRange, extras: readonly ReportExtra[]) =>
-  Promise.all(extras.map(async (extra) => ({ extra, values: await READERS[extra](db, range) })));
+  Promise.all(
+    extras.map(async (extra) => ({
+      extra,
+      values: await readInChunks(range, (chunk) => READERS[extra](db, chunk)),
+    })),
+  );

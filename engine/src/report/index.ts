@@ -12,6 +12,7 @@ import { pressureChart, type PressureColumn } from '../heart/chart';
 import { countReadingsWithin, readingsWithin } from '../heart/queries';
 import { findWeek } from '../measuring-week/queries';
 import { Refusal } from '../refusal';
+import { readInChunks } from '../store/dateChunks';
 import { readExtras, type ExtraSeries, type ReportExtra } from './extras';
 
 export { REPORT_EXTRAS, type ExtraSeries, type ReportExtra } from './extras';
@@ -46,7 +47,8 @@ export function createReport({ db, time }: Context) {
         'weekId' in scope ? await weekOf(scope.weekId) : { progress: null, range: scope };
       const { visible, hidden } = await countReadingsWithin(db, range);
       if (visible > MOST_READINGS) throw new Refusal('reportTooLong');
-      const readings = progress?.readings ?? (await readingsWithin(db, range));
+      const readings =
+        progress?.readings ?? (await readInChunks(range, (chunk) => readingsWithin(db, chunk)));
       if (readings.length === 0) throw new Refusal('reportEmpty');
       return {
         range,

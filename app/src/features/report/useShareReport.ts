@@ -21,6 +21,6 @@ export function useShareReport() {
   return async ({ scope, extras, language, name }: Choices) => {
     const report = await engine.report.read(scope, extras);
     const locale = shell.locale();
-    await shell.sharePdf(reportDocument(report, { language, name, profile, locale, today }));
+    await shell.sharePdf(await reportDocument(report, { language, name, profile, locale, today }));
   };
 }

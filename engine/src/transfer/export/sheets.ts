@@ -1,6 +1,5 @@
 import {
   ageOn,
-  ALL_TIME,
   bedMoment,
   bmi,
   bmiCategory,
@@ -32,6 +31,7 @@ import { selectRows } from '../../store/rows';
 import type { Connection } from '../../store/store';
 import type { CsvRow } from './csv';
 import { MOMENT_HEADERS, type CsvLanguage, type Header } from './headers';
+import { readAllDates, readVisibleSessions } from './queries';
 
 export interface Diary extends Connection {
   now: Moment;
@@ -113,57 +113,68 @@ export const SHEETS: Record<RecordKind, Sheet> = {
       'hourlySteps',
       ...ORIGIN,
     ],
-    rows: async ({ db }) =>
-      (await walkedDaysWithin(db, ALL_TIME)).map(
-        ({ counted, distanceM, kcal, isKcalEstimated }) => ({
-          ...counted,
-          distanceKm: toHundredths(distanceIn('metric', distanceM)),
-          distanceMi: toHundredths(distanceIn('imperial', distanceM)),
-          kcal: Math.round(kcal),
-          isKcalEstimated,
-        }),
+    rows: ({ db }) =>
+      readAllDates(db, recordTables.activityDay.date, async (chunk) =>
+        (await walkedDaysWithin(db, chunk)).map(
+          ({ counted, distanceM, kcal, isKcalEstimated }) => ({
+            ...counted,
+            distanceKm: toHundredths(distanceIn('metric', distanceM)),
+            distanceMi: toHundredths(distanceIn('imperial', distanceM)),
+            kcal: Math.round(kcal),
+            isKcalEstimated,
+          }),
+        ),
       ),
   },
   sleepSession: {
     name: { en: 'sleep', de: 'schlaf' },
     headers: [...SLEEP_TIMES, ...SLEEP_STAGES, ...SLEEP_END],
-    rows: async (diary) =>
-      visibleSessions(await stored(diary, 'sleepSession', 'end')).map((session) => ({
-        ...session,
-        ...momentCells('bed', bedMoment(session)),
-        ...momentCells('wake', wakeMoment(session)),
-        totalMin: elapsedMin(session),
-        asleepMin: elapsedMin(session) - (session.awakeMin ?? 0),
-        shownLightMin: sleepStages(session)?.lightMin,
-      })),
+    rows: ({ db }) =>
+      readAllDates(db, recordTables.sleepSession.end, async (chunk) =>
+        (await readVisibleSessions(db, chunk)).map((session) => ({
+          ...session,
+          ...momentCells('bed', bedMoment(session)),
+          ...momentCells('wake', wakeMoment(session)),
+          totalMin: elapsedMin(session),
+          asleepMin: elapsedMin(session) - (session.awakeMin ?? 0),
+          shownLightMin: sleepStages(session)?.lightMin,
+        })),
+      ),
   },
   bodyMeasurement: {
     name: { en: 'weight', de: 'gewicht' },
     headers: [...WEIGHT, 'fatPct', 'musclePct', 'waterPct', 'boneKg', ...READING_END],
     async rows({ db }) {
       const profile = await findProfile(db);
-      return (await weightsWithin(db, ALL_TIME)).map((weight) => {
-        const value = profile && bmi({ weightKg: weight.weightKg, heightCm: profile.heightCm });
-        const person = profile && { sex: profile.sex, age: ageOn(profile.birthDate, weight.date) };
-        return {
-          ...weight,
-          ...momentCells('taken', takenMoment(weight)),
-          weightLb: roundToTenths(massIn('imperial', weight.weightKg)),
-          bmi: value,
-          category: value && person && bmiCategory(value, person),
-        };
-      });
+      return readAllDates(db, recordTables.bodyMeasurement.date, async (chunk) =>
+        (await weightsWithin(db, chunk)).map((weight) => {
+          const value = profile && bmi({ weightKg: weight.weightKg, heightCm: profile.heightCm });
+          const person = profile && {
+            sex: profile.sex,
+            age: ageOn(profile.birthDate, weight.date),
+          };
+          return {
+            ...weight,
+            ...momentCells('taken', takenMoment(weight)),
+            weightLb: roundToTenths(massIn('imperial', weight.weightKg)),
+            bmi: value,
+            category: value && person && bmiCategory(value, person),
+          };
+        }),
+      );
     },
   },
   pressureReading: {
     name: { en: 'blood-pressure', de: 'blutdruck' },
     headers: [...PRESSURE, 'category', 'irregularPulse', ...READING_END],
-    rows: async ({ db }) =>
-      (await readingsWithin(db, ALL_TIME)).map((reading) => ({
-        ...reading,
-        ...momentCells('taken', takenMoment(reading)),
-        category: pressureCategory(reading),
-      })),
+    rows: ({ db }) =>
+      readAllDates(db, recordTables.pressureReading.date, async (chunk) =>
+        (await readingsWithin(db, chunk)).map((reading) => ({
+          ...reading,
+          ...momentCells('taken', takenMoment(reading)),
+          category: pressureCategory(reading),
+        })),
+      ),
   },
   heartRateDay: {
     name: { en: 'heart-rate', de: 'herzfrequenz' },

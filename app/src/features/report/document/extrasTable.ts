@@ -18,7 +18,7 @@ export function extrasTable({ extras, range }: Report, wording: Wording) {
     (span: DateRange) =>
     ({ extra, values }: ExtraSeries) => {
       const average = mean(
-        values.flatMap(({ date, value }) => (isWithin(date, span) ? value : [])),
+        values.filter(({ date }) => isWithin(date, span)).map(({ value }) => value),
       );
       return average === null ? null : formats[extra](average);
     };

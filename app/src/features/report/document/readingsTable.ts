@@ -1,18 +1,19 @@
 import {
   criticalReason,
-  groupBy,
   localDate,
   pressureCategory,
   takenMoment,
+  type CalendarDate,
   type PressureReading,
 } from '@abt/core';
-import type { Report } from '@abt/engine';
+import { createTask, forEachPaced, type Report } from '@abt/engine';
 import { pressureText, remarksOn } from '../../heart/pressureTexts';
-import { html } from './html';
+import { html, type Markup } from './html';
 import { sheetHeading } from './sheetHeading';
 import type { Wording } from './wording';
 
-export function readingsTable({ readings, result }: Report, wording: Wording) {
+/** Yields to the event loop between batches: a report has up to 20,000 rows. */
+export async function renderReadingsTable({ readings, result }: Report, wording: Wording) {
   const { t, format, date, timeOf } = wording;
   function row(reading: PressureReading, day: string) {
     const isCritical = criticalReason(reading) !== null;
@@ -36,14 +37,23 @@ export function readingsTable({ readings, result }: Report, wording: Wording) {
       </tr>
     `;
   }
-  const days = [...groupBy(readings, (reading) => localDate(takenMoment(reading)))].map(
-    ([day, ofDay]) => {
-      const name = date(day);
-      return html`<tbody>
-        ${ofDay.map((reading) => row(reading, name))}
-      </tbody>`;
-    },
-  );
+
+  const task = createTask();
+  const days = new Map<CalendarDate, { label: string; rows: Markup[] }>();
+  await forEachPaced(task, readings, (reading) => {
+    const takenOn = localDate(takenMoment(reading));
+    const day = days.get(takenOn) ?? { label: date(takenOn), rows: [] };
+    day.rows.push(row(reading, day.label));
+    days.set(takenOn, day);
+  });
+  const tableBodies: Markup[] = [];
+  await forEachPaced(task, [...days.values()], ({ rows }) => {
+    tableBodies.push(
+      html`<tbody>
+        ${rows}
+      </tbody>`,
+    );
+  });
 
   return html`
     <section class="sheet">
@@ -62,7 +72,7 @@ export function readingsTable({ readings, result }: Report, wording: Wording) {
             <th>${t('report.document.list.remarks')}</th>
           </tr>
         </thead>
-        ${days}
+        ${tableBodies}
       </table>
     </section>
   `;

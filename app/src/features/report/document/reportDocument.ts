@@ -5,7 +5,7 @@ import { extrasTable } from './extrasTable';
 import { answer, categoryTable, meansTable, notableReadings, spread } from './findings';
 import { html } from './html';
 import { leftOut, method } from './method';
-import { readingsTable } from './readingsTable';
+import { renderReadingsTable } from './readingsTable';
 import { STYLESHEET } from './stylesheet';
 import { createWording, type DocumentSettings, type Wording } from './wording';
 
@@ -30,7 +30,7 @@ function header({ sittings, range }: Report, { today }: DocumentSettings, wordin
 }
 
 /** One self-contained page of HTML. All that a doctor needs fits on its first sheet of A4. */
-export function reportDocument(report: Report, settings: DocumentSettings) {
+export async function reportDocument(report: Report, settings: DocumentSettings) {
   const wording = createWording(settings);
   const { t } = wording;
   const title = `${t('report.fileName')}_${report.range.from}_${report.range.to}`;
@@ -52,7 +52,7 @@ export function reportDocument(report: Report, settings: DocumentSettings) {
           ${method(report, wording)} ${leftOut(report, wording)}
           <footer>${t('report.document.notice')}</footer>
         </main>
-        ${readingsTable(report, wording)} ${extrasTable(report, wording)}
+        ${await renderReadingsTable(report, wording)} ${extrasTable(report, wording)}
       </body>
     </html>
   `;
