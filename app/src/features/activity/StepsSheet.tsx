@@ -1,5 +1,4 @@
 import { lastDays, STEP_LIMITS, type ActivityDay, type CalendarDate } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useDeferredValue } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useToday } from '../../data/today';
 import { useDeleteCommand } from '../../data/useCommand';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
@@ -29,7 +29,7 @@ export function StepsSheet({
   const stepsFormat = useStepsFormat();
   const remove = useDeleteCommand((_, id: string) => activity.remove(id));
   const form = useForm({
-    resolver: zodResolver(
+    resolver: createZodResolver(
       z.object({ steps: fields.whole(STEP_LIMITS).required, date: z.string() }),
     ),
     defaultValues: {

@@ -1,5 +1,4 @@
 import { BODY_LIMITS, isWeightGoalTooLow, LOWEST_GOAL_BMI, lowestKgWithBmi } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -7,6 +6,7 @@ import { useEngine } from '../../data/engine';
 import { useProfile } from '../../data/profile';
 import { useDeleteCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
@@ -28,7 +28,7 @@ export function GoalSheet({ goalKg, trendKg }: { goalKg?: number; trendKg: numbe
       }),
     });
   const form = useForm({
-    resolver: zodResolver(z.object({ goalKg: allowedGoal })),
+    resolver: createZodResolver(z.object({ goalKg: allowedGoal })),
     defaultValues: { goalKg: goalKg === undefined ? '' : bodyFormat.number('weightKg', goalKg) },
   });
 

@@ -7,10 +7,10 @@ import {
   type BodyMeasurement,
   type CompositionMeasure,
 } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useProfile } from '../../data/profile';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
 import { useMomentFields } from '../entries/useMomentFields';
 import { useBodyFormat } from './useBodyFormat';
@@ -37,7 +37,7 @@ export function useWeightForm(entry: BodyMeasurement | undefined) {
   }
 
   return useForm({
-    resolver: zodResolver(
+    resolver: createZodResolver(
       z.object({
         weightKg: schemaOf('weightKg').required,
         ...byMeasure((measure) => schemaOf(measure).optional),

@@ -1,9 +1,9 @@
 import type { HeldReading } from '@abt/engine';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEngine } from '../../data/engine';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TimeField } from '../../ui/form/TimeField';
@@ -17,7 +17,7 @@ export function DateReadingSheet({ held }: { held: HeldReading }) {
   const { devices } = useEngine();
   const { schema, defaults } = useMomentFields(undefined);
   const form = useForm({
-    resolver: zodResolver(z.object({ when: schema })),
+    resolver: createZodResolver(z.object({ when: schema })),
     defaultValues: { when: defaults },
   });
   return (

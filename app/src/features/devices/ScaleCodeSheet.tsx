@@ -1,8 +1,8 @@
 import { SCALE_CONSENT_LIMITS, type DeviceUser } from '@abt/engine';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
@@ -12,7 +12,7 @@ export function ScaleCodeSheet({ onEnter }: { onEnter: (user: DeviceUser) => voi
   const { t } = useTranslation();
   const fields = useFieldSchemas();
   const form = useForm({
-    resolver: zodResolver(
+    resolver: createZodResolver(
       z.object({
         slot: fields.whole(SCALE_CONSENT_LIMITS.slot).required,
         consentCode: z

@@ -1,11 +1,11 @@
 import { EVERY_DAY, HABIT_CATEGORIES, HABIT_TITLE_MAX_LENGTH, type AdoptedHabit } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useToday } from '../../data/today';
 import { ChoiceField } from '../../ui/form/ChoiceField';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
@@ -35,7 +35,7 @@ export function OwnHabitSheet({
     from: z.string(),
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createZodResolver(schema),
     defaultValues: {
       ownTitle: habit?.ownTitle ?? '',
       ownCategory: habit?.category ?? 'fitness',

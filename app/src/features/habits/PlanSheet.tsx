@@ -1,10 +1,10 @@
 import { HABIT_TARGET_LIMITS, hasTarget, type AdoptedHabit } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useFormat } from '../../i18n/useFormat';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
@@ -34,7 +34,9 @@ export function PlanSheet({ habit }: { habit: AdoptedHabit }) {
   const { habits } = useEngine();
   const targetField = useTargetField(habit);
   const form = useForm({
-    resolver: zodResolver(z.object({ weekdays: useWeekdaysSchema(), target: targetField.schema })),
+    resolver: createZodResolver(
+      z.object({ weekdays: useWeekdaysSchema(), target: targetField.schema }),
+    ),
     defaultValues: { weekdays: habit.weekdays, target: targetField.text },
   });
   const { control } = form;

@@ -1,11 +1,11 @@
 import { MEASURED_PRESSURE_LIMITS, type HeartRateDay } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useDeleteCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
@@ -20,7 +20,7 @@ export function HeartRateSheet({ day }: { day: HeartRateDay }) {
   const remove = useDeleteCommand(() => heartRate.remove(day.id));
   const bpm = useFieldSchemas().whole(MEASURED_PRESSURE_LIMITS.pulse).required;
   const form = useForm({
-    resolver: zodResolver(
+    resolver: createZodResolver(
       z
         .object({ minBpm: bpm, meanBpm: bpm, maxBpm: bpm })
         .refine(({ minBpm, meanBpm, maxBpm }) => minBpm <= meanBpm && meanBpm <= maxBpm, {

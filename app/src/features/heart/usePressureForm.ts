@@ -1,8 +1,8 @@
 import { PRESSURE_LIMITS, takenMoment, type PressureReading } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
 import { useMomentFields } from '../entries/useMomentFields';
 
@@ -34,7 +34,7 @@ export function usePressureForm(reading: PressureReading | undefined) {
     .transform(({ when, ...rest }) => ({ ...when, ...rest }));
 
   return useForm({
-    resolver: zodResolver(schema),
+    resolver: createZodResolver(schema),
     defaultValues: {
       systolic: String(reading?.systolic ?? ''),
       diastolic: String(reading?.diastolic ?? ''),

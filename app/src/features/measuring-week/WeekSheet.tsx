@@ -7,7 +7,6 @@ import {
   type DayPart,
   type SittingTimes,
 } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -16,6 +15,7 @@ import { useToday } from '../../data/today';
 import { useCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
 import { ChoiceField } from '../../ui/form/ChoiceField';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TimeField } from '../../ui/form/TimeField';
 import { Columns } from '../../ui/Stack';
@@ -40,7 +40,7 @@ export function WeekSheet({ times = DEFAULT_SITTING_TIMES, weekId }: Props) {
     });
   }
   const form = useForm({
-    resolver: zodResolver(
+    resolver: createZodResolver(
       z.object({
         startDate: z.string(),
         morningTime: timeOf('morning'),

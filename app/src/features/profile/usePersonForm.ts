@@ -12,12 +12,12 @@ import {
   type Profile,
   type Units,
 } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useToday } from '../../data/today';
 import { useFormat } from '../../i18n/useFormat';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
 
 const HALF_AN_INCH_CM = 1.27;
@@ -85,7 +85,7 @@ export function usePersonForm(units: Units, profile?: Profile) {
   const imperial = profile && toFeetAndInches(profile.heightCm);
 
   return useForm<z.input<PersonSchema>, unknown, z.output<PersonSchema>>({
-    resolver: (values, ...rest) => zodResolver(schemaIn(values.units))(values, ...rest),
+    resolver: (values, ...rest) => createZodResolver(schemaIn(values.units))(values, ...rest),
     defaultValues: {
       units,
       sex: profile?.sex ?? null,

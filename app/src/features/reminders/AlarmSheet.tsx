@@ -1,10 +1,10 @@
 import { isoWeekdaysSchema, type SleepAlarm } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useDeleteCommand } from '../../data/useCommand';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TimeField } from '../../ui/form/TimeField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
@@ -19,7 +19,7 @@ export function AlarmSheet({ alarm }: { alarm?: SleepAlarm }) {
     t('reminders.alarm.deleted'),
   );
   const form = useForm({
-    resolver: zodResolver(z.object({ time: fields.time, weekdays: isoWeekdaysSchema })),
+    resolver: createZodResolver(z.object({ time: fields.time, weekdays: isoWeekdaysSchema })),
     defaultValues: { time: alarm?.time ?? '07:00', weekdays: alarm?.weekdays ?? [] },
   });
   const { control } = form;

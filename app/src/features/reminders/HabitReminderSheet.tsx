@@ -1,10 +1,10 @@
 import type { HabitMoment, TimeOfDay } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useDeleteCommand } from '../../data/useCommand';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TimeField } from '../../ui/form/TimeField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
@@ -34,7 +34,7 @@ export function HabitReminderSheet({ userHabitId, time, moment }: Props) {
     return () => set(was);
   }, t('reminders.habit.deleted'));
   const form = useForm({
-    resolver: zodResolver(z.object({ time: fields.time })),
+    resolver: createZodResolver(z.object({ time: fields.time })),
     defaultValues: { time: time ?? USUAL_TIMES[moment ?? 'evening'] },
   });
   return (

@@ -1,11 +1,11 @@
 import { lastDays } from '@abt/core';
 import { REPORT_EXTRAS, type ReportScope } from '@abt/engine';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useToday } from '../../data/today';
 import { ChoiceField } from '../../ui/form/ChoiceField';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
@@ -33,7 +33,7 @@ function useReportForm(scope: ReportScope) {
     added: z.record(z.enum(REPORT_EXTRAS), z.boolean()),
   });
   return useForm({
-    resolver: zodResolver(schema),
+    resolver: createZodResolver(schema),
     defaultValues: {
       range: { from, to: to < today ? to : today },
       language: languageSchema.parse(i18n.language),

@@ -1,10 +1,10 @@
 import { PROFILE_LIMITS } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useProfile } from '../../data/profile';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
@@ -13,7 +13,7 @@ export function StepGoalSheet() {
   const { t } = useTranslation();
   const { profile } = useEngine();
   const form = useForm({
-    resolver: zodResolver(
+    resolver: createZodResolver(
       z.object({ stepGoal: useFieldSchemas().whole(PROFILE_LIMITS.stepGoal).required }),
     ),
     defaultValues: { stepGoal: String(useProfile().stepGoal) },

@@ -7,12 +7,12 @@ import {
   type Entry,
   type SleepSession,
 } from '@abt/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useDeleteCommand } from '../../data/useCommand';
+import { createZodResolver } from '../../ui/form/createZodResolver';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Card } from '../../ui/Card';
 import { DateField } from '../../ui/form/DateField';
@@ -66,7 +66,7 @@ export function SleepSheet({ session, date }: { session?: SleepSession; date?: C
   const suggested = suggestedSleepTimes(useLatestSleepDay()?.night, time.moment(), time.timeZone());
   const schema = useSleepSchema(session);
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createZodResolver(schema),
     defaultValues: {
       ...(session ? sleepTimes(session) : { ...suggested, date: date ?? suggested.date }),
       deepMin: String(session?.deepMin ?? ''),

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { PropsWithChildren } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createZodResolver } from './createZodResolver';
 import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 
@@ -18,7 +18,7 @@ export function TypedConfirmSheet({ title, confirmLabel, onConfirm, children }: 
   const word = t('common.form.confirmWord');
   const prompt = t('common.form.confirmPrompt', { word });
   const form = useForm({
-    resolver: zodResolver(
+    resolver: createZodResolver(
       z.object({
         typed: z.string().refine((typed) => typed.trim().toUpperCase() === word, { error: prompt }),
       }),
