@@ -8,7 +8,6 @@ import {
   streaksAfter,
   type AdoptedHabit,
   type CalendarDate,
-  type DateRange,
   type HabitDay,
   type Streaks,
 } from '@abt/core';

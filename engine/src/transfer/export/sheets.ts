@@ -12,7 +12,6 @@ import {
   roundToTenths,
   sleepStages,
   takenMoment,
-  visibleSessions,
   wakeMoment,
   weekResult,
   type CalendarDate,
