@@ -1,8 +1,8 @@
-import { RECORD_KINDS } from '@abt/core';
+import { ALL_TIME, RECORD_KINDS } from '@abt/core';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { FIRST_PAGE, pressure, weight } from '../support/entries';
+import { FIRST_PAGE, pressure, reportedSteps, weight } from '../support/entries';
 import { createTestPhone } from '../support/testPhone';
 import { anyMeasurements } from './diaries';
 import { dump, hourlyPressureTable, importFile, preview } from './support';
@@ -174,4 +174,17 @@ test('the nudge comes a month after the start, the last backup or “Later”', 
   expect((await statusOn('2027-05-09')).isDue).toBe(true);
   await transfer.dismissBackupNudge();
   expect((await statusOn('2027-06-07')).isDue).toBe(false);
+});
+
+test('a partial step count in a backup does not replace the full count on a new phone', async () => {
+  const [oldPhone, newPhone] = [await createTestPhone(), await createTestPhone()];
+  const reportSteps = ({ engine }, steps) =>
+    engine.ingest({ activityDay: [reportedSteps('healthStore', '2027-03-09', steps)] });
+  await reportSteps(oldPhone, 1000);
+  await reportSteps(oldPhone, 3000);
+  await reportSteps(newPhone, 9000);
+
+  await importFile(newPhone.engine, await backUp(oldPhone));
+
+  expect(await newPhone.engine.activity.daysWithin(ALL_TIME)).toMatchObject([{ steps: 9000 }]);
 });

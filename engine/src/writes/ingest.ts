@@ -1,4 +1,11 @@
-import { criticalReason, isInFuture, schemaOf, stampOfReport, type Fields } from '@abt/core';
+import {
+  criticalReason,
+  elapsedMin,
+  isInFuture,
+  schemaOf,
+  stampOfReport,
+  type Fields,
+} from '@abt/core';
 import { queueWarnings } from '../heart/warnings';
 import { loadVersions, type StoredRecord } from '../store/records';
 import type { Transaction } from './commit';
@@ -35,6 +42,13 @@ export function isPossible(
 ): boolean {
   if ('date' in draft) return draft.date <= tx.today;
   return !isInFuture('end' in draft ? draft.end : draft.takenAt, tx.now);
+}
+
+/** Grows with the part of a day or night that `record` covers. 0 for a single reading. */
+export function getCoverage(record: Fields<MeasurementKind>): number {
+  if ('steps' in record) return record.steps;
+  if ('maxBpm' in record) return Math.round(record.maxBpm - record.minBpm);
+  return 'end' in record ? elapsedMin(record) : 0;
 }
 
 function revises(draft: Fields<MeasurementKind>, stored: Record<string, unknown>): boolean {
@@ -81,7 +95,8 @@ export async function ingestKind<Kind extends MeasurementKind>(
       outcome[stored ? 'revised' : 'added'].push(id);
       rows.push(
         Object.assign(draft, {
-          updatedAt: stampOfReport(versions.stampOf(id)),
+          // Of two phones' independent reports, the more complete one must win a merge.
+          updatedAt: Math.max(stampOfReport(versions.stampOf(id)), getCoverage(draft)),
           writerId: tx.writerId,
           dirty: true,
         }),

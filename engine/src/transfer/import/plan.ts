@@ -1,5 +1,4 @@
 import {
-  elapsedMin,
   groupBy,
   MINUTE_MS,
   roundToTenths,
@@ -14,7 +13,7 @@ import { loadVersions, type StoredRecord } from '../../store/records';
 import { recordTables } from '../../store/recordTables';
 import { selectRows } from '../../store/rows';
 import type { Transaction } from '../../writes/commit';
-import type { MeasurementKind } from '../../writes/ingest';
+import { getCoverage, type MeasurementKind } from '../../writes/ingest';
 import { createImportStamp } from './importStamp';
 
 type Measurement = Fields<MeasurementKind>;
@@ -47,13 +46,6 @@ function timeOf(record: Measurement) {
     : { column: 'takenAt', value: record.takenAt };
 }
 
-/** How much of a day or a night a record covers. A later export can cover more. */
-function extent(record: Measurement): number {
-  if ('steps' in record) return record.steps;
-  if ('maxBpm' in record) return record.maxBpm - record.minBpm;
-  return 'end' in record ? elapsedMin(record) : 0;
-}
-
 /** A longer sleep session without stages keeps those of the stored session. */
 function getStagesToKeep(stored: Measurement, draft: Measurement) {
   if (!('end' in stored && 'end' in draft) || sleepStages(draft)) return {};
@@ -69,8 +61,8 @@ function completed<Kind extends MeasurementKind>(
 ) {
   const isEdited = 'edited' in stored && stored.edited;
   if (stored.source !== 'file' || draft.source !== 'file' || isEdited) return null;
-  if (extent(draft) < extent(stored)) return null;
-  if (extent(draft) > extent(stored)) {
+  if (getCoverage(draft) < getCoverage(stored)) return null;
+  if (getCoverage(draft) > getCoverage(stored)) {
     return { ...draft, ...getStagesToKeep(stored, draft), id: stored.id };
   }
   const held: Record<string, unknown> = stored;
