@@ -1,5 +1,6 @@
+import { hourlyPressureTable } from '../test/transfer/support';
 import { expect, test } from './support/test';
-import { chooseFile, clickDuringImport, createPressureCsv, downloadWith } from './support/transfer';
+import { chooseFile, clickDuringImport, downloadWith } from './support/transfer';
 
 const TABLE = 'Date,Weight,Steps\n09/03/2027,176.4,9120\n10/03/2027,178.6,4321\nsoon,170,';
 
@@ -50,7 +51,7 @@ test.describe('an import of 10,000 rows', () => {
     await phone.add('Steps', { Steps: 4321 });
     await phone.tab('Settings');
     await phone.open('Import a file');
-    await chooseFile(phone, 'pressure.csv', createPressureCsv(10_000));
+    await chooseFile(phone, 'pressure.csv', hourlyPressureTable(10_000));
   });
 
   test('can be cancelled, and then stores every row without a warning', async ({ phone }) => {

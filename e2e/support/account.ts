@@ -49,7 +49,8 @@ export async function passSignInPage(phone, page, email) {
   await page
     .getByLabel('Code')
     .fill(await line.filter({ hasNotText: earlier }).getByRole('strong').textContent());
-  await Promise.all([page.waitForEvent('close'), page.getByRole('button').click()]);
+  // `click` still needs the page after the event, and the app may have closed it by then.
+  await Promise.all([page.waitForEvent('close'), page.getByRole('button').dispatchEvent('click')]);
 }
 
 export const signIn = async (phone, email, button?) =>

@@ -14,15 +14,6 @@ export async function downloadWith(phone, button) {
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
-/** Hourly readings of 118/76 from 2022, with one critical 185/95 among them. */
-export function createPressureCsv(rowCount) {
-  const rows = Array.from({ length: rowCount }, (_, hour) => {
-    const timestamp = new Date(Date.UTC(2022, 0, 1, hour)).toISOString();
-    return `${timestamp},${hour === 9 ? '185,95' : '118,76'}`;
-  });
-  return ['Date,Sys,Dia', ...rows].join('\n');
-}
-
 /**
  * Starts the previewed import, and clicks the control with `controlText` at the first progress
  * above 0 %. The click runs in the page, because a round trip to Playwright would race the import.
