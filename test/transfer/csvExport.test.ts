@@ -144,3 +144,15 @@ test('a wipe removes the temporary export', async () => {
   await phone.engine.wipe();
   expect(phone.sharedFile()).toBeNull();
 });
+
+test.for([
+  ['Jan 5', "'Jan 5"],
+  ['3. März 2027', "'3. März 2027"],
+  ['Marathon', 'Marathon'],
+  ['2 coffees', '2 coffees'],
+])('the note %s is exported as %s', async ([note, expectedCell]) => {
+  const phone = await createTestPhone();
+  await phone.engine.body.add(weight(phone.moment('2027-03-10T07:30'), 81, { note }));
+
+  expect(String(await exported(phone, 'bodyMeasurement', 'en'))).toContain(`,${expectedCell},`);
+});

@@ -18,9 +18,13 @@ export const LIST_SEPARATOR = '|';
 
 const FREE_TEXT: readonly Header[] = ['note', 'habit', 'name', 'companionName', 'id', 'deviceId'];
 const LOOKS_LIKE_NO_TEXT = /^[=+\-@'\s]|^[\d\s.,:/%e$€()+-]+([ap]m)?$|^(true|false|wahr|falsch)$/i;
+/** A month name and digits, such as "Jan 5" or "3. März 2027". */
+const MONTH_NAME_DATE =
+  /^(?=.*\d)[\d\s./-]*(jan|feb|m[aä]r|mrz|apr|ma[iy]|ju[ln]|aug|sep|o[ck]t|nov|de[cz])[a-z]*[\d\s.,:/-]*$/i;
 
 /** An apostrophe keeps a spreadsheet from running text as a formula or turning it into a date. */
-const guardText = (text: string) => (LOOKS_LIKE_NO_TEXT.test(text) ? `'${text}` : text);
+const guardText = (text: string) =>
+  LOOKS_LIKE_NO_TEXT.test(text) || MONTH_NAME_DATE.test(text) ? `'${text}` : text;
 export const unguardText = (cell: string) => cell.replace(/^'/, '');
 
 export async function* csvPieces(
