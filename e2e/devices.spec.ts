@@ -24,6 +24,22 @@ test('a critical reading in the background notifies, and warns on opening', asyn
   await expect(phone.row('Heart')).toContainText('185/95');
 });
 
+test('pairing a cuff with two users asks which reading is the user’s', async ({ phone }) => {
+  await phone.onboard();
+  await operateDevice(phone, 'omronCuff', 'Take a reading', { User: 1, Systolic: 150 });
+  await phone.tab('Devices');
+  await phone.tap('Add device');
+  await phone.open('Omron 7C2E');
+  await phone.tap('None of these');
+  await expect(phone.heading('Take a reading now')).toBeVisible();
+
+  await operateDevice(phone, 'omronCuff', 'Take a reading', { User: 2, Systolic: 121 });
+  await phone.open('121/79');
+
+  await phone.tab('Today');
+  await expect(phone.row('Heart')).toContainText('121/79');
+});
+
 test('doubtful readings count only once the user has decided', async ({ phone }) => {
   await phone.onboard();
   await pairDevice(phone, 'Xiaomi Mi Scale');

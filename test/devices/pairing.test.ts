@@ -22,6 +22,7 @@ test('a search lists supported devices that are not paired, and ends after 20 s'
   expect(search.phase).toBe('ended');
   expect(Object.fromEntries(search.found.map(({ name, driver }) => [name, driver]))).toEqual({
     'Beurer BM85': 'bloodPressure',
+    BLESmart_00007C2E: 'bloodPressure',
     'Basic BPM': 'bloodPressure',
     'A&D_UC-352BLE': 'standardScale',
     BF720: 'standardScale',

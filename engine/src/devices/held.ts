@@ -11,7 +11,7 @@ import { declinedReadings, heldReadings, type HeldReading } from './tables';
 export const kindOf = (reading: { systolic: number } | { weightKg: number }) =>
   'systolic' in reading ? 'pressureReading' : 'bodyMeasurement';
 
-async function remove(tx: Transaction, id: string) {
+export async function removeHeldReading(tx: Transaction, id: string) {
   await tx.db.delete(heldReadings).where(eq(heldReadings.id, id));
   tx.touchLocal(DEVICES_CHANGED);
 }
@@ -25,7 +25,7 @@ export async function holdOrRelease(tx: Transaction, held: HeldReading) {
       .onConflictDoUpdate({ target: heldReadings.id, set: held });
     tx.touchLocal(DEVICES_CHANGED);
   } else {
-    await remove(tx, held.id);
+    await removeHeldReading(tx, held.id);
     await saveRecords(tx, kindOf(held.record), [held.record]);
   }
 }
@@ -70,7 +70,7 @@ export async function declineReadings(commit: Commit, ids: readonly string[]): P
     const wanted = new Set(ids);
     const readings = (await allHeldReadings(tx.db)).filter(({ id }) => wanted.has(id));
     for (const { id } of readings) {
-      await remove(tx, id);
+      await removeHeldReading(tx, id);
       await tx.db.insert(declinedReadings).values({ id });
     }
     return readings.toReversed();

@@ -5,8 +5,9 @@ import { DRIVERS, findDriver, traitsOf } from './drivers';
 import { claimReading, dateReading, declineReadings } from './held';
 import { addPairing, removePairing, updatePairing, type DeviceUser } from './pairings';
 import type { DevicesPorts } from './port';
-import { allHeldReadings, allPairings } from './queries';
+import { allHeldReadings, allPairings, findPairing } from './queries';
 import { searchDevices, type DeviceSearch, type NearbyDevice } from './search';
+import { bindSlot, listSlotOptions } from './slotBinding';
 import { devices } from './tables';
 import { createWatchers } from './watchers';
 
@@ -15,6 +16,7 @@ export { SCALE_CONSENT_LIMITS } from './drivers/scaleUsers';
 export { gattAttribute, gattUuid } from './gatt';
 export * from './port';
 export type { BluetoothObstacle } from './search';
+export type { SlotOption } from './slotBinding';
 export type { HeldReading } from './tables';
 export type { DeviceStatus } from './watcher';
 export type { DeviceSearch, DeviceUser, NearbyDevice };
@@ -30,6 +32,15 @@ export function createDevices(
   async function findWatcher(bleId: string) {
     const pairing = (await watchers.reachablePairings()).find((each) => each.bleId === bleId);
     return pairing && watchers.watcherOf(pairing);
+  }
+
+  /** Omits the readings of a running transfer, which may still release them. */
+  const getHeldReadings = async () =>
+    (await allHeldReadings(db)).filter(({ id, bleId }) => !watchers.isSettling(bleId, id));
+
+  async function getSlotOptions(bleId: string) {
+    const pairing = await findPairing(db, bleId);
+    return pairing ? listSlotOptions(pairing, await getHeldReadings()) : [];
   }
 
   return {
@@ -67,6 +78,17 @@ export function createDevices(
       }
     },
 
+    /** Call after `pair`. Waits for the first transfer only if that can reveal a slot to bind. */
+    async waitForSlotOptions(bleId: string) {
+      const pairing = await findPairing(db, bleId);
+      if (pairing?.slot === null && DRIVERS[pairing.driver].mayReportSlots) {
+        await watchers.watcherOf(pairing).waitForSync();
+      }
+      return getSlotOptions(bleId);
+    },
+    getSlotOptions,
+    bindSlot: (bleId: string, slot: number) => bindSlot(commit, bleId, slot),
+
     /** Resolves with the device's status afterwards, or with what is wrong with Bluetooth. */
     sync: async (bleId: string) => (await findWatcher(bleId))?.syncNow() ?? watchers.radio(),
 
@@ -82,9 +104,7 @@ export function createDevices(
       await watchers.drop(bleId);
     },
 
-    /** A transfer may yet settle a doubt, so what it holds back shows once it has ended. */
-    held: async () =>
-      (await allHeldReadings(db)).filter(({ id, bleId }) => !watchers.isSettling(bleId, id)),
+    held: getHeldReadings,
     claim: (id: string) => commit((tx) => claimReading(tx, id)),
     date: (id: string, when: Parameters<typeof dateReading>[2]) =>
       commit((tx) => dateReading(tx, id, when)),

@@ -109,9 +109,15 @@ export function createWatcher(context: Context, services: Services, { bleId, dri
     return ended;
   }
 
+  /** Resolves with the status after the running sync, or at once if none is running. */
+  async function waitForSync(): Promise<DeviceStatus> {
+    return status === 'syncing' ? new Promise((resolve) => awaitingOutcome.push(resolve)) : status;
+  }
+
   return {
     start,
     stop,
+    waitForSync,
     status: () => status,
     isSettling: (id: string) => status === 'syncing' && !!openLink && transfers.hasJustHeld(id),
 
@@ -130,7 +136,7 @@ export function createWatcher(context: Context, services: Services, { bleId, dri
         return 'paired';
       }
       if (status !== 'syncing') start('now');
-      return new Promise((resolve) => awaitingOutcome.push(resolve));
+      return waitForSync();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { DEVICE_TYPES } from '@abt/core';
 import type { DeviceSearch, DeviceUser, NearbyDevice } from '@abt/engine';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -57,16 +57,23 @@ export function AddDeviceScreen() {
   const failureText = useFailureText();
   const allowWarnings = useCommand(({ reminders }) => reminders.askPermission());
   const pairing = useMutation({
-    mutationFn: (choice: Parameters<typeof devices.pair>) => devices.pair(...choice),
+    async mutationFn([device, user]: Parameters<typeof devices.pair>) {
+      await devices.pair(device, user);
+      return devices.waitForSlotOptions(device.bleId);
+    },
+    // Unlike the callback of `mutate`, this also runs if the user has left the screen.
+    onSuccess(_, [device]) {
+      if (device.type === 'bpMonitor') allowWarnings.mutate();
+    },
   });
   const search = useDeviceSearch({ paused: pairing.isPending || pairing.isSuccess });
 
   const pair = (device: NearbyDevice, user?: DeviceUser) =>
     pairing.mutate([device, user], {
-      onSuccess() {
+      onSuccess(slotOptions) {
         shell.haptic('success');
-        if (device.type === 'bpMonitor') allowWarnings.mutate();
-        navigation.goBack();
+        if (slotOptions.length === 0) navigation.goBack();
+        else navigation.dispatch(StackActions.replace('ChooseSlot', { bleId: device.bleId }));
       },
     });
 

@@ -6,7 +6,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { HeldActions } from './HeldActions';
-import { useHeldReadings } from './queries';
+import { useHeldReadings, useUnboundBleId } from './queries';
 import { useHeldAmount, useHeldFacts } from './useHeldReading';
 
 function Question({ held }: { held: HeldReading }) {
@@ -22,22 +22,34 @@ function Question({ held }: { held: HeldReading }) {
   );
 }
 
-/** A single reading is decided on the spot. */
-export function HeldReadingsNotice() {
+function ReviewNotice({ readingCount }: { readingCount: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const held = useHeldReadings();
-  if (held.length <= 1) return <Suspense>{held[0] && <Question held={held[0]} />}</Suspense>;
+  const unboundBleId = useUnboundBleId();
+  const openReview = () =>
+    unboundBleId === null
+      ? navigation.navigate('HeldReadings')
+      : navigation.navigate('ChooseSlot', { bleId: unboundBleId });
   return (
     <Notice
-      title={t('devices.held.waiting', { number: held.length })}
+      title={t('devices.held.waiting', { number: readingCount })}
       message={t('devices.held.notCounted')}
     >
-      <Button
-        small
-        label={t('devices.held.review')}
-        onPress={() => navigation.navigate('HeldReadings')}
-      />
+      <Button small label={t('devices.held.review')} onPress={openReview} />
     </Notice>
+  );
+}
+
+/** A single reading is decided on the spot. */
+export function HeldReadingsNotice() {
+  const held = useHeldReadings();
+  return (
+    <Suspense>
+      {held.length > 1 ? (
+        <ReviewNotice readingCount={held.length} />
+      ) : (
+        held[0] && <Question held={held[0]} />
+      )}
+    </Suspense>
   );
 }

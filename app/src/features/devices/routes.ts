@@ -1,4 +1,9 @@
 import { AddDeviceScreen } from './AddDeviceScreen';
+import { ChooseSlotScreen } from './ChooseSlotScreen';
 import { HeldReadingsScreen } from './HeldReadingsScreen';
 
-export const devicesRoutes = { AddDevice: AddDeviceScreen, HeldReadings: HeldReadingsScreen };
+export const devicesRoutes = {
+  AddDevice: AddDeviceScreen,
+  ChooseSlot: ChooseSlotScreen,
+  HeldReadings: HeldReadingsScreen,
+};

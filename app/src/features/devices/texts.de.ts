@@ -144,6 +144,22 @@ export const de: typeof en = {
       confirmLabel: 'Wieder fragen',
     },
   },
+  slots: {
+    question: 'Welcher Wert ist von dir?',
+    explanation:
+      'Dieses Gerät trennt seine Benutzer. Hier steht von jedem der letzte Wert. Tippe auf deinen, dann kommen nur die Werte dieses Benutzers in dein Tagebuch.',
+    readingCount_one: 'Einziger Wert dieses Benutzers',
+    readingCount_other: 'Letzter von {{count}} Werten',
+    none: 'Keiner davon',
+    measureNow: {
+      title: 'Miss jetzt einmal',
+      message:
+        'Wähle am Gerät deinen Benutzer und miss mit dem Handy in der Nähe. Der Wert erscheint dann hier zum Bestätigen.',
+    },
+    reviewEach: 'Werte einzeln prüfen',
+    later: 'Später',
+    bound: 'Dein Benutzer ist gewählt',
+  },
   forget: {
     action: 'Gerät entfernen',
     title: '{{name}} entfernen?',

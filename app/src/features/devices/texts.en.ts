@@ -139,6 +139,22 @@ export const en = {
       confirmLabel: 'Ask me again',
     },
   },
+  slots: {
+    question: 'Which of these is yours?',
+    explanation:
+      'This device keeps its users apart. Here is the latest reading of each. Tap yours, and only that user’s readings come into your diary.',
+    readingCount_one: 'This user’s only reading',
+    readingCount_other: 'Latest of {{count}} readings',
+    none: 'None of these',
+    measureNow: {
+      title: 'Take a reading now',
+      message:
+        'Select your user on the device and measure with your phone nearby. The reading appears here for you to confirm.',
+    },
+    reviewEach: 'Check readings one by one',
+    later: 'Later',
+    bound: 'Your user is set',
+  },
   forget: {
     action: 'Forget this device',
     title: 'Forget {{name}}?',

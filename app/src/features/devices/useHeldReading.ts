@@ -21,13 +21,16 @@ export function useDeclineReadings() {
   ).mutate;
 }
 
-/** When and where it was taken, and the pulse if there is one. */
-export function useHeldFacts({ record, isUndated }: HeldReading) {
+export function useHeldTimeAndPulse({ record, isUndated }: HeldReading) {
   const { t } = useTranslation();
   const format = useFormat();
   return format.facts(
     isUndated ? t('devices.held.undated') : format.moment(takenMoment(record)),
     'pulse' in record && record.pulse !== null && t('devices.held.pulse', { pulse: record.pulse }),
-    useSourceLabel()(record),
   );
+}
+
+/** When and where it was taken, and the pulse if there is one. */
+export function useHeldFacts(held: HeldReading) {
+  return useFormat().facts(useHeldTimeAndPulse(held), useSourceLabel()(held.record));
 }

@@ -5,6 +5,7 @@ import { MeasuringControls, type PanelDevice } from './measuring';
 const DESCRIPTIONS = {
   cuff: 'A&D UA-651BLE: cuff, sends each record once',
   sharedCuff: 'Beurer BM85: cuff, two users, repeats its memory',
+  omronCuff: 'Omron 7C2E: cuff, two users, sends each record once',
   basicCuff: 'Basic BPM: cuff, clock cannot be read or set',
   scale: 'A&D UC-352BLE: scale, weight only',
   analysingScale: 'BF720: scale, users and composition',

@@ -22,6 +22,12 @@ export function createDevicesStandIns(surroundings: Surroundings) {
       sendsOnce: false,
       clock: 'currentTime',
     }),
+    omronCuff: createCuff(surroundings, {
+      name: 'BLESmart_00007C2E',
+      layout: 'users',
+      sendsOnce: true,
+      clock: 'currentTime',
+    }),
     basicCuff: createCuff(surroundings, {
       name: 'Basic BPM',
       layout: 'oneUser',

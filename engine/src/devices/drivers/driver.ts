@@ -58,6 +58,8 @@ export interface Driver {
   type: Device['type'];
   /** The radio is on only after a measurement, so waiting for it in the background is cheap. */
   sleeps: boolean;
+  /** Whether the protocol's records can carry a user id. */
+  mayReportSlots?: boolean;
   matches: (advert: Advert) => boolean;
   /** What people call the device, where its advertised name would not tell them. */
   label?: (name: string) => string;

@@ -41,6 +41,7 @@ function createWeighingReporter() {
 export const standardScale: Driver = {
   type: 'scale',
   sleeps: true,
+  mayReportSlots: true,
   // Xiaomi puts layouts of its own behind the same UUIDs.
   matches: (advert) =>
     MEASUREMENTS.some(({ service }) => advert.services.includes(service)) &&
