@@ -1,3 +1,4 @@
+import type { UnsavedWarnings } from './heart/warnings';
 import { createLifecycle } from './lifecycle';
 import type { BasePorts } from './ports';
 import { migrate } from './store/migrate';
@@ -18,10 +19,12 @@ export async function createContext(ports: BasePorts) {
   const time = createTime(ports.clock);
   // Only ties between equal stamps depend on the writer, so it need not outlive the process.
   const writes = createCommit(store, time, ports.randomId().slice(0, 8));
+  const unsavedWarnings: UnsavedWarnings = new Map();
   return {
     db: store.db,
     sql: store.sql,
     storage,
+    unsavedWarnings,
     time,
     appState: ports.appState,
     randomId: ports.randomId,

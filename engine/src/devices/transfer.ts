@@ -15,10 +15,11 @@ export type TransferProblem = DeviceRefusal['reason'] | 'interrupted' | 'notBond
 export function createTransfers(
   context: Context,
   { reportError }: Pick<BasePorts, 'reportError'>,
-  bleId: string,
+  initialPairing: Pairing,
 ) {
   const { db, time, randomId } = context;
-  const intake = createIntake(context, bleId);
+  const driver = DRIVERS[initialPairing.driver];
+  const intake = createIntake(context, initialPairing);
 
   const sessionOf = async ({
     name,
@@ -46,22 +47,32 @@ export function createTransfers(
     return mayWantBond(error) ? 'notBonded' : 'interrupted';
   }
 
+  /**
+   * Disconnecting leaves the remaining records on the device. A cuff is read to the end first,
+   * because its last record may be critical.
+   */
+  async function handleUnsavedReport(link: Link, report: Report) {
+    if (!driver.mayRaiseWarning || report.type === 'caughtUp') void link.close();
+    else if (report.type === 'record') await intake.warnOfUnsavedReadings().catch(reportError);
+  }
+
   async function read(link: Link, onSaved: (report: Report) => void) {
     intake.add({ type: 'connected' });
-    const pairing = (await save()) && (await findPairing(db, bleId));
+    if (!(await save()) && !driver.mayRaiseWarning) return null;
+    const pairing = await findPairing(db, initialPairing.bleId);
     if (!pairing) return null;
-    for await (const report of DRIVERS[pairing.driver].read(link, await sessionOf(pairing))) {
+    for await (const report of driver.read(link, await sessionOf(pairing))) {
       const hasFailed = intake.hasUnsaved();
       intake.add(report);
       if (!hasFailed && (await save())) onSaved(report);
-      // Hanging up leaves the rest on the device. What has arrived already is still collected.
-      else void link.close();
+      else await handleUnsavedReport(link, report);
     }
     return null;
   }
 
   return {
     saveLeftovers: save,
+    hasUnsaved: intake.hasUnsaved,
     hasJustHeld: intake.hasJustHeld,
     async run(link: Link, onSaved: (report: Report) => void): Promise<TransferProblem | null> {
       const problem = await read(link, onSaved).catch(problemOf);

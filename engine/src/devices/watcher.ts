@@ -13,6 +13,7 @@ export type DeviceStatus = 'paired' | 'syncing' | 'unreachable' | TransferProble
 const TRACKER_INTERVAL_MS = 5 * MINUTE_MS;
 const SHORT_REST_MS = 1000;
 const QUICK_RETRIES = 2;
+const SAVE_RETRY_INTERVAL_MS = 5000;
 
 /** Trying again unasked would only bring back the same dialog or the same answer. */
 const NEEDS_USER: readonly unknown[] = ['notBonded', 'noFreeSlot', 'consentRefused'];
@@ -23,11 +24,12 @@ interface Services extends Pick<BasePorts, 'reportError'> {
 }
 
 /** Keeps one paired device in sync: waits for it, reads it, rests, and waits again. */
-export function createWatcher(context: Context, services: Services, { bleId, driver }: Pairing) {
+export function createWatcher(context: Context, services: Services, pairing: Pairing) {
   const { appState } = context;
-  const { sleeps, type } = DRIVERS[driver];
+  const { bleId, driver } = pairing;
+  const { sleeps, type, mayRaiseWarning } = DRIVERS[driver];
   const isPolled = type === 'tracker';
-  const transfers = createTransfers(context, services, bleId);
+  const transfers = createTransfers(context, services, pairing);
   const awaitingOutcome: ((status: DeviceStatus) => void)[] = [];
   let status: DeviceStatus = 'paired';
   let openLink: Link | undefined;
@@ -56,13 +58,38 @@ export function createWatcher(context: Context, services: Services, { bleId, dri
     return problem ?? 'paired';
   }
 
+  /** Resolves with whether all queued reports are saved. */
+  async function retrySave() {
+    const isSaved = await transfers.saveLeftovers();
+    if (isSaved && status === 'notSaved') setStatus('paired');
+    return isSaved;
+  }
+
+  async function retrySaveUntilAborted(signal: AbortSignal) {
+    while (transfers.hasUnsaved()) {
+      await delay(SAVE_RETRY_INTERVAL_MS, signal);
+      if (signal.aborted) return;
+      await retrySave();
+    }
+  }
+
+  /** A connection can be pending for days, and queued reports must not wait for it. */
+  async function connectWhileRetryingSave(options: Parameters<Connect>[1]) {
+    const retryController = new AbortController();
+    const [link] = await Promise.all([
+      services.connect(bleId, options).finally(() => retryController.abort()),
+      retrySaveUntilAborted(retryController.signal),
+    ]);
+    return link;
+  }
+
   /** Null if a patient attempt failed, which says nothing about the device. */
   async function visit(patient: boolean, signal: AbortSignal): Promise<DeviceStatus | null> {
-    if (!(await transfers.saveLeftovers())) return 'notSaved';
-    if (status === 'notSaved') setStatus('paired');
-    const link = await services.connect(bleId, { patient, signal });
+    if (!(await retrySave()) && !mayRaiseWarning) return 'notSaved';
+    const link = await connectWhileRetryingSave({ patient, signal });
     if (link) return read(link, signal);
-    return patient ? null : 'unreachable';
+    if (patient) return null;
+    return transfers.hasUnsaved() ? 'notSaved' : 'unreachable';
   }
 
   function rest(failures: number, signal: AbortSignal) {
@@ -80,7 +107,9 @@ export function createWatcher(context: Context, services: Services, { bleId, dri
     for (let failures = 0; !isStopped();) {
       if (outcome) setStatus(outcome);
       if (NEEDS_USER.includes(outcome) || !isWanted()) return;
-      failures = outcome === 'paired' ? 0 : failures + 1;
+      // No backoff for a cuff on a full disk: the next reading may be critical.
+      const wasRead = outcome === 'paired' || (outcome === 'notSaved' && mayRaiseWarning);
+      failures = wasRead ? 0 : failures + 1;
       await rest(failures, signal);
       if (isStopped()) return;
       outcome = await visit(!isPolled || failures > 0, signal);

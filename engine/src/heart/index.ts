@@ -20,7 +20,7 @@ import {
   readingsPage,
   readingsWithin,
 } from './queries';
-import { dismissWarning, pendingWarning, queueWarnings, type Warning } from './warnings';
+import { dismissWarnings, pendingWarning, queueWarnings, type Warning } from './warnings';
 
 export type { PressureChart, PressureColumn } from './chart';
 export type { Warning };
@@ -44,7 +44,13 @@ async function save(tx: Transaction, reading: PressureReading, before?: Pressure
 }
 
 export function createHeart(context: Context) {
-  const { db, commit } = context;
+  const { db, commit, unsavedWarnings } = context;
+  context.onWipe({
+    before() {
+      unsavedWarnings.clear();
+      return Promise.resolve();
+    },
+  });
   return {
     latest: () => latestReading(db),
     firstDate: () => firstHeartDate(db),
@@ -62,7 +68,8 @@ export function createHeart(context: Context) {
     remove: (id: string) =>
       deleteWithUndo(commit, 'pressureReading', id, pressureDuplicates.hiddenBy),
 
-    pendingWarning: () => pendingWarning(db),
-    dismissWarning: (warning: Warning) => commit((tx) => dismissWarning(tx, warning)),
+    pendingWarning: () => pendingWarning(db, unsavedWarnings),
+    dismissWarning: ({ readingIds }: Warning) =>
+      commit((tx) => dismissWarnings(tx, unsavedWarnings, readingIds)),
   };
 }

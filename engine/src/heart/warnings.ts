@@ -23,6 +23,9 @@ export interface Warning {
   readingIds: string[];
 }
 
+/** By reading id. They live in memory while their readings cannot be committed. */
+export type UnsavedWarnings = Map<string, { reading: Warning['reading']; isDismissed: boolean }>;
+
 export async function queueWarnings(tx: Transaction, readings: readonly PressureReading[]) {
   const rows = readings
     .filter((reading) => raisesWarning(reading, tx.now))
@@ -33,8 +36,18 @@ export async function queueWarnings(tx: Transaction, readings: readonly Pressure
   }
 }
 
-/** Newest first. A cuff's reading warns while it is still held back from the diary. */
-async function waitingReadings(db: Db): Promise<Warning['reading'][]> {
+export function queueUnsavedWarning(
+  tx: Transaction,
+  unsavedWarnings: UnsavedWarnings,
+  reading: Warning['reading'],
+) {
+  if (unsavedWarnings.has(reading.id)) return;
+  unsavedWarnings.set(reading.id, { reading, isDismissed: false });
+  tx.touchLocal(WARNING_QUEUED);
+}
+
+/** Includes held readings, which warn before they are dated or claimed. */
+async function loadQueuedReadings(db: Db): Promise<Warning['reading'][]> {
   const pending = db.select().from(pendingWarnings);
   const ids = new Set((await pending).map(({ readingId }) => readingId));
   if (ids.size === 0) return [];
@@ -43,18 +56,42 @@ async function waitingReadings(db: Db): Promise<Warning['reading'][]> {
     .from(pressureReadings)
     .where(inArray(pressureReadings.id, pending));
   const held = (await heldPressureReadings(db)).filter(({ id }) => ids.has(id));
-  return sorted([...stored, ...held].filter(criticalReason), (a, b) => b.takenAt - a.takenAt);
+  return [...stored, ...held];
 }
 
 /** About the newest very high pressure, or failing that the newest critical pulse. */
-export async function pendingWarning(db: Db): Promise<Warning | null> {
-  const readings = await waitingReadings(db);
+export async function pendingWarning(
+  db: Db,
+  unsavedWarnings: UnsavedWarnings,
+): Promise<Warning | null> {
+  const unsaved = [...unsavedWarnings.values()]
+    .filter(({ isDismissed }) => !isDismissed)
+    .map(({ reading }) => reading);
+  // A reading that is committed during this query is in both lists.
+  const saved = (await loadQueuedReadings(db)).filter(
+    ({ id }) => !unsaved.some((reading) => reading.id === id),
+  );
+  const readings = sorted(
+    [...saved, ...unsaved].filter(criticalReason),
+    (a, b) => b.takenAt - a.takenAt,
+  );
   const reading = readings.find((each) => criticalReason(each) === 'pressure') ?? readings[0];
   const reason = reading && criticalReason(reading);
   return reason ? { reading, reason, readingIds: readings.map(({ id }) => id) } : null;
 }
 
-export async function dismissWarning(tx: Transaction, { readingIds }: Warning) {
-  await tx.db.delete(pendingWarnings).where(inArray(pendingWarnings.readingId, readingIds));
+/** Writes nothing if all of `readingIds` are unsaved, so that it then succeeds on a full disk. */
+export async function dismissWarnings(
+  tx: Transaction,
+  unsavedWarnings: UnsavedWarnings,
+  readingIds: string[],
+) {
+  for (const id of readingIds) {
+    const unsavedWarning = unsavedWarnings.get(id);
+    if (unsavedWarning) unsavedWarning.isDismissed = true;
+  }
+  const hasReadingId = inArray(pendingWarnings.readingId, readingIds);
+  const savedRows = await tx.db.select().from(pendingWarnings).where(hasReadingId);
+  if (savedRows.length > 0) await tx.db.delete(pendingWarnings).where(hasReadingId);
   tx.touchLocal('warningDismissed');
 }

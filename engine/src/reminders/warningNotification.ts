@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@abt/core';
 import type { Context } from '../context';
-import { WARNING_QUEUED } from '../heart/warnings';
+import { pendingWarning, WARNING_QUEUED } from '../heart/warnings';
 import { storedPreferences } from '../preferences';
 import type { Notifications } from './notifications';
 
@@ -11,10 +11,13 @@ const ONE_SYNC_MS = 2 * MINUTE_MS;
 
 /** Notifies at once, past the scheduler's queue: a woken app has only seconds. */
 export function notifyOfUnseenWarnings(context: Context, notifications: Notifications) {
-  const { db, time, appState, spawn } = context;
+  const { db, time, appState, spawn, unsavedWarnings } = context;
   let notifiedAt = -Infinity;
 
   async function notify() {
+    // A reading that is saved late may have been dismissed already.
+    if (!(await pendingWarning(db, unsavedWarnings))) return;
+    if (Math.abs(time.now() - notifiedAt) <= ONE_SYNC_MS) return;
     notifiedAt = time.now();
     try {
       const { language } = await storedPreferences.read(db);
@@ -26,8 +29,7 @@ export function notifyOfUnseenWarnings(context: Context, notifications: Notifica
   }
 
   context.onChange(({ local }) => {
-    const isUnseen = local.has(WARNING_QUEUED) && !appState.isActive();
-    if (isUnseen && Math.abs(time.now() - notifiedAt) > ONE_SYNC_MS) spawn(notify());
+    if (local.has(WARNING_QUEUED) && !appState.isActive()) spawn(notify());
   });
 
   // The warning itself is on screen now.

@@ -60,6 +60,8 @@ export interface Driver {
   sleeps: boolean;
   /** Whether the protocol's records can carry a user id. */
   mayReportSlots?: boolean;
+  /** Whether a reading can be critical. Such a device is read even while commits fail. */
+  mayRaiseWarning?: boolean;
   matches: (advert: Advert) => boolean;
   /** What people call the device, where its advertised name would not tell them. */
   label?: (name: string) => string;

@@ -1,21 +1,24 @@
-import type { Moment } from '@abt/core';
+import { deriveId, type Moment } from '@abt/core';
 import type { Context } from '../../context';
+import { dismissWarnings } from '../../heart/warnings';
 import type { Transaction } from '../../writes/commit';
-import type { Report } from '../drivers/driver';
 import { updatePairing } from '../pairings';
 import { findPairing } from '../queries';
 import type { Pairing } from '../tables';
+import type { QueuedEvent, RecordReport, TransferEvent } from './events';
 import { createRecordIntake } from './records';
+import { createTimelessIds } from './timelessIds';
 import { saveDay, saveNight, saveStepCounter } from './tracked';
-
-type Event = Report | { type: 'connected' };
+import { warnOfUnsavedReadings } from './unsavedWarnings';
 
 /** Saves what one device reports, each report in a commit of its own. */
-export function createIntake({ commit, time }: Context, bleId: string) {
+export function createIntake(context: Context, { bleId, driver }: Pairing) {
+  const { commit, time, unsavedWarnings } = context;
+  const timelessIds = createTimelessIds();
   const records = createRecordIntake(time.timeZone);
-  const unsaved: { event: Event; arrived: Moment }[] = [];
+  const unsaved: QueuedEvent[] = [];
 
-  async function apply(tx: Transaction, event: Event, arrived: Moment): Promise<void> {
+  async function apply(tx: Transaction, { event, arrived }: QueuedEvent): Promise<void> {
     const pairing = await findPairing(tx.db, bleId);
     if (!pairing) return;
     const update = (changes: Partial<Pairing>) => updatePairing(tx, bleId, changes);
@@ -27,7 +30,11 @@ export function createIntake({ commit, time }: Context, bleId: string) {
       case 'clock':
         return records.checkClock(tx, pairing, { shown: event.shown, moment: arrived });
       case 'record':
-        return records.add(tx, pairing, event, arrived);
+        await records.add(tx, pairing, event, arrived);
+        if (unsavedWarnings.get(event.id)?.isDismissed) {
+          await dismissWarnings(tx, unsavedWarnings, [event.id]);
+        }
+        return;
       case 'composition':
         return records.addComposition(tx, event.composition);
       case 'day':
@@ -51,14 +58,30 @@ export function createIntake({ commit, time }: Context, bleId: string) {
   /** Rejects if a commit fails. What is unsaved then waits in memory for the next call. */
   async function flush() {
     for (const { event, arrived } of [...unsaved]) {
-      await commit((tx) => apply(tx, event, arrived));
+      await commit((tx) => apply(tx, { event, arrived }));
       unsaved.shift();
+      if (event.type === 'record') unsavedWarnings.delete(event.id);
     }
   }
 
+  function deriveRecordId({ reading, identity }: RecordReport, arrived: Moment) {
+    const idOfBytes = deriveId(driver, ...identity);
+    return reading?.takenAt === null ? timelessIds.next(idOfBytes, arrived.at) : idOfBytes;
+  }
+
+  function addEvent(event: TransferEvent) {
+    const arrived = time.moment();
+    if (event.type === 'connected') timelessIds.beginTransfer();
+    unsaved.push({
+      event: event.type === 'record' ? { ...event, id: deriveRecordId(event, arrived) } : event,
+      arrived,
+    });
+  }
+
   return {
-    add: (event: Event) => void unsaved.push({ event, arrived: time.moment() }),
+    add: addEvent,
     flush,
+    warnOfUnsavedReadings: () => warnOfUnsavedReadings(context, bleId, unsaved),
     hasJustHeld: records.hasJustHeld,
     hasUnsaved: () => unsaved.length > 0,
   };

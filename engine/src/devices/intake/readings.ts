@@ -39,7 +39,7 @@ export async function isLikelyUsersWeight({ db, now }: Transaction, weighing: Bo
   return isFamiliarWeight(weighing.weightKg, knownKg);
 }
 
-async function isKnown(tx: Transaction, record: HeldReading['record']) {
+export async function isKnown(tx: Transaction, record: HeldReading['record']) {
   const { id } = record;
   const versions = await loadVersions(tx, kindOf(record), [id]);
   if (versions.live.has(id) || versions.isDeletedByUser(id)) return true;
@@ -54,18 +54,31 @@ interface Arrival {
   taken: Moment | null;
 }
 
+export const isFromOtherSlot = ({ slot }: Pairing, { userId }: Arrival['reading']) =>
+  userId !== null && slot !== null && userId !== slot;
+
+export function buildRecord(
+  { deviceId }: Pairing,
+  { id, reading: { takenAt, userId, ...values }, arrived, taken }: Arrival,
+) {
+  const { at, offsetMin } = taken ?? arrived;
+  const origin = { id, source: 'device', deviceId, edited: false } as const;
+  return { ...origin, ...values, takenAt: at, offsetMin, note: null };
+}
+
 /** Stores a reading, holds it or, if it is a repeat or another user's, drops it. */
 export async function saveReading(
   tx: Transaction,
-  { bleId, deviceId, slot: usersSlot }: Pairing,
-  { id, reading: { takenAt, userId: slot, ...values }, arrived, taken }: Arrival,
+  pairing: Pairing,
+  arrival: Arrival,
 ): Promise<HeldReading | undefined> {
-  if (slot !== null && usersSlot !== null && slot !== usersSlot) return;
-  const { at, offsetMin } = taken ?? arrived;
-  const origin = { id, source: 'device', deviceId, edited: false } as const;
-  const record = { ...origin, ...values, takenAt: at, offsetMin, note: null };
+  const { id, reading, taken } = arrival;
+  if (isFromOtherSlot(pairing, reading)) return;
+  const record = buildRecord(pairing, arrival);
   if (await isKnown(tx, record)) return;
 
+  const { bleId, slot: usersSlot } = pairing;
+  const slot = reading.userId;
   const isUsers =
     slot === null && 'weightKg' in record
       ? await isLikelyUsersWeight(tx, record)

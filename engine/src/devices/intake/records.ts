@@ -1,5 +1,4 @@
 import {
-  deriveId,
   isClockWrong,
   MINUTE_MS,
   momentOfStamp,
@@ -11,13 +10,12 @@ import type { Transaction } from '../../writes/commit';
 import { deleteRecords } from '../../writes/edit';
 import { findRecords } from '../../store/records';
 import type { Composition } from '../decoders/reading';
-import type { Report } from '../drivers/driver';
 import { holdOrRelease, kindOf } from '../held';
 import { updatePairing } from '../pairings';
 import { findHeldReading } from '../queries';
 import type { HeldReading, Pairing } from '../tables';
+import type { IdentifiedRecord } from './events';
 import { addComposition, isLikelyUsersWeight, saveReading } from './readings';
-import { createTimelessIds } from './timelessIds';
 
 /** An undated reading, with the wrong time that its device gave it. */
 interface Guess {
@@ -43,7 +41,6 @@ async function withdrawDate(tx: Transaction, { held }: Guess) {
 
 /** Dates and stores the records of one cuff or scale, which depends on those around them. */
 export function createRecordIntake(timeZone: () => string) {
-  const timelessIds = createTimelessIds();
   const newTransfer = (wrongClock: ClockCheck | null) => ({
     wrongClocks: wrongClock ? [wrongClock] : [],
     wasClockRead: false,
@@ -60,7 +57,6 @@ export function createRecordIntake(timeZone: () => string) {
 
     begin({ correctedClock }: Pairing) {
       transfer = newTransfer(correctedClock);
-      timelessIds.beginTransfer();
     },
 
     async checkClock(tx: Transaction, { bleId }: Pairing, check: ClockCheck) {
@@ -73,14 +69,12 @@ export function createRecordIntake(timeZone: () => string) {
     async add(
       tx: Transaction,
       pairing: Pairing,
-      { reading, identity }: Extract<Report, { type: 'record' }>,
+      { id, reading }: IdentifiedRecord,
       arrived: Moment,
     ) {
       transfer.lastId = transfer.newestUndated = null;
       if (!reading) return;
       const stamp = reading.takenAt;
-      const idOfBytes = deriveId(pairing.driver, ...identity);
-      const id = stamp === null ? timelessIds.next(idOfBytes, arrived.at) : idOfBytes;
       const phone = { now: arrived, timeZone: timeZone() };
       const taken = stamp === null ? null : momentOfStamp(stamp, transfer.wrongClocks, phone);
       const held = await saveReading(tx, pairing, { id, reading, arrived, taken });
