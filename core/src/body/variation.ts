@@ -18,3 +18,12 @@ export function persistence(residuals: readonly DailyValue[]): number {
   const correlation = squares === 0 ? 0 : clamp(sum(products) / squares, CORRELATION);
   return (1 + correlation) / (1 - correlation);
 }
+
+/** The two-sided 2 % quantile of Student's t, by the Cornish-Fisher expansion. */
+export function getCriticalT(degreesOfFreedom: number): number {
+  const z = 2.326;
+  return z + (z ** 3 + z) / (4 * degreesOfFreedom);
+}
+
+/** Widens a variance, as few days underestimate their autocorrelation. Fitted to simulations. */
+export const getShortDiaryFactor = (dayCount: number): number => 1 + (10 / dayCount) ** 2;

@@ -1,7 +1,7 @@
 import { sum } from '../numbers/statistics';
 import { addDays, dayNumber, isWithin, type CalendarDate, type DateRange } from '../time/calendar';
 import type { DailyValue } from './trend';
-import { persistence } from './variation';
+import { getCriticalT, getShortDiaryFactor, persistence } from './variation';
 
 /** Four weeks with both ends, so that someone who weighs in once a week has five weights. */
 export const rateWindow = (to: CalendarDate): DateRange => ({ from: addDays(to, -28), to });
@@ -11,18 +11,25 @@ const LEAST_SPAN_DAYS = 7;
 
 /** Anything slower would be shown as 0.0. */
 const LEAST_KG_PER_WEEK = 0.05;
-const STANDARD_ERRORS = 2.2;
 
-/** Three weights say little about a person's scatter, so a usual one counts as four more. */
-const USUAL_SCATTER = { shareOfWeight: 0.005, days: 4 };
+/** Few weights estimate their variance poorly, so it is pooled with this prior. */
+const NOISE_PRIOR = { standardDeviationKg: 0.6, degreesOfFreedom: 4 };
 
 export type WeeklyRate =
   | { direction: 'down' | 'steady' | 'up'; kgPerWeek: number }
   /** It takes `missingDays` more weighed days, the last of them not before `from`. */
   | { direction: null; missingDays: number; from: CalendarDate };
 
-/** Least squares. */
-function slopeOf(days: readonly DailyValue[]) {
+/** Only consecutive days are correlated, so the short-diary factor applies by their share. */
+function getSmallSampleFactor(days: readonly DailyValue[]): number {
+  const dayNumbers = days.map(({ date }) => dayNumber(date));
+  const consecutiveShare =
+    dayNumbers.filter((day, index) => dayNumbers[index + 1] === day + 1).length / dayNumbers.length;
+  return getShortDiaryFactor(days.length) ** consecutiveShare;
+}
+
+/** The least-squares slope, and the half-width of its 98 % confidence interval. */
+function fitSlope(days: readonly DailyValue[]) {
   const meanDay = sum(days.map(({ date }) => dayNumber(date))) / days.length;
   const meanKg = sum(days.map(({ value }) => value)) / days.length;
   const centred = days.map(({ date, value }) => ({
@@ -35,9 +42,11 @@ function slopeOf(days: readonly DailyValue[]) {
 
   const residuals = centred.map(({ date, x, y }) => ({ date, value: y - kgPerDay * x }));
   const ownSquares = sum(residuals.map(({ value }) => value ** 2));
-  const usualSquares = USUAL_SCATTER.days * (USUAL_SCATTER.shareOfWeight * meanKg) ** 2;
-  const variance = (ownSquares + usualSquares) / (days.length - 2 + USUAL_SCATTER.days);
-  return { kgPerDay, standardError: Math.sqrt((variance * persistence(residuals)) / spread) };
+  const priorSquares = NOISE_PRIOR.degreesOfFreedom * NOISE_PRIOR.standardDeviationKg ** 2;
+  const degreesOfFreedom = days.length - 2 + NOISE_PRIOR.degreesOfFreedom;
+  const variance = (ownSquares * persistence(residuals) + priorSquares) / degreesOfFreedom;
+  const standardError = Math.sqrt((variance * getSmallSampleFactor(days)) / spread);
+  return { kgPerDay, marginKgPerDay: getCriticalT(degreesOfFreedom) * standardError };
 }
 
 /**
@@ -52,10 +61,9 @@ export function weeklyRate(weights: readonly DailyValue[], date: CalendarDate): 
     return { direction: null, missingDays: Math.max(1, LEAST_WEIGHED_DAYS - days.length), from };
   }
 
-  const { kgPerDay, standardError } = slopeOf(days);
+  const { kgPerDay, marginKgPerDay } = fitSlope(days);
   const kgPerWeek = 7 * kgPerDay;
-  const isSteady =
-    Math.abs(kgPerWeek) < LEAST_KG_PER_WEEK || Math.abs(kgPerDay) < STANDARD_ERRORS * standardError;
+  const isSteady = Math.abs(kgPerWeek) < LEAST_KG_PER_WEEK || Math.abs(kgPerDay) < marginKgPerDay;
   if (isSteady) return { direction: 'steady', kgPerWeek };
   return { direction: kgPerWeek < 0 ? 'down' : 'up', kgPerWeek };
 }

@@ -1,5 +1,5 @@
 import type { DailyValue } from '../body/trend';
-import { persistence } from '../body/variation';
+import { getCriticalT, getShortDiaryFactor, persistence } from '../body/variation';
 import { weeklyRate } from '../body/weeklyRate';
 import { mean, sum } from '../numbers/statistics';
 import { addDays, isWithin, lastDays, type DateRange } from '../time/calendar';
@@ -59,15 +59,6 @@ function compare(
   return { ...evidence, change: value > usual ? 'higher' : 'lower' };
 }
 
-/** The t that chance exceeds one time in fifty, in either direction (Cornish-Fisher). */
-function criticalT(degreesOfFreedom: number): number {
-  const z = 2.326;
-  return z + (z ** 3 + z) / (4 * degreesOfFreedom);
-}
-
-/** Few days understate their own persistence. Fitted to simulated diaries. */
-const shortDiaryFactor = (days: number) => 1 + (10 / days) ** 2;
-
 /** A change must exceed the person's own variation, by a t-test, and `leastDifference`. */
 export const compareWeek = (
   days: readonly DailyValue[],
@@ -81,11 +72,11 @@ export const compareWeek = (
     const inWeek = valuesIn(days, week).length;
     const degreesOfFreedom = residuals.length - 2;
     const variance = sum(residuals.map((day) => day.value ** 2)) / degreesOfFreedom;
-    const widening = persistence(residuals) * shortDiaryFactor(residuals.length);
+    const widening = persistence(residuals) * getShortDiaryFactor(residuals.length);
     const standardError = Math.sqrt(
       variance * widening * (1 / inWeek + 1 / (residuals.length - inWeek)),
     );
-    const ordinary = criticalT(degreesOfFreedom) * standardError;
+    const ordinary = getCriticalT(degreesOfFreedom) * standardError;
     return Math.abs(value - usual) >= Math.max(leastDifference, ordinary);
   });
 
