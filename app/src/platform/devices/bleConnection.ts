@@ -40,9 +40,15 @@ export async function connectDevice(
       closed.then(() => rethrow(new BluetoothError('disconnected'))),
     ]);
 
-  async function open() {
+  async function connectUnlessAborted() {
     // iOS always waits until the device appears. Android does so with `autoConnect`.
-    await whileOpen(manager.connectToDevice(bleId, { autoConnect: patient }));
+    await manager.connectToDevice(bleId, { autoConnect: patient });
+    // On Android the library awaits `isDeviceConnected` first. An abort in that gap cancels nothing.
+    if (signal.aborted) hangUp();
+  }
+
+  async function open() {
+    await whileOpen(connectUnlessAborted());
     subscriptions.push(manager.onDeviceDisconnected(bleId, () => markClosed()));
     return whileOpen(discover(manager, bleId));
   }

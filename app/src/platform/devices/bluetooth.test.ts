@@ -220,6 +220,27 @@ describe('a connection', () => {
     expect(manager.cancelDeviceConnection).toHaveBeenCalledOnce();
   });
 
+  test('is closed if it was aborted before Android had started connecting', async () => {
+    const { connect, manager, controller } = setUp({ OS: 'android', Version: 34 });
+    let isConnected = false;
+    manager.connectToDevice.mockImplementation(async () => {
+      // The library's `isDeviceConnected` round trip.
+      await Promise.resolve();
+      isConnected = true;
+    });
+    manager.cancelDeviceConnection.mockImplementation(async () => {
+      if (!isConnected) throw bleError(205);
+      isConnected = false;
+    });
+
+    const connecting = connect(true);
+    controller.abort();
+
+    await expect(connecting).rejects.toMatchObject({ fault: 'disconnected' });
+    expect(manager.connectToDevice).toHaveResolved();
+    await expect.poll(() => isConnected).toBe(false);
+  });
+
   test('is closed again if discovery fails', async () => {
     const { connect, manager } = setUp();
     manager.discoverAllServicesAndCharacteristicsForDevice.mockRejectedValue(bleError(300));
