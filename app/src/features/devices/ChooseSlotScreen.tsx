@@ -1,3 +1,4 @@
+import { sum } from '@abt/core';
 import type { SlotOption } from '@abt/engine';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -41,11 +42,11 @@ export function ChooseSlotScreen({ route }: StaticScreenProps<{ bleId: string }>
     return devices.bindSlot(bleId, slot);
   }, t('devices.slots.bound'));
 
-  // "None of these" deletes nothing. It hides the options until a new reading changes them.
-  const optionsKey = options.map(({ newestReading }) => newestReading.id).join();
-  const [rejectedOptionsKey, setRejectedOptionsKey] = useState<string>();
+  // "None of these" deletes nothing. It hides the options until another reading arrives.
+  const totalReadingCount = sum(options.map(({ readingCount }) => readingCount));
+  const [rejectedReadingCount, setRejectedReadingCount] = useState(0);
 
-  if (options.length === 0 || optionsKey === rejectedOptionsKey) {
+  if (totalReadingCount <= rejectedReadingCount) {
     return (
       <Screen
         title={t('devices.user.choose')}
@@ -78,7 +79,7 @@ export function ChooseSlotScreen({ route }: StaticScreenProps<{ bleId: string }>
         <Button
           variant="secondary"
           label={t('devices.slots.none')}
-          onPress={() => setRejectedOptionsKey(optionsKey)}
+          onPress={() => setRejectedReadingCount(totalReadingCount)}
         />
       }
     >
