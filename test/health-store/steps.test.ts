@@ -54,6 +54,17 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(await steps()).toEqual({ '2027-03-10': 800 });
   });
 
+  test.for([500, 9000])('the tombstone of %i withdrawn steps reveals no count', async (count) => {
+    const { ports, store, write, connect, reopen } = await createStorePhone(platform);
+    write('steps', 'phone', '09:00', count, { id: 'only' });
+    await connect('steps');
+
+    store.remove('steps', ['only']);
+    await reopen();
+
+    expect(await ports.sql.values('SELECT "updatedAt" FROM tombstones', [])).toEqual([[131_072]]);
+  });
+
   test('a typed total stands until the store reports a higher one', async () => {
     const { engine, clock, write, connect, reopen, steps } = await createStorePhone(platform);
     await connect('steps');

@@ -21,5 +21,12 @@ export const stampOfEdit = (now: Instant, previous: Stamp | undefined): number =
 export const stampOfReport = (previous: Stamp | undefined): number =>
   previous ? previous.updatedAt + 1 : 0;
 
+/** Above the largest step count. */
+const WITHDRAWAL_STAMP_INTERVAL = 2 ** 17;
+
+/** Rounded up, because a report's stamp can equal its step count and tombstones hold no values. */
+export const getWithdrawalStamp = ({ updatedAt }: Stamp): number =>
+  (Math.floor(updatedAt / WITHDRAWAL_STAMP_INTERVAL) + 1) * WITHDRAWAL_STAMP_INTERVAL;
+
 /** A source's stamps count up from 0, while a person's are timestamps. */
 export const isEditStamp = ({ updatedAt }: Stamp): boolean => updatedAt >= Date.UTC(1971, 0);

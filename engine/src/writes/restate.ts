@@ -1,4 +1,4 @@
-import { stampOfReport, type Fields } from '@abt/core';
+import { getWithdrawalStamp, type Fields } from '@abt/core';
 import { loadVersions } from '../store/records';
 import type { Transaction } from './commit';
 import { ingestKind, type MeasurementKind } from './ingest';
@@ -22,7 +22,7 @@ export async function restate<Kind extends MeasurementKind>(
   await versions.bury(
     withdrawnRecords.map((record) => ({
       id: record.id,
-      updatedAt: stampOfReport(record),
+      updatedAt: getWithdrawalStamp(record),
       writerId: tx.writerId,
       dirty: true,
     })),
