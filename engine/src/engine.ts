@@ -7,6 +7,7 @@ import { createDevices } from './devices';
 import { createHabits } from './habits';
 import { createHealthStore } from './health-store';
 import { createHeart } from './heart';
+import { createHeartRate } from './heart-rate';
 import { createMeasuringWeek } from './measuring-week';
 import type { Ports } from './ports';
 import { createPreferences } from './preferences';
@@ -30,6 +31,7 @@ export async function createEngine(ports: Ports) {
     sleep: createSleep(context),
     body: createBody(context),
     heart: createHeart(context),
+    heartRate: createHeartRate(context),
     companion: createCompanion(context, habits.list),
     habits,
     measuringWeek: createMeasuringWeek(context),

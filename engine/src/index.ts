@@ -17,6 +17,7 @@ export * from './devices';
 export * from './habits';
 export * from './health-store';
 export * from './heart';
+export * from './heart-rate';
 export * from './measuring-week';
 export * from './preferences';
 export * from './profile';

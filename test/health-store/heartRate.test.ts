@@ -6,7 +6,7 @@ import { createStorePhone, PLATFORMS } from './storePhone';
 describe.each(PLATFORMS)('%s', (platform) => {
   test('heart rate becomes a daily range, follows a deletion and never warns', async () => {
     const { engine, store, write, connect, reopen } = await createStorePhone(platform);
-    const chart = (days) => engine.healthStore.heartRate.chart(lastDays(days, '2027-03-10'));
+    const chart = (days) => engine.heartRate.chart(lastDays(days, '2027-03-10'));
     expect(await chart(7)).toBeNull();
     write('heartRate', 'watch', '03-08T12:00', 60);
     write('heartRate', 'watch', '03:00', 38);
@@ -33,7 +33,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
 
 test('a corrected day stands against the store, and deleting it takes the store’s row too', async () => {
   const { engine, write, connect, reopen } = await createStorePhone('healthConnect');
-  const { heartRate } = engine.healthStore;
+  const { heartRate } = engine;
   const corrected = { minBpm: 55, meanBpm: 70, maxBpm: 140 };
   write('heartRate', 'watch', '12:00', 240);
   await connect('heartRate');

@@ -1,5 +1,5 @@
 import { activityDayId, datesIn, overlapMs, type CalendarDate, type DateRange } from '@abt/core';
-import { heartRateDayId } from './heartRate';
+import { heartRateDayId } from '../heart-rate';
 import { reportsWithin, type Report } from './ledger';
 import type { DailyType, StoreBucket } from './port';
 import { FROM_STORE, widened } from './records/origin';

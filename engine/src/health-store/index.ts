@@ -3,13 +3,11 @@ import type { BasePorts } from '../ports';
 import { Refusal } from '../refusal';
 import { setToggles, updateConnection } from './connection';
 import { readCursors } from './cursors';
-import { createHeartRate } from './heartRate';
 import { createImporter } from './importer';
 import type { HealthStore, HealthType } from './port';
 import { readStatus } from './status';
 
 export * from './port';
-export type { HeartRateChart, HeartRateRange } from './queries';
 export type { HealthStoreStatus } from './status';
 
 export interface HealthStorePorts {
@@ -55,7 +53,6 @@ export function createHealthStore(
 
   return {
     status: () => readStatus(context, store),
-    heartRate: createHeartRate(context),
 
     /** Asks for the types. Those that are allowed are switched on, imported and returned. */
     async enable(types: readonly HealthType[]) {

@@ -13,7 +13,9 @@ export const HIDING = 'hiding';
 const RANK_CASES = sql.raw(
   SOURCES.map((source, rank) => `WHEN '${source}' THEN ${rank}`).join(' '),
 );
-const rank = (source: SQLiteColumn) => sql`CASE ${source} ${RANK_CASES} END`;
+
+/** 0 for the most trusted source. */
+export const getSourceRank = (source: SQLiteColumn | SQL) => sql`CASE ${source} ${RANK_CASES} END`;
 
 /**
  * The duplicate rule for weights and pressure readings: a record is hidden while a more trusted
@@ -23,7 +25,7 @@ export function duplicateRule(table: ReadingTable, unless: SQL = sql`0`) {
   const hiding = alias(table, HIDING);
   const hides = sql`${hiding.takenAt}
     BETWEEN ${table.takenAt} - ${DUPLICATE_WINDOW_MS} AND ${table.takenAt} + ${DUPLICATE_WINDOW_MS}
-    AND ${rank(hiding.source)} < ${rank(table.source)} AND NOT (${unless})`;
+    AND ${getSourceRank(hiding.source)} < ${getSourceRank(table.source)} AND NOT (${unless})`;
 
   return {
     isVisible: sql`(${table.source} = ${SOURCES[0]}

@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../data/engine';
+import { useLanguage } from '../../i18n/useLanguage';
 import { TypedConfirmSheet } from '../../ui/form/TypedConfirmSheet';
 import { ListRow } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { useOpenSheet } from '../../ui/overlay/sheets';
 import { useToast } from '../../ui/overlay/Toast';
 import { Text } from '../../ui/Text';
-import { useAccountStatus, usePageLanguage } from './queries';
+import { useAccountStatus } from './queries';
 
 function DeletionSheet() {
   const { t } = useTranslation();
   const { account } = useEngine();
   const toast = useToast();
-  const language = usePageLanguage();
+  const language = useLanguage();
   const { hasAccount, mode, email } = useAccountStatus();
 
   async function request() {

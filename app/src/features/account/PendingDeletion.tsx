@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/useCommand';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { ConfirmSheet } from '../../ui/overlay/ConfirmSheet';
 import { useOpenSheet } from '../../ui/overlay/sheets';
-import { useAccountStatus, usePageLanguage, useSyncActivity } from './queries';
+import { useAccountStatus, useSyncActivity } from './queries';
 
 export function PendingDeletion() {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const language = usePageLanguage();
+  const language = useLanguage();
   const { mode, email } = useAccountStatus();
   const { isRunning, problem } = useSyncActivity();
   const retry = useCommand(({ account }) => account.requestDeletion(language));

@@ -1,9 +1,9 @@
 import { useCommand } from '../../data/useCommand';
-import { usePageLanguage } from './queries';
+import { useLanguage } from '../../i18n/useLanguage';
 
 /** The props of a button that signs in. */
 export function useSignIn() {
-  const language = usePageLanguage();
+  const language = useLanguage();
   const { mutate, isPending } = useCommand(({ account }) => account.signIn(language));
   return {
     busy: isPending,

@@ -2,10 +2,10 @@ import type { Reaction } from '@abt/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useShell } from '../../shell';
 import { useToast } from '../../ui/overlay/Toast';
 import { Touchable } from '../../ui/Touchable';
-import { useLanguage } from '../habits/useLanguage';
 import { CompanionCard } from './CompanionCard';
 import { useReaction } from './useReaction';
 

@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useDeleteCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useWeekdays } from '../../i18n/useWeekdays';
 import { Button, IconButton } from '../../ui/Button';
 import { List, ListRow } from '../../ui/List';
@@ -22,7 +23,6 @@ import { HabitCalendar } from './HabitCalendar';
 import { OwnHabitSheet } from './OwnHabitSheet';
 import { PlanSheet } from './PlanSheet';
 import { useHabitFacts } from './useHabitFacts';
-import { useLanguage } from './useLanguage';
 import { useTargetText } from './useTargetText';
 
 interface Props {

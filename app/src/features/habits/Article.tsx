@@ -2,6 +2,7 @@ import type { Article, HabitCategory } from '@abt/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../data/engine';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useOpenSheet } from '../../ui/overlay/sheets';
@@ -10,7 +11,6 @@ import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { HabitBadge } from './HabitBadge';
 import { LearnMoreSheet } from './LearnMoreSheet';
-import { useLanguage } from './useLanguage';
 
 interface HeadProps {
   id: string;

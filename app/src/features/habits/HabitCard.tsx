@@ -4,12 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useWeekdays } from '../../i18n/useWeekdays';
 import { ListRow } from '../../ui/List';
 import { space, useTheme } from '../../ui/theme';
 import { DayGrid, DaysCard } from './DayGrid';
 import { HabitBadge } from './HabitBadge';
-import { useLanguage } from './useLanguage';
 
 export function HabitCard({ habit }: { habit: HabitProgress }) {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useWeekdays } from '../../i18n/useWeekdays';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -12,7 +13,6 @@ import { ArticleBody, ArticleHead } from './Article';
 import { useAdopt } from './commands';
 import { useAge, useHabits } from './queries';
 import { useHabitFacts } from './useHabitFacts';
-import { useLanguage } from './useLanguage';
 
 function LibraryPage({ habit, target }: { habit: CatalogueHabit; target?: number }) {
   const { t } = useTranslation();

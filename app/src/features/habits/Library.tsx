@@ -12,13 +12,13 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/useLanguage';
 import { List, ListRow } from '../../ui/List';
 import { Status } from '../../ui/Status';
 import { useTheme } from '../../ui/theme';
 import { HabitBadge } from './HabitBadge';
 import { useAge } from './queries';
 import { useHabitFacts } from './useHabitFacts';
-import { useLanguage } from './useLanguage';
 
 interface ShelvesProps<Article> {
   articles: readonly Article[];

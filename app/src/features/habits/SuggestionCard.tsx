@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../data/profile';
 import { useCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CompanionFigure } from '../../ui/companion/CompanionFigure';
@@ -15,7 +16,6 @@ import { Touchable } from '../../ui/Touchable';
 import { useCompanionState } from '../companion/queries';
 import { useAdopt } from './commands';
 import { HabitBadge } from './HabitBadge';
-import { useLanguage } from './useLanguage';
 
 function useReasonText(reason: SuggestionReason): string | null {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { TIPS } from '@abt/core';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Screen } from '../../ui/Screen';
 import { ArticleBody, ArticleHead } from './Article';
-import { useLanguage } from './useLanguage';
 
 export function TipScreen({ route }: StaticScreenProps<{ tipId: string }>) {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Icon, IconBadge } from '../../ui/Icon';
 import { List, ListRow } from '../../ui/List';
 import { Stack } from '../../ui/Stack';
@@ -15,7 +16,6 @@ import { Touchable } from '../../ui/Touchable';
 import { useToggleDay } from './commands';
 import { DayMark } from './DayMark';
 import { useHabits } from './queries';
-import { useLanguage } from './useLanguage';
 import { useTargetText } from './useTargetText';
 
 function useProgressText({ metric, target, measured, method }: TodaysHabit): string | null {

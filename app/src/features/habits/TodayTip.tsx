@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/today';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Card } from '../../ui/Card';
 import { Status } from '../../ui/Status';
 import { Text } from '../../ui/Text';
 import { useAge } from './queries';
-import { useLanguage } from './useLanguage';
 
 export function TodayTip() {
   const { t } = useTranslation();

@@ -25,7 +25,7 @@ function HeartRateRow({ entry }: { entry: HeartRateDay }) {
 const heartRateEntries: EntryList<HeartRateDay> = {
   subject: 'heart',
   name: 'heartRate',
-  read: ({ healthStore }, page) => healthStore.heartRate.entries(page),
+  read: ({ heartRate }, page) => heartRate.entries(page),
   Row: HeartRateRow,
 };
 

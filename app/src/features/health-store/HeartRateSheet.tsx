@@ -16,7 +16,7 @@ const FIELDS = ['minBpm', 'meanBpm', 'maxBpm'] as const;
 export function HeartRateSheet({ day }: { day: HeartRateDay }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { heartRate } = useEngine().healthStore;
+  const { heartRate } = useEngine();
   const remove = useDeleteCommand(() => heartRate.remove(day.id));
   const bpm = useFieldSchemas().whole(MEASURED_PRESSURE_LIMITS.pulse).required;
   const form = useForm({

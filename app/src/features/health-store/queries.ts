@@ -5,6 +5,4 @@ export const useStoreStatus = () =>
   useEngineQuery(['healthStore', 'status'], ({ healthStore }) => healthStore.status());
 
 export const useHeartRateChart = (range: DateRange) =>
-  useEngineQuery(['healthStore', 'heartRate', range], ({ healthStore }) =>
-    healthStore.heartRate.chart(range),
-  );
+  useEngineQuery(['heartRate', range], ({ heartRate }) => heartRate.chart(range));

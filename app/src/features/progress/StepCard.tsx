@@ -5,13 +5,13 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/today';
 import { useCommand } from '../../data/useCommand';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Stack } from '../../ui/Stack';
 import { Status } from '../../ui/Status';
 import { Text } from '../../ui/Text';
-import { useLanguage } from '../habits/useLanguage';
 import { useTargetText } from '../habits/useTargetText';
 import { ReportSheet } from '../report/ReportSheet';
 

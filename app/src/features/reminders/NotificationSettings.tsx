@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
+import { useLanguage } from '../../i18n/useLanguage';
 import { List, ListRow } from '../../ui/List';
 import { useOpenSheet } from '../../ui/overlay/sheets';
-import { useLanguage } from '../habits/useLanguage';
 import { AlarmsRow } from './AlarmsRow';
 import { HabitReminderSheet } from './HabitReminderSheet';
 import { PermissionNotice } from './notices';

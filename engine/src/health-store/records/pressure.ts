@@ -1,5 +1,4 @@
-import { criticalReason, isInLimits, MEASURED_PRESSURE_LIMITS, sorted } from '@abt/core';
-import { queueWarnings } from '../../heart/warnings';
+import { isInLimits, MEASURED_PRESSURE_LIMITS, sorted } from '@abt/core';
 import { findRecords } from '../../store/records';
 import type { Transaction } from '../../writes/commit';
 import { restate } from '../../writes/restate';
@@ -44,15 +43,5 @@ export async function rebuildPressure(tx: Transaction, run: Run, change: SampleC
       irregularPulse: false,
     };
   });
-  const { revised } = await restate(tx, 'pressureReading', {
-    drafts,
-    withdrawnIds: withdrawnIdsOf(change),
-  });
-
-  // A correction, or a pulse that arrives after its pressure, can make a known reading critical.
-  const turnedCritical = drafts.filter(({ id }) => {
-    const before = stored.get(id);
-    return before && criticalReason(before) === null && revised.includes(id);
-  });
-  await queueWarnings(tx, turnedCritical);
+  await restate(tx, 'pressureReading', { drafts, withdrawnIds: withdrawnIdsOf(change) });
 }

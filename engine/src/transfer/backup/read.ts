@@ -1,10 +1,4 @@
-import {
-  schemaOf,
-  type CalendarDate,
-  type RecordKind,
-  type Stamped,
-  type Tombstone,
-} from '@abt/core';
+import { schemaOf, type CalendarDate, type RecordKind, type Versions } from '@abt/core';
 import CRC32 from 'crc-32';
 import { z } from 'zod';
 import { fileNameOf, headOf, streamText, type Content } from '../files/content';
@@ -23,7 +17,7 @@ import { BACKED_UP_SETTINGS, type SettingRestorer } from './settings';
 export interface Backup {
   madeOn: CalendarDate;
   settings: SettingRestorer[];
-  versions: Map<RecordKind, { records: Stamped<RecordKind>[]; tombstones: Tombstone[] }>;
+  versions: Map<RecordKind, Versions>;
 }
 
 export const isBackup = async (content: Content) =>

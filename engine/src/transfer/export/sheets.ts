@@ -13,6 +13,7 @@ import {
   sleepStages,
   takenMoment,
   wakeMoment,
+  wallClockOf,
   weekResult,
   type CalendarDate,
   type Moment,
@@ -46,7 +47,7 @@ interface Sheet {
 
 function momentCells(name: keyof typeof MOMENT_HEADERS, { at, offsetMin }: Moment): CsvRow {
   const { date, time, zone, ms } = MOMENT_HEADERS[name];
-  const wallClock = new Date(at + offsetMin * MINUTE_MS).toISOString();
+  const wallClock = new Date(wallClockOf({ at, offsetMin })).toISOString();
   const offset = new Date(Math.abs(offsetMin) * MINUTE_MS).toISOString().slice(11, 16);
   return {
     [date]: wallClock.slice(0, 10),

@@ -1,6 +1,7 @@
-import { chartSpans, SOURCES, sum, type DateRange, type HeartRateDay } from '@abt/core';
+import { chartSpans, sum, type DateRange, type HeartRateDay } from '@abt/core';
 import { and, between, count, desc, sql } from 'drizzle-orm';
 import { heartRateDays } from '../heart/tables';
+import { getSourceRank } from '../readings/duplicates';
 import type { Page } from '../store/page';
 import type { Db } from '../store/store';
 
@@ -19,11 +20,9 @@ export interface HeartRateChart {
 
 const { date, source, minBpm, meanBpm, maxBpm } = heartRateDays;
 
-const RANKING = SOURCES.join();
-
 /** Of a date's rows, the one from the most trusted source counts. */
 const isCounted = sql`NOT EXISTS (SELECT 1 FROM ${heartRateDays} AS other WHERE other.date = ${date}
-  AND instr(${RANKING}, other.source) < instr(${RANKING}, ${source}))`;
+  AND ${getSourceRank(sql`other.source`)} < ${getSourceRank(source)})`;
 
 export const heartRatePage = (db: Db, { offset, limit }: Page): Promise<HeartRateDay[]> =>
   db

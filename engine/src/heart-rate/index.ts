@@ -7,6 +7,8 @@ import type { Transaction } from '../writes/commit';
 import { deleteWithUndo, requireRecord, saveRecords } from '../writes/edit';
 import { heartRateChart, heartRatePage, type HeartRateRange } from './queries';
 
+export type { HeartRateRange };
+
 export const heartRateDayId = (date: CalendarDate, source: Source) =>
   deriveId('heartRateDay', date, source);
 
