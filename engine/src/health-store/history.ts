@@ -10,6 +10,9 @@ import { readSamples } from './samples';
 /** Some apps delete and rewrite all day, so a deletion does not start a new pass each time. */
 const RECHECK_PAUSE_MS = 7 * DAY_MS;
 
+/** About a year. A larger transaction would keep the screens from the database for too long. */
+const MAX_STEPS_PER_COMMIT = 6;
+
 const readBackTo = (cursor: Cursor, today: CalendarDate) => cursor.readBackTo ?? addDays(today, 1);
 
 export const daysLeft = (cursor: Cursor, today: CalendarDate): number =>
@@ -50,19 +53,32 @@ export async function planHistory(run: Run, cursor: Cursor, { anew }: { anew: bo
   });
 }
 
-/** Reads the next stretch. It is saved with the cursor, so an interruption loses at most one step. */
-export async function stepBack(run: Run, cursor: Cursor): Promise<Write> {
+/**
+ * Each commit makes the screens and the streaks read again, so later commits hold several steps.
+ * The first ones hold one, so that Today fills at once and a short run makes progress.
+ */
+export const getStepsPerCommit = (finishedStepCount: number): number =>
+  Math.min(MAX_STEPS_PER_COMMIT, Math.max(1, Math.floor(finishedStepCount / 2)));
+
+/** Reads the next `stepCount` steps. They are saved with the cursor, so an interruption skips none. */
+export async function stepBack(run: Run, cursor: Cursor, stepCount: number): Promise<Write> {
   const { type } = cursor;
-  const range = lastDays(
-    Math.min(DAYS_PER_STEP, daysLeft(cursor, run.today)),
-    addDays(readBackTo(cursor, run.today), -1),
-  );
-  const write = await (isDailyType(type)
-    ? readDays(run, type, range, range.from === cursor.earliestDate ? 'oldest' : 'history')
-    : readSamples(run, type, range));
+  const writes: Write[] = [];
+  let position = cursor;
+  while (writes.length < stepCount && daysLeft(position, run.today) > 0) {
+    const range = lastDays(
+      Math.min(DAYS_PER_STEP, daysLeft(position, run.today)),
+      addDays(readBackTo(position, run.today), -1),
+    );
+    const write = await (isDailyType(type)
+      ? readDays(run, type, range, range.from === cursor.earliestDate ? 'oldest' : 'history')
+      : readSamples(run, type, range));
+    writes.push(write);
+    position = { ...position, readBackTo: range.from };
+  }
   return async (tx) => {
-    await write(tx);
-    await moveCursor(tx, type, { readBackTo: range.from });
+    for (const write of writes) await write(tx);
+    await moveCursor(tx, type, { readBackTo: position.readBackTo });
     tx.touchLocal(HEALTH_STORE);
   };
 }

@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import { takeChanges } from './changes';
 import { setToggles, storedConnection, updateConnection } from './connection';
 import { readCursors, type Cursor } from './cursors';
-import { daysLeft, isRecheckDue, planHistory, stepBack } from './history';
+import { daysLeft, getStepsPerCommit, isRecheckDue, planHistory, stepBack } from './history';
 import type { HealthStore, HealthType } from './port';
 import type { Run, Write } from './run';
 import { noteWatches } from './watches';
@@ -71,16 +71,19 @@ export async function importOnce(setting: Setting): Promise<void> {
     (await working()).filter((cursor) => daysLeft(cursor, run.today) > 0);
 
   for (const cursor of await working()) await attempt(cursor, catchUp(run, cursor, isAskedFor));
+  let finishedStepCount = 0;
   for (let left = await unfinished(); left.length > 0; left = await unfinished()) {
+    const stepCount = getStepsPerCommit(finishedStepCount);
     const writes: (Write | null)[] = [];
     for (const cursor of left) {
       if (cursor.readBackTo === null) await attempt(cursor, noteWatches(run, cursor.type));
-      writes.push(await attempt(cursor, stepBack(run, cursor)));
+      writes.push(await attempt(cursor, stepBack(run, cursor, stepCount)));
     }
     // One commit for all types: each commit makes the open screens read again.
     await commit(async (tx) => {
       for (const write of writes) await write?.(tx);
     });
+    finishedStepCount += stepCount;
   }
 
   if (failures.size > 0) throw [...failures.values()][0];
