@@ -11,7 +11,7 @@ import type { Run } from './run';
  * A transaction's size as a fraction of the pages before it. Each commit rewrites most of the
  * indexes, so transactions of a fixed size would make a first download quadratic.
  */
-const TRANSACTION_GROWTH = 0.5;
+const TRANSACTION_GROWTH = 0.25;
 
 /** A page and its cursor are stored together. To skip an unreadable row would lose it for good. */
 async function storePage(tx: Transaction, { rows, since, more }: PullReply) {
