@@ -25,7 +25,7 @@ export const waitBefore = (
   previous !== undefined && now - previous <= STILL_SEATED_MS ? 'pause' : 'rest';
 
 /** Null in the afternoon, between the two sittings. */
-function dayPartAt(time: TimeOfDay): DayPart | null {
+export function dayPartAt(time: TimeOfDay): DayPart | null {
   const { morning, evening } = SITTING_HOURS;
   if (time >= evening.from || time <= evening.to) return 'evening';
   return time <= morning.to ? 'morning' : null;

@@ -1,10 +1,15 @@
 import { compareWithHomeLimit, type HomeVerdict } from '../heart/homeLimit';
 import type { PressureReading } from '../heart/pressureReading';
-import { meanPressure, summarisePressure, type MeanPressure } from '../heart/pressureSummary';
+import {
+  combineSummaries,
+  meanPressure,
+  summarisePressure,
+  type MeanPressure,
+} from '../heart/pressureSummary';
+import { groupBy } from '../lists';
 import { takenMoment } from '../records/origin';
-import type { CalendarDate } from '../time/calendar';
-import { localDate } from '../time/moment';
-import { sittingAt, type DayPart } from './sittings';
+import { getLocalDayNumber, localTime } from '../time/moment';
+import { dayPartAt, sittingAt, type DayPart } from './sittings';
 import type { Sitting, WeekProgress } from './weekProgress';
 
 export const EXCLUSIONS = ['firstDay', 'betweenSittings', 'beyondTwo'] as const;
@@ -22,17 +27,17 @@ export interface PressureResult {
   verdict: HomeVerdict | null;
 }
 
-function resultOf(counted: PressureReading[], dates: CalendarDate[]): PressureResult {
-  const places = counted.map((reading) => sittingAt(takenMoment(reading)));
-  const days = new Set(dates).size;
-  const meanOf = (part: DayPart) =>
-    meanPressure(summarisePressure(counted.filter((_, index) => places[index]?.part === part)));
-  const overall = meanPressure(summarisePressure(counted));
+function resultOf(counted: PressureReading[], days: number): PressureResult {
+  const byDayPart = groupBy(counted, (reading) => dayPartAt(localTime(takenMoment(reading))));
+  const summariseDayPart = (part: DayPart | null) => summarisePressure(byDayPart.get(part) ?? []);
+  const morning = summariseDayPart('morning');
+  const evening = summariseDayPart('evening');
+  const overall = meanPressure(combineSummaries([morning, summariseDayPart(null), evening]));
   return {
     counted,
     days,
     leftOut: new Map(),
-    means: { overall, morning: meanOf('morning'), evening: meanOf('evening') },
+    means: { overall, morning: meanPressure(morning), evening: meanPressure(evening) },
     verdict: overall && compareWithHomeLimit(overall, days),
   };
 }
@@ -41,7 +46,7 @@ function resultOf(counted: PressureReading[], dates: CalendarDate[]): PressureRe
 export const periodResult = (readings: PressureReading[]): PressureResult =>
   resultOf(
     readings,
-    readings.map((reading) => localDate(takenMoment(reading))),
+    new Set(readings.map((reading) => getLocalDayNumber(takenMoment(reading)))).size,
   );
 
 /** Day 1 is for getting used to the cuff: its readings tend to be higher. */
@@ -59,10 +64,7 @@ export function weekResult({ week, sittings, readings }: WeekProgress): Pressure
   }
   const others = readings.filter((reading) => !counted.has(reading));
   return {
-    ...resultOf(
-      [...counted],
-      held.map(({ date }) => date),
-    ),
+    ...resultOf([...counted], new Set(held.map(({ date }) => date)).size),
     leftOut: new Map(others.map((reading) => [reading.id, reasonFor(reading)])),
   };
 }

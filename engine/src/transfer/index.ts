@@ -22,7 +22,7 @@ export { FileRefusal, type FileFault } from './files/limits';
 export { EVERYONE, type Question } from './import/questions';
 export type { Skipped, SkipReason } from './import/skipped';
 export type { Files, OutgoingFile } from './ports';
-export { createTask, forEachPaced } from './task';
+export { createTask, forEachPaced, type Task } from './task';
 export type { BackupPreview, CsvLanguage, ImportPreview, PickedFile, TaskOptions, TransferPorts };
 
 /** Recognises a file and reads it, without the database. */

@@ -1,9 +1,11 @@
-import { chartSpans, isWithin, mean, type DateRange } from '@abt/core';
+import { chartSpans, mean, type DailyValue, type DateRange } from '@abt/core';
 import type { ExtraSeries, Report } from '@abt/engine';
-import { extent } from 'd3-array';
+import { bisector, extent } from 'd3-array';
 import { html } from './html';
 import { sheetHeading } from './sheetHeading';
 import type { Wording } from './wording';
+
+const dateBisector = bisector(({ date }: DailyValue) => date);
 
 export function extrasTable({ extras, range }: Report, wording: Wording) {
   if (extras.length === 0) return null;
@@ -17,9 +19,9 @@ export function extrasTable({ extras, range }: Report, wording: Wording) {
   const meanWithin =
     (span: DateRange) =>
     ({ extra, values }: ExtraSeries) => {
-      const average = mean(
-        values.filter(({ date }) => isWithin(date, span)).map(({ value }) => value),
-      );
+      const startIndex = dateBisector.left(values, span.from);
+      const endIndex = dateBisector.right(values, span.to);
+      const average = mean(values.slice(startIndex, endIndex).map(({ value }) => value));
       return average === null ? null : formats[extra](average);
     };
   function extremes({ extra, values }: ExtraSeries) {

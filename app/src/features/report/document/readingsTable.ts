@@ -1,24 +1,36 @@
 import {
   criticalReason,
   localDate,
+  PRESSURE_CATEGORIES,
   pressureCategory,
+  SOURCES,
   takenMoment,
   type CalendarDate,
   type PressureReading,
 } from '@abt/core';
-import { createTask, forEachPaced, type Report } from '@abt/engine';
+import { forEachPaced, type Report, type Task } from '@abt/engine';
 import { pressureText, remarksOn } from '../../heart/pressureTexts';
 import { html, type Markup } from './html';
 import { sheetHeading } from './sheetHeading';
 import type { Wording } from './wording';
 
 /** Yields to the event loop between batches: a report has up to 20,000 rows. */
-export async function renderReadingsTable({ readings, result }: Report, wording: Wording) {
+export async function renderReadingsTable(
+  { readings, result }: Report,
+  wording: Wording,
+  task: Task,
+) {
   const { t, format, date, timeOf } = wording;
+  // Translated once, since `t` would take most of each row's time.
+  const sourceLabels = new Map(SOURCES.map((source) => [source, t(`entries.source.${source}`)]));
+  const categoryLabels = new Map(
+    PRESSURE_CATEGORIES.map((category) => [category, t(`heart.category.${category}`)]),
+  );
+
   function row(reading: PressureReading, day: string) {
     const isCritical = criticalReason(reading) !== null;
     const exclusion = result.leftOut.get(reading.id);
-    const source = t(`entries.source.${reading.source}`);
+    const source = sourceLabels.get(reading.source) ?? '';
     const remarks = format.facts(
       isCritical && t('report.document.list.critical'),
       ...remarksOn(t, reading),
@@ -31,14 +43,13 @@ export async function renderReadingsTable({ readings, result }: Report, wording:
         <td class="number">${timeOf(reading)}</td>
         <td class="number strong">${pressureText(reading)}</td>
         <td class="number">${reading.pulse ?? '–'}</td>
-        <td>${t(`heart.category.${pressureCategory(reading)}`)}</td>
+        <td>${categoryLabels.get(pressureCategory(reading)) ?? ''}</td>
         <td>${reading.edited ? t('entries.edited', { source }) : source}</td>
         <td class="prose">${remarks}${note}</td>
       </tr>
     `;
   }
 
-  const task = createTask();
   const days = new Map<CalendarDate, { label: string; rows: Markup[] }>();
   await forEachPaced(task, readings, (reading) => {
     const takenOn = localDate(takenMoment(reading));

@@ -1,9 +1,9 @@
 import { isStillDue, MEASURING_WEEK_DAYS, type Sitting } from '@abt/core';
-import type { Report } from '@abt/engine';
+import { createTask, type Report } from '@abt/engine';
 import { chart } from './chart';
 import { extrasTable } from './extrasTable';
 import { answer, categoryTable, meansTable, notableReadings, spread } from './findings';
-import { html } from './html';
+import { html, type Content } from './html';
 import { leftOut, method } from './method';
 import { renderReadingsTable } from './readingsTable';
 import { STYLESHEET } from './stylesheet';
@@ -31,9 +31,17 @@ function header({ sittings, range }: Report, { today }: DocumentSettings, wordin
 
 /** One self-contained page of HTML. All that a doctor needs fits on its first sheet of A4. */
 export async function reportDocument(report: Report, settings: DocumentSettings) {
+  const task = createTask();
   const wording = createWording(settings);
   const { t } = wording;
   const title = `${t('report.fileName')}_${report.range.from}_${report.range.to}`;
+
+  /** Most sections iterate over all readings, so the event loop may run between two of them. */
+  async function renderSection(render: (report: Report, wording: Wording) => Content) {
+    await task.pace(0);
+    return render(report, wording);
+  }
+
   const { source } = html`
     <!doctype html>
     <html lang="${settings.language}">
@@ -45,14 +53,16 @@ export async function reportDocument(report: Report, settings: DocumentSettings)
       </head>
       <body>
         <main>
-          ${header(report, settings, wording)} ${answer(report, wording)}
-          <div class="pair">${meansTable(report, wording)} ${categoryTable(report, wording)}</div>
-          ${spread(report, wording)} ${chart(report, wording)}
-          <div class="pair">${notableReadings(report, wording)}</div>
-          ${method(report, wording)} ${leftOut(report, wording)}
+          ${header(report, settings, wording)} ${await renderSection(answer)}
+          <div class="pair">
+            ${await renderSection(meansTable)} ${await renderSection(categoryTable)}
+          </div>
+          ${await renderSection(spread)} ${await renderSection(chart)}
+          <div class="pair">${await renderSection(notableReadings)}</div>
+          ${await renderSection(method)} ${await renderSection(leftOut)}
           <footer>${t('report.document.notice')}</footer>
         </main>
-        ${await renderReadingsTable(report, wording)} ${extrasTable(report, wording)}
+        ${await renderReadingsTable(report, wording, task)} ${await renderSection(extrasTable)}
       </body>
     </html>
   `;
