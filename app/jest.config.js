@@ -18,8 +18,6 @@ const ES_MODULES = [
 
 module.exports = {
   testTimeout: 120_000,
-  // React Query's cache keeps five-minute timers after the app has unmounted.
-  forceExit: true,
   projects: ['ios', 'android'].map((os) => ({
     preset: `jest-expo/${os}`,
     setupFilesAfterEnv: ['./jest.setup.js'],

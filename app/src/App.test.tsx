@@ -1,47 +1,148 @@
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  renderAsync,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { bootPhone } from '../../test/support/bootPhone';
+import { pressure } from '../../test/support/entries';
 import { App } from './App';
 
-const PHONE = {
+const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
-const PATIENCE = { timeout: 30_000 };
+const WARNING_TITLE = 'This reading is very high';
+const DISCARD_TITLE = 'Discard what you typed?';
 
-test('a newcomer gets from onboarding to their first steps on Today', async () => {
-  const { engine, errors } = await bootPhone({ profile: null });
+configure({ asyncUtilTimeout: 60_000 });
+
+const findHeading = (name) => screen.findByRole('heading', { name });
+const pressControl = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }));
+const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
+const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+const getStatusBarStyle = () => NativeModules.StatusBarManager.setStyle.mock.lastCall[0];
+
+/** Returns the mocked shell that the app was given. */
+async function renderApp({ engine }) {
   const shell = {
     locale: () => ({ languageTags: ['en-GB'], regionCode: 'GB', uses24HourClock: true }),
+    setColorScheme: jest.fn(),
     hideSplash: jest.fn(),
     haptic: jest.fn(),
   };
-  const user = userEvent.setup();
-  const press = async (name, role = 'button') =>
-    user.press(await screen.findByRole(role, { name }, PATIENCE));
-  const type = async (label, text) =>
-    user.paste(await screen.findByLabelText(label, {}, PATIENCE), text);
-
   await renderAsync(
-    <SafeAreaProvider initialMetrics={PHONE}>
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
       <App openEngine={async () => engine} shell={shell} />
     </SafeAreaProvider>,
   );
-  await press('Use locally');
-  await press('Male', 'radio');
-  await type('Date of birth, Day', '1');
-  await type('Date of birth, Month', '4');
-  await type('Date of birth, Year', '1990');
-  await type('Height, cm', '180');
-  await press('Get started');
-  await press('Add entry');
-  await press('Steps');
-  await type('Steps', '10,000');
-  await press('Save');
+  return shell;
+}
 
-  expect(await screen.findByText(/7\.47\skm/, {}, PATIENCE)).toBeOnTheScreen();
-  expect(await screen.findByText('Pip is thriving', {}, PATIENCE)).toBeOnTheScreen();
+async function bootPhoneWithWarning() {
+  const phone = await bootPhone();
+  await phone.engine.heart.add(pressure(phone.moment('2027-03-10T17:59'), 185, 125));
+  return phone;
+}
+
+test('a newcomer gets from onboarding to their first steps on Today', async () => {
+  const phone = await bootPhone({ profile: null });
+  const shell = await renderApp(phone);
+
+  await pressControl('Use locally');
+  await pressControl('Male', 'radio');
+  await fillField('Date of birth, Day', '1');
+  await fillField('Date of birth, Month', '4');
+  await fillField('Date of birth, Year', '1990');
+  await fillField('Height, cm', '180');
+  await pressControl('Get started');
+  await pressControl('Add entry');
+  await pressControl('Steps');
+  await fillField('Steps', '10,000');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/7\.47\skm/)).toBeOnTheScreen();
+  expect(await screen.findByText('Pip is thriving')).toBeOnTheScreen();
   expect(shell.hideSplash).toHaveBeenCalled();
   expect(shell.haptic).toHaveBeenCalledWith('success');
-  expect(errors).toEqual([]);
+  expect(phone.errors).toEqual([]);
 });
+
+test('the status bar is light on the warning, and dark again after it', async () => {
+  await renderApp(await bootPhoneWithWarning());
+  await findHeading(WARNING_TITLE);
+  await waitFor(() => expect(getStatusBarStyle()).toBe('light-content'));
+
+  await pressControl('I have read this');
+
+  await waitFor(() => expect(getStatusBarStyle()).toBe('dark-content'));
+});
+
+test('a chosen dark theme reaches the status bar and the system’s own controls', async () => {
+  const phone = await bootPhone({ profile: null });
+  await phone.engine.preferences.update({ theme: 'dark' });
+
+  const shell = await renderApp(phone);
+
+  await findHeading('Welcome');
+  await waitFor(() => expect(getStatusBarStyle()).toBe('light-content'));
+  expect(shell.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+if (Platform.OS === 'android') {
+  describe('the back button', () => {
+    test('closes the sheet in front, and leaves its screen open', async () => {
+      await renderApp(await bootPhone());
+      await pressControl(/^Activity/);
+      await pressControl('Add steps');
+      await screen.findByRole('button', { name: 'Save' });
+
+      await pressBackButton();
+
+      expect(await findHeading('Activity')).toBeOnTheScreen();
+    });
+
+    test('asks before it discards the input of a sheet', async () => {
+      await renderApp(await bootPhone());
+      await pressControl('Add entry');
+      await pressControl('Steps');
+      await fillField('Steps', '4000');
+
+      await pressBackButton();
+
+      expect(await findHeading(DISCARD_TITLE)).toBeOnTheScreen();
+    });
+
+    test('leaves a filled onboarding form only after the user agrees', async () => {
+      await renderApp(await bootPhone({ profile: null }));
+      await pressControl('Use locally');
+      await fillField('Height, cm', '180');
+
+      await pressBackButton();
+      expect(await findHeading(DISCARD_TITLE)).toBeOnTheScreen();
+      await pressControl('Discard');
+
+      expect(await findHeading('Welcome')).toBeOnTheScreen();
+    });
+
+    test('closes neither the warning nor the sheet and screen beneath it', async () => {
+      const phone = await bootPhoneWithWarning();
+      // This notification opens the Heart screen and the form for a reading.
+      phone.notifications.tapWhileClosed({ id: 'reminder', topic: { kind: 'measureAgain' } });
+      await renderApp(phone);
+      await screen.findByLabelText('Systolic', { includeHiddenElements: true });
+
+      await pressBackButton();
+
+      expect(await findHeading(WARNING_TITLE)).toBeOnTheScreen();
+      await pressControl('I have read this');
+      await pressControl('Close');
+      expect(await findHeading('Heart')).toBeOnTheScreen();
+    });
+  });
+}

@@ -1,3 +1,4 @@
+import type { Preferences } from '@abt/engine';
 import { requiredContext } from './ui/requiredContext';
 
 export interface PhoneLocale {
@@ -21,6 +22,8 @@ export interface Shell {
   sharePdf: (document: { html: string; fileName: string }) => Promise<unknown>;
   /** Keeps the screen on until the returned function is called. */
   keepAwake: () => () => void;
+  /** Themes what the system draws inside the app: scroll bars, text menus and share sheets. */
+  setColorScheme: (theme: Preferences['theme']) => void;
   hideSplash: () => void;
 }
 

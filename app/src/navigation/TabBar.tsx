@@ -20,7 +20,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <Row
       role="tablist"
       justify="center"
-      style={{ backgroundColor: colors.card, paddingBottom: insets.bottom }}
+      style={{
+        backgroundColor: colors.card,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof typeof GLYPHS;

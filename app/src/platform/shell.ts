@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import type { Shell } from '../shell';
 import { readLocale } from './locale';
 import { sharePdf } from './report';
@@ -27,5 +27,6 @@ export const shell: Shell = {
     void activateKeepAwakeAsync();
     return () => void deactivateKeepAwake();
   },
+  setColorScheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   hideSplash: SplashScreen.hide,
 };

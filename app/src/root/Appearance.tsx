@@ -26,6 +26,7 @@ export function Appearance({
   const { language } = resolveLanguage(languageChoice, shell.locale());
   const i18n = useMemo(() => createI18n(language), [language]);
 
+  useEffect(() => shell.setColorScheme(themeChoice), [shell, themeChoice]);
   useEffect(() => shell.hideSplash(), [shell]);
 
   return (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { useIsCovered } from './overlay/Layer';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, space, useTheme } from './theme';
@@ -44,22 +45,22 @@ export function Screen({
   const hasBack = !isTab && onBack !== null;
   const [isTopInSight, setTopInSight] = useState(true);
   const bottomInset = isTab ? 0 : insets.bottom;
+  const footerPadding = Math.max(bottomInset, space.lg);
+  const isCovered = useIsCovered();
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.ground }]}
+      // A sheet's keyboard must not move the screen behind it.
+      enabled={!isCovered}
+      // The keyboard covers the bottom inset, so the footer need not clear both.
+      keyboardVerticalOffset={space.lg - footerPadding}
+      style={[
+        styles.fill,
+        { backgroundColor: colors.ground, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
-      <View
-        style={[
-          styles.column,
-          {
-            paddingTop: Math.max(insets.top, space.md) + space.sm,
-            paddingLeft: insets.left,
-            paddingRight: insets.right,
-          },
-        ]}
-      >
+      <View style={[styles.column, { paddingTop: Math.max(insets.top, space.md) + space.sm }]}>
         <Row
           gap="xs"
           align={isTab ? 'flex-end' : 'center'}

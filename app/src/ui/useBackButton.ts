@@ -1,15 +1,22 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useIsCovered } from './overlay/Layer';
+import { useIsNavigationReady } from './useIsNavigationReady';
 
-/** Takes over Android's back button. The component that mounted last gets it. */
-export function useBackButton(onPress: () => void, enabled = true) {
-  const handle = useEffectEvent(onPress);
+/** Calls `onPress` for Android's back button, while the caller is in the front layer. */
+export function useBackButton(onPress: () => void) {
+  const handlePress = useEffectEvent(onPress);
+  const isCovered = useIsCovered();
+  // BackHandler calls its newest listener first, so ours must subscribe after the navigator's.
+  const isNavigationReady = useIsNavigationReady();
+  const isEnabled = Platform.OS === 'android' && isNavigationReady && !isCovered;
+
   useEffect(() => {
-    if (!enabled || Platform.OS !== 'android') return;
+    if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handle();
+      handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, [enabled]);
+  }, [isEnabled]);
 }

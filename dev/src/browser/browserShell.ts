@@ -26,6 +26,7 @@ export function createBrowserShell() {
       void tell('Keep the screen on');
       return () => void tell('Let the screen sleep');
     },
+    setColorScheme: (theme) => void tell(`Use the ${theme} theme`),
     hideSplash: () => void tell('Hide the splash screen'),
   };
   return { shell, onShellRequest: listeners.add };

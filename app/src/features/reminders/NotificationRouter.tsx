@@ -1,21 +1,14 @@
 import type { NotificationTopic } from '@abt/engine';
-import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { useEngine } from '../../data/engine';
 import { ProfileContext } from '../../data/profile';
 import { useOpenSheet } from '../../ui/overlay/sheets';
+import { useIsNavigationReady } from '../../ui/useIsNavigationReady';
 import { PressureSheet } from '../heart/PressureSheet';
 
 /** Returns to a screen that is open already, rather than stacking it twice. */
 const ONCE = { pop: true };
-
-function useIsNavigationReady() {
-  const container = use(NavigationContainerRefContext);
-  return useSyncExternalStore(
-    (onReady) => container?.addListener('ready', onReady) ?? (() => undefined),
-    () => container?.isReady() ?? false,
-  );
-}
 
 /** Opens the screen that a tapped notification is about, also when the tap launched the app. */
 export function NotificationRouter() {

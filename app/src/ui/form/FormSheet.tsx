@@ -4,9 +4,9 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
-import { ConfirmSheet } from '../overlay/ConfirmSheet';
 import { Sheet } from '../overlay/Sheet';
 import { useCloseSheet, useOpenSheet } from '../overlay/sheets';
+import { DiscardSheet } from './DiscardSheet';
 import { useSubmit, type Submit } from './useSubmit';
 
 interface Props<Values extends FieldValues, Parsed> extends PropsWithChildren {
@@ -37,17 +37,7 @@ export function FormSheet<Values extends FieldValues, Parsed>({
     close();
   });
 
-  const askToDiscard = () =>
-    openSheet(
-      <ConfirmSheet
-        destructive
-        title={t('common.form.discardTitle')}
-        message={t('common.form.discardMessage')}
-        confirmLabel={t('common.form.discard')}
-        cancelLabel={t('common.form.keepEditing')}
-        onConfirm={close}
-      />,
-    );
+  const askToDiscard = () => openSheet(<DiscardSheet onDiscard={close} />);
   const remove = () => {
     close();
     onDelete?.();

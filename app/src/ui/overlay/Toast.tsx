@@ -45,9 +45,11 @@ export function ToastHost({ children }: PropsWithChildren) {
       {toast && (
         <View
           style={[
-            styles.place,
+            styles.container,
             {
               bottom: insets.bottom + ABOVE_MAIN_ACTION,
+              left: insets.left + space.lg,
+              right: insets.right + space.lg,
               pointerEvents: toast.action ? 'auto' : 'none',
             },
           ]}
@@ -77,7 +79,7 @@ export function ToastHost({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center' },
+  container: { position: 'absolute', alignItems: 'center' },
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
