@@ -50,6 +50,9 @@ function cached<Key, Value>(create: (key: Key) => Value) {
   };
 }
 
+/** Puts a no-break space into "10. März": at the end of a line, "10." reads as the end of a sentence. */
+const joinOrdinalToMonth = (dateText: string) => dateText.replace(/(\d\.) /, '$1\u00A0');
+
 /** Turns stored values into what the user reads, in their language and units. */
 export function createFormat({ t, tag, units, uses24HourClock, today }: Settings) {
   const numberFormat = cached(
@@ -65,7 +68,7 @@ export function createFormat({ t, tag, units, uses24HourClock, today }: Settings
   const upToTenths = (value: number) =>
     number(value, Number.isInteger(roundToTenths(value)) ? 0 : 1);
   const date = (value: CalendarDate, style: DateStyle) =>
-    dateFormat(style).format(Date.parse(value));
+    joinOrdinalToMonth(dateFormat(style).format(Date.parse(value)));
   const time = (value: TimeOfDay) =>
     uses24HourClock ? value : `${onTwelveHourDial(value)}\u00A0${t(`common.${halfOf(value)}`)}`;
   const isThisYear = (value: CalendarDate) => value.slice(0, 4) === today.slice(0, 4);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Units } from '@abt/core';
 import type { Preferences } from '@abt/engine';
 import { useEngineQuery } from '../data/engine';
+import { PreferencesContext } from '../data/preferences';
 import { ProfileContext } from '../data/profile';
 import { useToday } from '../data/today';
 import { createFormat } from '../i18n/format';
@@ -36,7 +37,9 @@ export function Personalised({ children }: PropsWithChildren) {
   return (
     <Appearance {...preferences}>
       <Formats units={profile?.units ?? 'metric'} language={preferences.language}>
-        <ProfileContext value={profile}>{children}</ProfileContext>
+        <PreferencesContext value={preferences}>
+          <ProfileContext value={profile}>{children}</ProfileContext>
+        </PreferencesContext>
       </Formats>
     </Appearance>
   );

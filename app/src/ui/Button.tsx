@@ -46,7 +46,7 @@ export function Button({
   busy,
   disabled,
 }: Props & { glyph?: Glyph; small?: boolean; busy?: boolean }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const look = LOOKS[variant];
   return (
     <Touchable
@@ -58,7 +58,8 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[look.text]} />
       ) : (
-        glyph && <Icon glyph={glyph} color={look.text} size={20} />
+        // A large label wraps, which would leave the icon alone at the edge.
+        glyph && !isLargeText && <Icon glyph={glyph} color={look.text} size={20} />
       )}
       <Text variant={small ? 'label' : 'subheading'} color={look.text} align="center">
         {label}

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { Card } from './Card';
 import { IconBadge, type Glyph } from './Icon';
 import { Text } from './Text';
-import { space, type ToneName } from './theme';
+import { space, useTheme, type ToneName } from './theme';
 
 interface Props extends PropsWithChildren {
   glyph: Glyph;
@@ -13,8 +13,9 @@ interface Props extends PropsWithChildren {
 }
 
 export function EmptyState({ glyph, tone, title, message, children }: Props) {
+  const paddingHorizontal = useTheme().isLargeText ? space.lg : space.xl;
   return (
-    <Card gap="md" style={{ alignItems: 'center', padding: space.xl, paddingVertical: 36 }}>
+    <Card gap="md" style={{ alignItems: 'center', paddingHorizontal, paddingVertical: 36 }}>
       <IconBadge glyph={glyph} tone={tone} size={64} />
       <Text role="heading" variant="heading" align="center">
         {title}

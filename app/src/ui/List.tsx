@@ -42,7 +42,10 @@ interface RowProps extends PropsWithChildren {
   title: string;
   titleColor?: ColorName;
   detail?: string;
+  /** A symbol with a meaning of its own. It stays at any text size. */
   leading?: ReactNode;
+  /** A decorative icon. It is omitted when the text is large and needs the width. */
+  badge?: ReactNode;
   /** A value or a status. It moves below the title when the text is large. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -53,6 +56,7 @@ export function ListRow({
   titleColor,
   detail,
   leading,
+  badge,
   trailing,
   onPress,
   children,
@@ -62,6 +66,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
+      {!isLargeText && badge}
       <Stack fill>
         <Text variant="label" color={titleColor}>
           {title}

@@ -5,6 +5,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useTheme } from './theme';
 import { useAlertOnIos } from './useAlertOnIos';
 
 const KINDS = {
@@ -22,21 +23,22 @@ interface Props extends PropsWithChildren {
 /** Its children are the buttons that lead on. */
 export function Notice({ kind = 'info', title, message, children }: Props) {
   const { tone, glyph } = KINDS[kind];
+  const { isLargeText } = useTheme();
   useAlertOnIos(kind === 'error' ? message : undefined);
   return (
     <Card tone={tone}>
-      <Row
-        gap="gap"
-        align="flex-start"
+      <Stack
+        gap={isLargeText ? 'xs' : 'gap'}
+        style={{ flexDirection: isLargeText ? 'column' : 'row' }}
         role={kind === 'error' ? 'alert' : undefined}
         aria-live="polite"
       >
-        <Icon glyph={glyph} tone={tone} size={20} />
-        <Stack fill>
+        <Icon glyph={glyph} tone={tone} size={isLargeText ? 28 : 20} />
+        <Stack fill={!isLargeText}>
           {title !== undefined && <Text variant="label">{title}</Text>}
           <Text>{message}</Text>
         </Stack>
-      </Row>
+      </Stack>
       {children ? (
         <Row wrap gap="sm" justify="flex-end">
           {children}

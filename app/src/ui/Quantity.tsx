@@ -20,7 +20,11 @@ export function Quantity({
         <Row key={index} wrap align="baseline" style={{ flexShrink: 1 }}>
           <Text variant={size}>{value}</Text>
           {unit !== undefined && (
-            <Text variant="noteStrong" color="muted">{`\u00A0${unit}\u00A0`}</Text>
+            <>
+              {/* A separate space stays on the number's line when the unit wraps. */}
+              <Text variant="noteStrong">{'\u00A0'}</Text>
+              <Text variant="noteStrong" color="muted">{`${unit}\u00A0`}</Text>
+            </>
           )}
         </Row>
       ))}

@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function Status({ label, glyph, tone, pill }: Props) {
-  const { tones } = useTheme();
+  const { tones, isLargeText } = useTheme();
   const surface = {
     backgroundColor: tones[tone].soft,
     borderRadius: radius.pill,
@@ -21,7 +21,7 @@ export function Status({ label, glyph, tone, pill }: Props) {
   };
   return (
     <Row gap="xs" style={[{ maxWidth: '100%' }, pill && surface]}>
-      <Icon glyph={glyph} tone={tone} size={14} />
+      <Icon glyph={glyph} tone={tone} size={isLargeText ? 20 : 14} />
       <Text variant="noteStrong" tone={tone}>
         {label}
       </Text>

@@ -16,7 +16,7 @@ export function useTextStyle(variant: TextVariant) {
 }
 
 export function Text({ variant = 'body', color = 'ink', tone, align, style, ...props }: Props) {
-  const { colors, tones } = useTheme();
+  const { colors, tones, isLargeText } = useTheme();
   const look = {
     color: tone ? tones[tone].text : colors[color],
     textAlign: align,
@@ -24,6 +24,11 @@ export function Text({ variant = 'body', color = 'ink', tone, align, style, ...p
     maxWidth: '100%',
   } as const;
   return (
-    <NativeText allowFontScaling={false} style={[useTextStyle(variant), look, style]} {...props} />
+    <NativeText
+      allowFontScaling={false}
+      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
+      style={[useTextStyle(variant), look, style]}
+      {...props}
+    />
   );
 }

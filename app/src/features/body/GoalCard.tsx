@@ -45,7 +45,7 @@ export function GoalCard({ overview: { goal, trendKg } }: { overview: WeightOver
   ) : (
     <List>
       <ListRow
-        leading={<IconBadge glyph={Flag} tone="blue" />}
+        badge={<IconBadge glyph={Flag} tone="blue" />}
         title={t('body.goal.set')}
         detail={t('body.goal.offer')}
         onPress={edit}

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.card,
   },
-  wide: { alignSelf: 'stretch' },
+  wide: { alignSelf: 'stretch', padding: space.xs },
 });

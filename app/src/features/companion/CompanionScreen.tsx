@@ -39,12 +39,16 @@ export function CompanionScreen() {
         return (
           <ListRow
             key={area}
-            leading={!isLargeText && <IconBadge glyph={glyph} tone={counts ? tone : 'grey'} />}
+            badge={<IconBadge glyph={glyph} tone={counts ? tone : 'grey'} />}
             title={t(`companion.area.${area}`)}
             detail={texts[area]}
             trailing={
               value !== null && (
-                <Text variant="heading" align="right" style={{ minWidth: 40 }}>
+                <Text
+                  variant="heading"
+                  align={isLargeText ? undefined : 'right'}
+                  style={{ minWidth: 40 }}
+                >
                   {format.number(value)}
                 </Text>
               )

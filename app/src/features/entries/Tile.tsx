@@ -5,6 +5,7 @@ import { Icon } from '../../ui/Icon';
 import { Quantity, type Amount } from '../../ui/Quantity';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { SUBJECTS, type Subject } from './subjects';
 
 interface Props {
@@ -18,10 +19,11 @@ interface Props {
 /** A subject's place on Today. */
 export function Tile({ subject, title, onPress, content }: Props) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <Card gap="xs" onPress={onPress} style={{ flexGrow: 1, minHeight: 124, padding: 14 }}>
       <Row gap="xs">
-        <Icon glyph={SUBJECTS[subject].glyph} color={subject} size={18} />
+        <Icon glyph={SUBJECTS[subject].glyph} color={subject} size={isLargeText ? 26 : 18} />
         <Text variant="label" color={subject}>
           {title}
         </Text>

@@ -7,13 +7,12 @@ import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useWeekdays } from '../../i18n/useWeekdays';
 import { ListRow } from '../../ui/List';
-import { space, useTheme } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { DayGrid, DaysCard } from './DayGrid';
 import { HabitBadge } from './HabitBadge';
 
 export function HabitCard({ habit }: { habit: HabitProgress }) {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const format = useFormat();
   const weekdays = useWeekdays();
@@ -32,7 +31,7 @@ export function HabitCard({ habit }: { habit: HabitProgress }) {
             habit.weekdays.length < EVERY_DAY.length && weekdays.text(habit.weekdays),
             metric && t('habits.checksItself'),
           )}
-          leading={!isLargeText && <HabitBadge id={habitId} category={category} />}
+          badge={<HabitBadge id={habitId} category={category} />}
           onPress={() => navigation.navigate('Habit', { habitId })}
         />
       </View>

@@ -15,7 +15,6 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/useLanguage';
 import { List, ListRow } from '../../ui/List';
 import { Status } from '../../ui/Status';
-import { useTheme } from '../../ui/theme';
 import { HabitBadge } from './HabitBadge';
 import { useAge } from './queries';
 import { useHabitFacts } from './useHabitFacts';
@@ -39,7 +38,6 @@ function Shelves<Article extends Tip>({ articles, row }: ShelvesProps<Article>) 
 
 export function HabitLibrary({ adopted }: { adopted: readonly AdoptedHabit[] }) {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const language = useLanguage();
   const facts = useHabitFacts();
@@ -54,7 +52,7 @@ export function HabitLibrary({ adopted }: { adopted: readonly AdoptedHabit[] }) 
             key={habit.id}
             title={(mine?.title ?? habitTitle(habit, defaultTarget(habit, age)))[language]}
             detail={facts(habit)}
-            leading={!isLargeText && <HabitBadge id={habit.id} category={habit.category} />}
+            badge={<HabitBadge id={habit.id} category={habit.category} />}
             onPress={() => navigation.navigate('Habit', { habitId: habit.id })}
           >
             {mine && <Status glyph={Check} tone="green" label={t('habits.isMine')} />}

@@ -66,10 +66,12 @@ function HabitRow({ habit }: { habit: TodaysHabit }) {
       >
         {(streak > 0 || isLargeText) && (
           <Text variant="note" color="muted">
-            {format.text({
-              value: format.number(streak),
-              unit: t('habits.dayUnit', { count: streak }),
-            })}
+            {streak > 0
+              ? format.text({
+                  value: format.number(streak),
+                  unit: t('habits.dayUnit', { count: streak }),
+                })
+              : t('habits.details')}
           </Text>
         )}
         <Icon glyph={ChevronRight} size={18} color="muted" />
@@ -93,7 +95,7 @@ export function TodayHabits() {
         <ListRow
           title={t(`habits.${invitation}.title`)}
           detail={t(`habits.${invitation}.detail`)}
-          leading={<IconBadge glyph={CircleCheck} tone="green" />}
+          badge={<IconBadge glyph={CircleCheck} tone="green" />}
           onPress={() => navigation.navigate('Tabs', { screen: 'Habits' })}
         />
       )}

@@ -62,7 +62,7 @@ export function HealthStoreSection() {
           {status.watches.map(({ name, lastReport }) => (
             <ListRow
               key={name}
-              leading={<IconBadge glyph={Watch} tone="green" />}
+              badge={<IconBadge glyph={Watch} tone="green" />}
               title={name}
               detail={t('healthStore.lastReport', { when: format.moment(lastReport) })}
             />

@@ -94,7 +94,7 @@ export const de: typeof en = {
   diastolic: 'Diastolisch',
   pulse: 'Puls',
   withPulse: 'Puls\u00A0{{pulse}}',
-  irregular: 'Unregelmäßiger Puls',
+  irregular: 'Unregel\u00ADmäßiger Puls',
   irregularHint: 'Falls dein Messgerät das anzeigt',
   order: 'Diastolisch muss unter systolisch liegen.',
   beyondLimits:
@@ -155,7 +155,7 @@ export const de: typeof en = {
     callIf: 'Ruf sofort die {{number}} an bei',
     symptoms: {
       pressure:
-        'Schmerzen in Brust oder Rücken, Atemnot, Taubheit oder Schwäche, Seh- oder Sprechstörungen.',
+        'Schmerzen in Brust oder Rücken, Atemnot, Taubheit oder Schwäche, Seh- oder Sprech\u00ADstörungen.',
       pulse: 'Brustschmerzen, Atemnot, Schwindel, Verwirrtheit oder drohender Ohnmacht.',
     },
     call: '{{number}} anrufen',

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { IconBadge } from '../../ui/Icon';
 import { ListRow } from '../../ui/List';
-import { useTheme } from '../../ui/theme';
 import { useLatestWeek } from './queries';
 import { useWeekTexts } from './useWeekTexts';
 
@@ -21,7 +20,7 @@ export function WeekLink({ title, detail, opens = 'MeasuringWeek' }: Props) {
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={!useTheme().isLargeText && <IconBadge {...WEEK_LOOK} />}
+      badge={<IconBadge {...WEEK_LOOK} />}
       title={title}
       detail={detail}
       onPress={() => navigation.navigate(opens)}

@@ -27,7 +27,7 @@ export function WeeklyReviewCard() {
   return (
     <Card gap="xs" style={{ paddingTop: space.xs }}>
       <ListRow
-        leading={<IconBadge {...REVIEW_LOOK} />}
+        badge={<IconBadge {...REVIEW_LOOK} />}
         title={t('progress.offer.title')}
         detail={format.range(week)}
       />

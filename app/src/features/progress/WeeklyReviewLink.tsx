@@ -11,7 +11,7 @@ export function WeeklyReviewLink() {
   return (
     <List>
       <ListRow
-        leading={<IconBadge {...REVIEW_LOOK} />}
+        badge={<IconBadge {...REVIEW_LOOK} />}
         title={t('progress.title')}
         detail={t('progress.linkDetail')}
         onPress={() => navigation.navigate('WeeklyReview')}

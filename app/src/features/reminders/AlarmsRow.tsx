@@ -25,7 +25,7 @@ export function AlarmsRow({ withBadge }: { withBadge?: boolean }) {
   const summary = next ? format.moment(next) : t('reminders.alarm.noneOn');
   return (
     <ListRow
-      leading={withBadge && <IconBadge {...(isHeldUp ? HELD_UP : READY)} />}
+      badge={withBadge && <IconBadge {...(isHeldUp ? HELD_UP : READY)} />}
       title={t('reminders.alarm.title')}
       detail={isHeldUp ? t('reminders.alarm.heldUp') : summary}
       onPress={() => navigation.navigate('Alarms')}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../ui/Icon';
 import { ListRow } from '../../ui/List';
 import { useOpenSheet } from '../../ui/overlay/sheets';
-import { useTheme } from '../../ui/theme';
 import { ReportSheet } from './ReportSheet';
 
 export function ReportRow({ scope }: { scope: ReportScope }) {
@@ -12,7 +11,7 @@ export function ReportRow({ scope }: { scope: ReportScope }) {
   const openSheet = useOpenSheet();
   return (
     <ListRow
-      leading={!useTheme().isLargeText && <IconBadge glyph={FileText} tone="crimson" />}
+      badge={<IconBadge glyph={FileText} tone="crimson" />}
       title={t('report.title')}
       detail={t('report.pitch')}
       onPress={() => openSheet(<ReportSheet scope={scope} />)}

@@ -1,7 +1,7 @@
 import { UNITS, type Units } from '@abt/core';
 import { LANGUAGE_CHOICES, TEXT_SIZE_CHOICES, THEME_CHOICES, type Preferences } from '@abt/engine';
 import { useTranslation } from 'react-i18next';
-import { useEngineQuery } from '../../data/engine';
+import { usePreferences } from '../../data/preferences';
 import { useProfile } from '../../data/profile';
 import { useCommand } from '../../data/useCommand';
 import { Card } from '../../ui/Card';
@@ -27,7 +27,7 @@ function Choice<Value extends string>({ values, nameOf, ...choice }: ChoiceProps
 
 export function DisplaySettings() {
   const { t } = useTranslation();
-  const chosen = useEngineQuery(['preferences'], ({ preferences }) => preferences.get());
+  const chosen = usePreferences();
   const { mutate: prefer } = useCommand(({ preferences }, changes: Partial<Preferences>) =>
     preferences.update(changes),
   );

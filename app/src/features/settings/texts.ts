@@ -68,7 +68,7 @@ export const de: typeof en = {
       },
       sources: {
         title: 'Woher die Bereiche stammen',
-        text: 'Blutdruck: die Kategorien der American Heart Association. Europäische Leitlinien ziehen manche Grenzen anders.\n\nBMI: die üblichen Grenzen für Erwachsene; unter 18 Cole und Lobstein (2012).\n\nKörperfett: Gallagher u. a. (2000); unter 18 McCarthy u. a. (2006).\n\nMuskeln, Wasser und Knochen: Tabellen von Waagenherstellern, da ein medizinischer Standard fehlt.\n\nSchlaf: Hirshkowitz u. a. (2015); unter 18 Paruthi u. a. (2016).\n\nDas Ziel von 8.000 Schritten: Paluch u. a. (2022).',
+        text: 'Blutdruck: die Kategorien der American Heart Association. Europäische Leitlinien ziehen manche Grenzen anders.\n\nBMI: die üblichen Grenzen für Erwachsene; unter 18 Cole und Lobstein (2012).\n\nKörperfett: Gallagher u. a. (2000); unter 18 McCarthy u. a. (2006).\n\nMuskeln, Wasser und Knochen: Tabellen von Waagen\u00ADherstellern, da ein medizinischer Standard fehlt.\n\nSchlaf: Hirshkowitz u. a. (2015); unter 18 Paruthi u. a. (2016).\n\nDas Ziel von 8.000 Schritten: Paluch u. a. (2022).',
       },
     },
   },

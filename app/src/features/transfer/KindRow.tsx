@@ -4,7 +4,6 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../ui/Icon';
 import { ListRow } from '../../ui/List';
-import { useTheme } from '../../ui/theme';
 import { SUBJECTS } from '../entries/subjects';
 
 const BADGES = {
@@ -24,11 +23,10 @@ export function KindRow({
   ...row
 }: { kind: ShownKind } & Omit<ComponentProps<typeof ListRow>, 'title'>) {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   return (
     <ListRow
       title={t(`transfer.kinds.${kind}`)}
-      leading={!isLargeText && <IconBadge {...BADGES[kind]} size={40} />}
+      badge={<IconBadge {...BADGES[kind]} size={40} />}
       {...row}
     />
   );

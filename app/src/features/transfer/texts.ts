@@ -409,7 +409,7 @@ export const de: typeof en = {
       'Diese Datei ist zu groß. Eine Tabelle darf 64 MB und eine Million Zeilen haben, ein ganzer Export 20 GB. Teile sie auf.',
     lineTooLong: 'Eine Zeile dieser Datei ist viel zu lang für eine Tabelle oder einen Export.',
     brokenQuote:
-      'Ein Anführungszeichen steht an der falschen Stelle. Korrigiere die Zeile und versuche es erneut.',
+      'Ein Anführungs\u00ADzeichen steht an der falschen Stelle. Korrigiere die Zeile und versuche es erneut.',
     jsonDamaged:
       'Das ist kein gültiges JSON. Die Datei ist abgeschnitten oder wurde bearbeitet. Exportiere sie erneut.',
     zipDamaged:

@@ -24,7 +24,8 @@ interface Props extends PropsWithChildren {
 
 export const CHART_HEIGHT = 190;
 const TOP = 10;
-const Y_TICKS = 4;
+const MAX_TICK_COUNT = 4;
+const MIN_TICK_SPACING_EM = 2.5;
 
 /** Axes, grid and the value on touch. Its children are marks. */
 export function Chart({
@@ -42,8 +43,12 @@ export function Chart({
   const [touchedX, setTouchedX] = useState<number>();
 
   const bottom = height - fontSize - space.md;
-  const y = scaleLinear(yDomain, [bottom, TOP]).nice(Y_TICKS);
-  const ticks = y.ticks(Y_TICKS).map((value) => ({ y: y(value), text: formatY(value) }));
+  const tickCount = Math.min(
+    MAX_TICK_COUNT,
+    Math.floor((bottom - TOP) / (MIN_TICK_SPACING_EM * fontSize)),
+  );
+  const y = scaleLinear(yDomain, [bottom, TOP]).nice(tickCount);
+  const ticks = y.ticks(tickCount).map((value) => ({ y: y(value), text: formatY(value) }));
   const width = outerWidth - space.gap - (max(ticks, ({ text }) => textWidth(text, fontSize)) ?? 0);
   const x = scaleLinear(xAxis.domain, [0, width]);
   const labels = fitLabels(

@@ -2,6 +2,7 @@ import { dateOfDayNumber, DAY_MS, type CalendarDate } from '@abt/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
 import { useToday } from '../../data/today';
 import { Card } from '../Card';
@@ -22,9 +23,18 @@ function calendarDateOf(picked: NonNullable<DateType>): CalendarDate {
   return dateOfDayNumber(Date.UTC(day.getFullYear(), day.getMonth(), day.getDate()) / DAY_MS);
 }
 
+/** Seven columns, and "September" between the arrows, must fit a width of 320. */
+const MAX_TEXT_SCALE = 1.2;
+
 function useCalendarStyles() {
-  const { colors } = useTheme();
-  const plain = { fontFamily: textVariants.body.fontFamily, fontSize: 16, color: colors.ink };
+  const { colors, textScale } = useTheme();
+  // The picker's labels apply the system's font scale themselves.
+  const scale = Math.min(textScale, MAX_TEXT_SCALE) / useWindowDimensions().fontScale;
+  const plain = {
+    fontFamily: textVariants.body.fontFamily,
+    fontSize: 16 * scale,
+    color: colors.ink,
+  };
   const strong = { ...plain, fontFamily: textVariants.label.fontFamily };
   const cell = { borderRadius: radius.field };
   const chosen = { ...cell, backgroundColor: colors.accent };
@@ -38,7 +48,7 @@ function useCalendarStyles() {
     day_label: plain,
     month_label: plain,
     year_label: plain,
-    weekday_label: { ...plain, fontSize: 13, color: colors.muted },
+    weekday_label: { ...plain, fontSize: 13 * scale, color: colors.muted },
     month_selector: selector,
     year_selector: selector,
     month_selector_label: strong,

@@ -117,7 +117,7 @@ export const fitnessHabits: HabitArticle[] = [
         title: 'Vor dem Duschen zehn Liegestütze an der Wand',
         purpose: 'Trainiert Arme, Brust und Schultern, die beim Gehen zu kurz kommen.',
         background:
-          'Die Weltgesundheitsorganisation rät, an mindestens zwei Tagen pro Woche alle großen Muskelgruppen zu kräftigen. Stütz die Hände auf Brusthöhe an die Wand, halte den Körper gerade und beuge und strecke langsam die Arme. Fallen dir zehn leicht, wechsle an die Kante eines stabilen Tischs.',
+          'Die Welt\u00ADgesundheits\u00ADorganisation rät, an mindestens zwei Tagen pro Woche alle großen Muskelgruppen zu kräftigen. Stütz die Hände auf Brusthöhe an die Wand, halte den Körper gerade und beuge und strecke langsam die Arme. Fallen dir zehn leicht, wechsle an die Kante eines stabilen Tischs.',
       },
     },
   },

@@ -15,7 +15,7 @@ export const fitnessTips: Article[] = [
         title: 'Jede Minute Bewegung zählt',
         purpose: 'Schon mit zwei freien Minuten tust du etwas für deine Gesundheit.',
         background:
-          'Früher zählte in den Empfehlungen nur Bewegung ab zehn Minuten am Stück. 2020 hat die Weltgesundheitsorganisation diese Regel gestrichen. Die Treppe, der Spurt zum Bahnhof und das Tragen der Einkäufe zahlen alle auf deine Woche ein.',
+          'Früher zählte in den Empfehlungen nur Bewegung ab zehn Minuten am Stück. 2020 hat die Welt\u00ADgesundheits\u00ADorganisation diese Regel gestrichen. Die Treppe, der Spurt zum Bahnhof und das Tragen der Einkäufe zahlen alle auf deine Woche ein.',
       },
     },
   },
@@ -104,7 +104,7 @@ export const fitnessTips: Article[] = [
         title: 'Dein Rücken geht gern spazieren',
         purpose: 'Regelmäßiges Gehen kann gewöhnliche Kreuzschmerzen fernhalten.',
         background:
-          'Eine australische Studie begleitete 701 Erwachsene, die gerade Kreuzschmerzen hinter sich hatten. Wer mit physiotherapeutischer Anleitung regelmäßig ging, hatte typischerweise 208 Tage Ruhe, die anderen 112. Lass Schmerzen abklären, wenn sie stark sind, anhalten oder mit Taubheit einhergehen.',
+          'Eine australische Studie begleitete 701 Erwachsene, die gerade Kreuzschmerzen hinter sich hatten. Wer mit physio\u00ADtherapeutischer Anleitung regelmäßig ging, hatte typischerweise 208 Tage Ruhe, die anderen 112. Lass Schmerzen abklären, wenn sie stark sind, anhalten oder mit Taubheit einhergehen.',
       },
     },
   },

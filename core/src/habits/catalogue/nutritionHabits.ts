@@ -59,7 +59,7 @@ export const nutritionHabits: HabitArticle[] = [
         title: 'Zum Frühstück ein Stück Obst essen',
         purpose: 'Damit ist die erste von fünf Portionen schon geschafft.',
         background:
-          'Die Weltgesundheitsorganisation empfiehlt mindestens 400 Gramm Obst und Gemüse am Tag, also fünf Portionen. Eine Portion ist etwa eine Handvoll: ein Apfel, eine Banane oder Beeren im Müsli. Leg das Obst dorthin, wo du es morgens siehst.',
+          'Die Welt\u00ADgesundheits\u00ADorganisation empfiehlt mindestens 400 Gramm Obst und Gemüse am Tag, also fünf Portionen. Eine Portion ist etwa eine Handvoll: ein Apfel, eine Banane oder Beeren im Müsli. Leg das Obst dorthin, wo du es morgens siehst.',
       },
     },
   },
@@ -139,7 +139,7 @@ export const nutritionHabits: HabitArticle[] = [
         title: 'Zum Abendessen Wasser trinken',
         purpose: 'Spart Zucker dort, wo er dir am wenigsten fehlt.',
         background:
-          'Eine 0,33-Liter-Dose normale Cola enthält rund 35 Gramm Zucker. Die Weltgesundheitsorganisation rät Erwachsenen, unter etwa 50 Gramm freiem Zucker am Tag zu bleiben, am besten unter 25. Sprudel mit Zitrone oder ungesüßter Tee kommen ohne aus.',
+          'Eine 0,33-Liter-Dose normale Cola enthält rund 35 Gramm Zucker. Die Welt\u00ADgesundheits\u00ADorganisation rät Erwachsenen, unter etwa 50 Gramm freiem Zucker am Tag zu bleiben, am besten unter 25. Sprudel mit Zitrone oder ungesüßter Tee kommen ohne aus.',
       },
     },
   },
@@ -159,7 +159,7 @@ export const nutritionHabits: HabitArticle[] = [
         title: 'Beim Abendessen nicht nachsalzen',
         purpose: 'Spart Salz, und das tut dem Blutdruck gut.',
         background:
-          'Die Weltgesundheitsorganisation rät zu weniger als 5 Gramm Salz am Tag, etwa einem Teelöffel. Viele essen das Doppelte. Wer in Studien nah an die Empfehlung kam, senkte den oberen Blutdruckwert im Mittel um rund 4 mmHg. Der Streuer ist nur eine Quelle, aber am leichtesten zu ersetzen: durch Pfeffer, Kräuter oder Zitrone.',
+          'Die Welt\u00ADgesundheits\u00ADorganisation rät zu weniger als 5 Gramm Salz am Tag, etwa einem Teelöffel. Viele essen das Doppelte. Wer in Studien nah an die Empfehlung kam, senkte den oberen Blutdruckwert im Mittel um rund 4 mmHg. Der Streuer ist nur eine Quelle, aber am leichtesten zu ersetzen: durch Pfeffer, Kräuter oder Zitrone.',
       },
     },
   },

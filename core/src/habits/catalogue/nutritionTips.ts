@@ -51,7 +51,7 @@ export const nutritionTips: Article[] = [
         title: 'Obst lieber essen als trinken',
         purpose: 'Ganze Früchte sättigen besser als ihr Saft.',
         background:
-          'Ein Glas Saft enthält den Zucker mehrerer Früchte, aber kaum ihre Ballaststoffe. Die Weltgesundheitsorganisation zählt ihn wie den in Limonade zum freien Zucker, den Zucker in ganzem Obst dagegen nicht. Wenn du Saft magst, nimm ein kleines Glas oder mach eine Schorle daraus.',
+          'Ein Glas Saft enthält den Zucker mehrerer Früchte, aber kaum ihre Ballaststoffe. Die Welt\u00ADgesundheits\u00ADorganisation zählt ihn wie den in Limonade zum freien Zucker, den Zucker in ganzem Obst dagegen nicht. Wenn du Saft magst, nimm ein kleines Glas oder mach eine Schorle daraus.',
       },
     },
   },
@@ -69,7 +69,7 @@ export const nutritionTips: Article[] = [
         title: 'Lieber Öl als Butter',
         purpose: 'Ein kleiner Tausch in der Pfanne tut deinem Cholesterin gut.',
         background:
-          'Raps- und Olivenöl bestehen überwiegend aus ungesättigten Fettsäuren. Butter, Schmalz und Kokosöl enthalten viel mehr gesättigte, und die erhöhen das LDL-Cholesterin. Deshalb raten Ernährungsempfehlungen zu den ersten beiden. Stell die Flasche griffbereit in die Küche.',
+          'Raps- und Olivenöl bestehen überwiegend aus ungesättigten Fettsäuren. Butter, Schmalz und Kokosöl enthalten viel mehr gesättigte, und die erhöhen das LDL-Cholesterin. Deshalb raten Ernährungs\u00ADempfehlungen zu den ersten beiden. Stell die Flasche griffbereit in die Küche.',
       },
     },
   },
