@@ -32,6 +32,8 @@ const getStatusBarStyle = () => NativeModules.StatusBarManager.setStyle.mock.las
 async function renderApp({ engine }) {
   const shell = {
     locale: () => ({ languageTags: ['en-GB'], regionCode: 'GB', uses24HourClock: true }),
+    getFontScale: () => 1,
+    onFontScaleChange: () => jest.fn(),
     setColorScheme: jest.fn(),
     hideSplash: jest.fn(),
     haptic: jest.fn(),

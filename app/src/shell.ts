@@ -13,6 +13,10 @@ type Haptic = 'tap' | 'success' | 'warning';
 /** The phone services that only screens need. The engine has its own ports. */
 export interface Shell {
   locale: () => PhoneLocale;
+  /** The system's text size, as a multiple of the normal one. */
+  getFontScale: () => number;
+  /** Returns the function that unsubscribes `listener`. */
+  onFontScaleChange: (listener: () => void) => () => void;
   haptic: (kind: Haptic) => void;
   openWebPage: (url: string) => Promise<unknown>;
   dial: (phoneNumber: string) => Promise<unknown>;

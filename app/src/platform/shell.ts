@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, Dimensions, Linking } from 'react-native';
 import type { Shell } from '../shell';
 import { readLocale } from './locale';
 import { sharePdf } from './report';
@@ -18,6 +18,11 @@ const HAPTICS = {
 
 export const shell: Shell = {
   locale: () => readLocale(Localization),
+  getFontScale: () => Dimensions.get('window').fontScale,
+  onFontScaleChange(listener) {
+    const subscription = Dimensions.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
   haptic: (kind) => void HAPTICS[kind](),
   openWebPage: (url) => openBrowserAsync(url),
   dial: (phoneNumber) => Linking.openURL(`tel:${phoneNumber}`),

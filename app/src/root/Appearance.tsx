@@ -1,8 +1,8 @@
 import type { Preferences } from '@abt/engine';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { createI18n } from '../i18n/createI18n';
 import { resolveLanguage } from '../i18n/language';
 import { useShell } from '../shell';
@@ -20,7 +20,8 @@ export function Appearance({
   const shell = useShell();
   const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = themeChoice === 'system' ? phoneScheme : themeChoice;
-  const textScale = Math.max(useWindowDimensions().fontScale, LEAST_TEXT_SCALE[textSize]);
+  const fontScale = useSyncExternalStore(shell.onFontScaleChange, shell.getFontScale);
+  const textScale = Math.max(fontScale, LEAST_TEXT_SCALE[textSize]);
   const theme = useMemo(() => createTheme(scheme, textScale), [scheme, textScale]);
 
   const { language } = resolveLanguage(languageChoice, shell.locale());

@@ -4,6 +4,8 @@ import { createListeners } from '@abt/engine';
 import * as Localization from 'expo-localization';
 import { printDocument } from './printDocument';
 
+const DEFAULT_FONT_SIZE_PX = 16;
+
 /** What a browser cannot do is told to the panel instead. */
 export function createBrowserShell() {
   const listeners = createListeners<(request: string) => void>();
@@ -17,6 +19,12 @@ export function createBrowserShell() {
   }).resolvedOptions();
   const shell: Shell = {
     locale: () => ({ ...readLocale(Localization), uses24HourClock: !hour12 }),
+    getFontScale: () =>
+      parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE_PX,
+    onFontScaleChange(listener) {
+      window.addEventListener('resize', listener);
+      return () => window.removeEventListener('resize', listener);
+    },
     haptic: (kind) => void tell(`Haptic: ${kind}`),
     openWebPage: (url) => Promise.resolve(window.open(url, '_blank', 'noopener')),
     dial: (phoneNumber) => tell(`Dial ${phoneNumber}`),
