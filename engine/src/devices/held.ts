@@ -1,9 +1,11 @@
-import { isFamiliarWeight } from '@abt/core';
+import { isFamiliarWeight, schemaOf, stampOfReport } from '@abt/core';
 import { eq } from 'drizzle-orm';
 import { refuseFuture } from '../readings/commands';
 import { Refusal } from '../refusal';
+import { loadVersions } from '../store/records';
 import type { Commit, Transaction } from '../writes/commit';
-import { saveRecords, type Undo } from '../writes/edit';
+import type { Undo } from '../writes/edit';
+import { restate } from '../writes/restate';
 import { DEVICES_CHANGED, updatePairing } from './pairings';
 import { allHeldReadings, findHeldReading, findPairing } from './queries';
 import { declinedReadings, heldReadings, type HeldReading } from './tables';
@@ -16,6 +18,24 @@ export async function removeHeldReading(tx: Transaction, id: string) {
   tx.touchLocal(DEVICES_CHANGED);
 }
 
+export async function isStoredOrDeleted(tx: Transaction, record: HeldReading['record']) {
+  const versions = await loadVersions(tx, kindOf(record), [record.id]);
+  return versions.live.has(record.id) || versions.isDeletedByUser(record.id);
+}
+
+/** Stamps `record` as a report, so that an edit or deletion on another phone wins a merge. */
+async function storeReleasedRecord(tx: Transaction, record: HeldReading['record']) {
+  if (await isStoredOrDeleted(tx, record)) return;
+  const kind = kindOf(record);
+  const versions = await loadVersions(tx, kind, [record.id]);
+  const stamp = { updatedAt: stampOfReport(versions.stampOf(record.id)), writerId: tx.writerId };
+  await versions.put([{ ...schemaOf(kind).parse(record), ...stamp, dirty: true }]);
+}
+
+/** Reverts a release. Unlike a user's deletion, it lets `record` be released again. */
+export const withdrawRecord = (tx: Transaction, record: HeldReading['record']) =>
+  restate(tx, kindOf(record), { drafts: [], withdrawnIds: [record.id] });
+
 /** Holds a reading while a doubt remains. Then it becomes a record, without warning once more. */
 export async function holdOrRelease(tx: Transaction, held: HeldReading) {
   if (held.isUndated || held.isUnclaimed) {
@@ -26,7 +46,7 @@ export async function holdOrRelease(tx: Transaction, held: HeldReading) {
     tx.touchLocal(DEVICES_CHANGED);
   } else {
     await removeHeldReading(tx, held.id);
-    await saveRecords(tx, kindOf(held.record), [held.record]);
+    await storeReleasedRecord(tx, held.record);
   }
 }
 

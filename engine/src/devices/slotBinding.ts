@@ -1,7 +1,7 @@
 import { sorted } from '@abt/core';
 import type { Commit } from '../writes/commit';
-import { deleteRecords, type Undo } from '../writes/edit';
-import { holdOrRelease, kindOf, removeHeldReading } from './held';
+import type { Undo } from '../writes/edit';
+import { holdOrRelease, isStoredOrDeleted, removeHeldReading, withdrawRecord } from './held';
 import { updatePairing } from './pairings';
 import { allHeldReadings } from './queries';
 import type { HeldReading, Pairing } from './tables';
@@ -41,22 +41,25 @@ export function listSlotOptions(pairing: Pairing, heldReadings: HeldReading[]): 
  * as declined, so a device that repeats its memory delivers them again if the binding is reset.
  */
 export async function bindSlot(commit: Commit, bleId: string, slot: number): Promise<Undo> {
+  // Excludes the records that a sync delivered while they were held: undo must keep those.
+  const newRecords: HeldReading['record'][] = [];
   const previouslyHeld = await commit(async (tx) => {
     const readings = filterUnclaimedWithSlot(await allHeldReadings(tx.db), bleId);
     await updatePairing(tx, bleId, { slot });
     for (const held of readings) {
-      if (held.slot === slot) await holdOrRelease(tx, { ...held, isUnclaimed: false });
-      else await removeHeldReading(tx, held.id);
+      if (held.slot === slot) {
+        if (!(await isStoredOrDeleted(tx, held.record))) newRecords.push(held.record);
+        await holdOrRelease(tx, { ...held, isUnclaimed: false });
+      } else {
+        await removeHeldReading(tx, held.id);
+      }
     }
     return readings.toReversed();
   });
   return () =>
     commit(async (tx) => {
       await updatePairing(tx, bleId, { slot: null });
-      for (const held of previouslyHeld) {
-        const wasReleased = held.slot === slot && !held.isUndated;
-        if (wasReleased) await deleteRecords(tx, kindOf(held.record), [held.id]);
-        await holdOrRelease(tx, held);
-      }
+      for (const record of newRecords) await withdrawRecord(tx, record);
+      for (const held of previouslyHeld) await holdOrRelease(tx, held);
     });
 }

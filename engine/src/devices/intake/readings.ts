@@ -17,7 +17,7 @@ import { loadVersions } from '../../store/records';
 import type { Transaction } from '../../writes/commit';
 import { ingest } from '../../writes/ingest';
 import type { Composition, CuffReading, ScaleReading } from '../decoders/reading';
-import { holdOrRelease, kindOf } from '../held';
+import { holdOrRelease, isStoredOrDeleted, kindOf } from '../held';
 import { findHeldReading, wasDeclined } from '../queries';
 import type { HeldReading, Pairing } from '../tables';
 
@@ -41,8 +41,7 @@ export async function isLikelyUsersWeight({ db, now }: Transaction, weighing: Bo
 
 export async function isKnown(tx: Transaction, record: HeldReading['record']) {
   const { id } = record;
-  const versions = await loadVersions(tx, kindOf(record), [id]);
-  if (versions.live.has(id) || versions.isDeletedByUser(id)) return true;
+  if (await isStoredOrDeleted(tx, record)) return true;
   return Boolean(await findHeldReading(tx.db, id)) || wasDeclined(tx.db, id);
 }
 

@@ -7,10 +7,9 @@ import {
   type WallClock,
 } from '@abt/core';
 import type { Transaction } from '../../writes/commit';
-import { deleteRecords } from '../../writes/edit';
 import { findRecords } from '../../store/records';
 import type { Composition } from '../decoders/reading';
-import { holdOrRelease, kindOf } from '../held';
+import { holdOrRelease, kindOf, withdrawRecord } from '../held';
 import { updatePairing } from '../pairings';
 import { findHeldReading } from '../queries';
 import type { HeldReading, Pairing } from '../tables';
@@ -32,10 +31,9 @@ const wasNotNewest = (guess: Guess, stamp: WallClock | null, arrived: Moment) =>
 async function withdrawDate(tx: Transaction, { held }: Guess) {
   const stillHeld = await findHeldReading(tx.db, held.id);
   if (stillHeld) return holdOrRelease(tx, { ...stillHeld, isUndated: true });
-  const kind = kindOf(held.record);
-  const [record] = await findRecords(tx, kind, [held.id]);
+  const [record] = await findRecords(tx, kindOf(held.record), [held.id]);
   if (!record || record.edited) return;
-  await deleteRecords(tx, kind, [held.id]);
+  await withdrawRecord(tx, record);
   await holdOrRelease(tx, { ...held, record, isUnclaimed: false });
 }
 

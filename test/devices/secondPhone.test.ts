@@ -1,0 +1,97 @@
+import { expect, test } from 'vitest';
+import { importFile } from '../transfer/support';
+import { createPhoneAmongDevices } from './support';
+
+const SLOT = 1;
+
+/** Each such phone holds the same packet, and therefore a reading with the same id. */
+async function createPhoneWithHeldReading() {
+  const phone = await createPhoneAmongDevices();
+  phone.omronCuff.measure({ user: SLOT, systolic: 121, diastolic: 80 });
+  await phone.pair(phone.omronCuff);
+  const [{ id }] = await phone.engine.devices.held();
+  return Object.assign(phone, { readingId: id });
+}
+
+const bindSlot = (phone) => phone.engine.devices.bindSlot(phone.omronCuff.bleId, SLOT);
+const claimReading = (phone) => phone.engine.devices.claim(phone.readingId);
+
+/** `oldPhone` has stored the reading that `newPhone` still holds. */
+async function createPhones() {
+  const oldPhone = await createPhoneWithHeldReading();
+  await bindSlot(oldPhone);
+  const newPhone = await createPhoneWithHeldReading();
+  newPhone.setTime('2027-03-11T18:00');
+  return { oldPhone, newPhone };
+}
+
+/** Restoring a backup merges versions by the same rule as a sync. */
+async function mergeRecords(source, target) {
+  await source.settled(source.engine.transfer.backUp());
+  const backup = new Uint8Array(await source.sharedFile().arrayBuffer());
+  await target.settled(importFile(target.engine, backup));
+}
+
+test.each([
+  ['binding its slot', bindSlot],
+  ['claiming it', claimReading],
+])('an earlier edit wins a merge with a reading released by %s', async (_, release) => {
+  const { oldPhone, newPhone } = await createPhones();
+  await oldPhone.engine.heart.edit(oldPhone.readingId, { note: 'After coffee' });
+  await release(newPhone);
+
+  await mergeRecords(oldPhone, newPhone);
+
+  expect(await newPhone.readings()).toMatchObject([{ note: 'After coffee' }]);
+});
+
+test('an earlier deletion wins a merge with a released reading', async () => {
+  const { oldPhone, newPhone } = await createPhones();
+  await oldPhone.engine.heart.remove(oldPhone.readingId);
+  await bindSlot(newPhone);
+
+  await mergeRecords(oldPhone, newPhone);
+
+  expect(await newPhone.readings()).toEqual([]);
+});
+
+test('a release keeps an edit that was merged while the reading was held', async () => {
+  const { oldPhone, newPhone } = await createPhones();
+  await oldPhone.engine.heart.edit(oldPhone.readingId, { note: 'After coffee' });
+  await mergeRecords(oldPhone, newPhone);
+
+  await bindSlot(newPhone);
+
+  expect(await newPhone.readings()).toMatchObject([{ note: 'After coffee' }]);
+});
+
+test('a release keeps a deletion that was merged while the reading was held', async () => {
+  const { oldPhone, newPhone } = await createPhones();
+  await oldPhone.engine.heart.remove(oldPhone.readingId);
+  await mergeRecords(oldPhone, newPhone);
+
+  await bindSlot(newPhone);
+
+  expect(await newPhone.readings()).toEqual([]);
+});
+
+test('undoing a binding keeps a reading that came from the other phone', async () => {
+  const { oldPhone, newPhone } = await createPhones();
+  await mergeRecords(oldPhone, newPhone);
+  const undo = await bindSlot(newPhone);
+
+  await undo();
+
+  expect(await newPhone.readings()).toMatchObject([{ systolic: 121 }]);
+});
+
+test('an earlier edit wins a merge with an undone binding', async () => {
+  const { oldPhone, newPhone } = await createPhones();
+  await oldPhone.engine.heart.edit(oldPhone.readingId, { note: 'After coffee' });
+  const undo = await bindSlot(newPhone);
+  await undo();
+
+  await mergeRecords(oldPhone, newPhone);
+
+  expect(await newPhone.readings()).toMatchObject([{ note: 'After coffee' }]);
+});
