@@ -191,3 +191,21 @@ test.each([
   expect(await phone.readings()).toHaveLength(kept);
   expect(phone.cuff.state.records).toHaveLength(1);
 });
+
+const removeBondFromDevice = (phone) =>
+  vi.spyOn(phone.ports.bluetooth, 'connect').mockRejectedValue(new BluetoothError('notBonded'));
+
+test('a paired device that has lost its bond is notBonded, not unreachable', async () => {
+  const phone = await createPhoneAmongDevices();
+  await phone.pair(phone.cuff);
+  removeBondFromDevice(phone);
+
+  expect(await phone.sync(phone.cuff)).toBe('notBonded');
+});
+
+test('pairing a device that has lost its bond is refused with deviceNotBonded', async () => {
+  const phone = await createPhoneAmongDevices();
+  removeBondFromDevice(phone);
+
+  await expect(phone.pair(phone.cuff)).rejects.toMatchObject({ code: 'deviceNotBonded' });
+});

@@ -3,6 +3,7 @@ import type { BasePorts } from '../ports';
 import { Refusal } from '../refusal';
 import { DRIVERS, findDriver, traitsOf } from './drivers';
 import { claimReading, dateReading, declineReadings } from './held';
+import { isFault } from './link';
 import { addPairing, removePairing, updatePairing, type DeviceUser } from './pairings';
 import type { DevicesPorts } from './port';
 import { allHeldReadings, allPairings, findPairing } from './queries';
@@ -62,7 +63,9 @@ export function createDevices(
     /** Resolves once the device is paired. Its first sync runs on from there. */
     async pair(device: NearbyDevice, user: Partial<DeviceUser> = {}) {
       const { bleId } = device;
-      const link = await watchers.connect(bleId, { patient: false });
+      const link = await watchers.connect(bleId, { patient: false }).catch((error: unknown) => {
+        throw isFault(error, 'notBonded') ? new Refusal('deviceNotBonded') : error;
+      });
       if (!link) throw new Refusal('deviceUnreachable');
       let watcher;
       try {

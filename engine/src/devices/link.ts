@@ -76,7 +76,10 @@ export function createConnector(bluetooth: Bluetooth, appState: AppState) {
     }
   }
 
-  /** Null if the device was not reached. Only a `patient` attempt waits for more than 20 s. */
+  /**
+   * Null if the device was not reached, and rejects with `notBonded` if it refused the phone's bond.
+   * Only a `patient` attempt waits for more than 20 s.
+   */
   return async (bleId: string, { patient, signal }: { patient: boolean; signal?: AbortSignal }) => {
     const controller = signal ? childController(signal) : new AbortController();
     try {
@@ -86,7 +89,7 @@ export function createConnector(bluetooth: Bluetooth, appState: AppState) {
       return createLink(connection, controller, appState);
     } catch (error) {
       controller.abort();
-      if (error instanceof BluetoothError) return null;
+      if (error instanceof BluetoothError && !isFault(error, 'notBonded')) return null;
       throw error;
     }
   };

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@abt/core';
 import type { Context } from '../context';
 import type { BasePorts } from '../ports';
 import { DRIVERS } from './drivers';
-import type { Connect, Link } from './link';
+import { isFault, type Connect, type Link } from './link';
 import { updatePairing } from './pairings';
 import type { Pairing } from './tables';
 import { createTransfers, type TransferProblem } from './transfer';
@@ -86,8 +86,13 @@ export function createWatcher(context: Context, services: Services, pairing: Pai
   /** Null if a patient attempt failed, which says nothing about the device. */
   async function visit(patient: boolean, signal: AbortSignal): Promise<DeviceStatus | null> {
     if (!(await retrySave()) && !mayRaiseWarning) return 'notSaved';
-    const link = await connectWhileRetryingSave({ patient, signal });
-    if (link) return read(link, signal);
+    try {
+      const link = await connectWhileRetryingSave({ patient, signal });
+      if (link) return await read(link, signal);
+    } catch (error) {
+      if (isFault(error, 'notBonded')) return 'notBonded';
+      throw error;
+    }
     if (patient) return null;
     return transfers.hasUnsaved() ? 'notSaved' : 'unreachable';
   }

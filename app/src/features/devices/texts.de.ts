@@ -200,6 +200,8 @@ export const de: typeof en = {
   refusals: {
     deviceUnreachable:
       'Das Gerät antwortet nicht. Weck es auf, halte es in der Nähe und versuche es erneut.',
+    deviceNotBonded:
+      'Das Gerät kennt dieses Handy nicht mehr. Entferne es in den Bluetooth-Einstellungen deines Handys und versuche es erneut.',
     deviceUnsupported:
       'Dieses Modell sendet seine Werte in einer Form, die die App nicht lesen kann. Du kannst sie von Hand eintragen.',
   },

@@ -194,6 +194,8 @@ export const en = {
   },
   refusals: {
     deviceUnreachable: 'The device did not answer. Wake it, keep it close and try again.',
+    deviceNotBonded:
+      'The device no longer knows this phone. Remove it in the phone’s Bluetooth settings and try again.',
     deviceUnsupported:
       'This model sends its readings in a way that the app cannot read. You can enter them by hand.',
   },

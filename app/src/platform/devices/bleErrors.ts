@@ -25,8 +25,15 @@ const BONDING_FAILED: BleAndroidErrorCode.AuthFail = 0x89;
 const NOT_SUBSCRIBED: BleErrorCode.CharacteristicNotifyChangeFailed = 403;
 /* eslint-enable @typescript-eslint/no-unsafe-enum-assignment */
 
-function faultOf({ errorCode, attErrorCode, androidErrorCode }: Partial<BleError>) {
-  if (PROTECTED.some((code) => code === attErrorCode) || androidErrorCode === BONDING_FAILED) {
+/** A `CBError` that the library's enum lacks. Connecting fails until iOS forgets the device. */
+const PEER_REMOVED_PAIRING = 14;
+
+function faultOf({ errorCode, attErrorCode, androidErrorCode, iosErrorCode }: Partial<BleError>) {
+  if (
+    PROTECTED.some((code) => code === attErrorCode) ||
+    androidErrorCode === BONDING_FAILED ||
+    Number(iosErrorCode) === PEER_REMOVED_PAIRING
+  ) {
     return 'notBonded';
   }
   if (errorCode === NOT_SUBSCRIBED && !attErrorCode) return 'notSubscribed';

@@ -249,6 +249,13 @@ describe('a connection', () => {
     expect(manager.cancelDeviceConnection).toHaveBeenCalledOnce();
   });
 
+  test('reads the iOS connection error for a removed pairing as "notBonded"', async () => {
+    const { connect, manager } = setUp();
+    manager.connectToDevice.mockRejectedValue(bleError(200, { iosErrorCode: 14 }));
+
+    await expect(connect()).rejects.toMatchObject({ fault: 'notBonded' });
+  });
+
   test.each([
     [402, { attErrorCode: 5 }, 'notBonded'],
     [403, { attErrorCode: 15 }, 'notBonded'],
