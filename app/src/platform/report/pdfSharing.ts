@@ -3,15 +3,13 @@ import type * as Print from 'expo-print';
 import type * as Sharing from 'expo-sharing';
 import { A4 } from '../../features/report/document/paper';
 import type { Shell } from '../../shell';
+import { CACHE_DIRECTORIES, removeCacheDirectory } from '../cacheDirectories';
 
 interface Libraries {
   print: Pick<typeof Print, 'printToFileAsync'>;
   sharing: Pick<typeof Sharing, 'shareAsync'>;
   fileSystem: Pick<typeof FileSystem, 'Directory' | 'File' | 'Paths'>;
 }
-
-/** Where expo-print writes, on both phones. */
-const PRINT_FOLDER = 'Print';
 
 const { width, height, margin } = A4;
 const PAPER: Print.FilePrintOptions = {
@@ -28,17 +26,12 @@ const PAPER: Print.FilePrintOptions = {
  * on Android, the app that receives it may read it later.
  */
 export function createPdfSharing({ print, sharing, fileSystem }: Libraries) {
-  const { Directory, File, Paths } = fileSystem;
-
-  function removePdfs() {
-    const folder = new Directory(Paths.cache, PRINT_FOLDER);
-    if (folder.exists) folder.delete();
-  }
+  const removePdfs = () => removeCacheDirectory(fileSystem, CACHE_DIRECTORIES.print);
 
   const sharePdf: Shell['sharePdf'] = async ({ html, fileName }) => {
     removePdfs();
     const { uri } = await print.printToFileAsync({ ...PAPER, html });
-    const pdf = new File(uri);
+    const pdf = new fileSystem.File(uri);
     pdf.rename(fileName);
     await sharing.shareAsync(pdf.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   };

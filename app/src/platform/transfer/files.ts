@@ -2,17 +2,13 @@ import type { Files } from '@abt/engine';
 import type * as DocumentPicker from 'expo-document-picker';
 import type * as FileSystem from 'expo-file-system';
 import type * as Sharing from 'expo-sharing';
+import { CACHE_DIRECTORIES, removeCacheDirectory } from '../cacheDirectories';
 
 interface Libraries {
   picker: Pick<typeof DocumentPicker, 'getDocumentAsync'>;
   fileSystem: Pick<typeof FileSystem, 'Directory' | 'File' | 'FileMode' | 'Paths'>;
   sharing: Pick<typeof Sharing, 'shareAsync'>;
 }
-
-// Folders in the cache: ours, expo-document-picker's and expo-print's.
-const EXPORTS = 'exports';
-const PICKED = 'DocumentPicker';
-const PRINTED = 'Print';
 
 const UTI_BY_MIME_TYPE = {
   'text/csv': 'public.comma-separated-values-text',
@@ -23,13 +19,10 @@ const UTI_BY_MIME_TYPE = {
 const promised = <T>(work: () => T) => Promise.resolve().then(work);
 
 export function createFiles({ picker, fileSystem, sharing }: Libraries): Files {
-  const { Directory, File, FileMode, Paths } = fileSystem;
-  const removeFolders = (...names: string[]) =>
+  const { File, FileMode, Paths } = fileSystem;
+  const removeDirectories = (names: string[]) =>
     promised(() => {
-      for (const name of names) {
-        const folder = new Directory(Paths.cache, name);
-        if (folder.exists) folder.delete();
-      }
+      for (const name of names) removeCacheDirectory(fileSystem, name);
     });
 
   return {
@@ -56,7 +49,7 @@ export function createFiles({ picker, fileSystem, sharing }: Libraries): Files {
     },
 
     async share({ name, mimeType, chunks }) {
-      const file = new File(Paths.cache, EXPORTS, name);
+      const file = new File(Paths.cache, CACHE_DIRECTORIES.exports, name);
       file.create({ intermediates: true, overwrite: true });
       const handle = file.open(FileMode.WriteOnly);
       try {
@@ -68,7 +61,7 @@ export function createFiles({ picker, fileSystem, sharing }: Libraries): Files {
       await sharing.shareAsync(file.uri, { mimeType, UTI: UTI_BY_MIME_TYPE[mimeType] });
     },
 
-    removePicked: () => removeFolders(PICKED),
-    removeCopies: () => removeFolders(EXPORTS, PICKED, PRINTED),
+    removePicked: () => removeDirectories([CACHE_DIRECTORIES.documentPicker]),
+    removeCopies: () => removeDirectories(Object.values(CACHE_DIRECTORIES)),
   };
 }

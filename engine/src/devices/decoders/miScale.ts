@@ -1,4 +1,4 @@
-import { BODY_LIMITS, isInLimits, KG_PER_LB } from '@abt/core';
+import { BODY_LIMITS, isInLimits, KG_PER_LB, NO_COMPOSITION } from '@abt/core';
 import { hasBit, readFields, type FieldReader } from './fields';
 import type { ScaleReading } from './reading';
 
@@ -29,8 +29,6 @@ function readV2(read: FieldReader) {
 export const MI_LAYOUTS = { v1: { length: 10, read: readV1 }, v2: { length: 13, read: readV2 } };
 export type MiScaleVersion = keyof typeof MI_LAYOUTS;
 
-const WEIGHT_ONLY = { userId: null, fatPct: null, musclePct: null, waterPct: null, boneKg: null };
-
 /**
  * The finished weighings in a packet; history brings up to two in one. A live frame from a vacated
  * scale only repeats the last weight.
@@ -49,7 +47,7 @@ export function decodeMiScale(
     if (!frame?.isSettled || (frame.isVacated && channel === 'live')) return [];
     const weightKg = frame.isInPounds ? (frame.rawWeight / 100) * KG_PER_LB : frame.rawWeight / 200;
     return isInLimits(weightKg, BODY_LIMITS.weightKg)
-      ? { ...WEIGHT_ONLY, takenAt: frame.takenAt, weightKg }
+      ? { ...NO_COMPOSITION, userId: null, takenAt: frame.takenAt, weightKg }
       : [];
   });
 }

@@ -19,7 +19,7 @@ export const bloodPressure: Driver = {
   matches: ({ services }) => services.includes(MEASUREMENT.service),
   label: (name) => (isOmron(name) ? `Omron ${name.slice(-4)}` : name),
   fits: (link) => link.has(MEASUREMENT),
-  // Makers count users from 0 or from 1. Where that is not known, the first reading settles it.
+  // Makers count users from 0 or from 1. Other models bind the slot by one of its readings.
   userQuestion: (name) => (/BM ?85/i.test(name) ? { ask: 'slot', slots: [0, 1] } : null),
 
   async *read(link, { name, now }) {

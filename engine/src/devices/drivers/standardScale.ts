@@ -24,13 +24,15 @@ function createWeighingReporter() {
   let identity: number[] = [];
   return ({ from, bytes }: Packet): Report => {
     const frame = (from === WEIGHT ? decodeWeightFrame : decodeCompositionFrame)(bytes);
-    if (!frame || !continuesWeighing(frames, frame)) [frames, identity] = [[], []];
+    if (!frame || !continuesWeighing(frames, frame)) {
+      frames = [];
+      identity = [];
+    }
     const wasReported = weighingOf(frames) !== null;
-    if (frame)
-      [frames, identity] = [
-        [...frames, frame],
-        [...identity, ...bytes],
-      ];
+    if (frame) {
+      frames = [...frames, frame];
+      identity = [...identity, ...bytes];
+    }
     const reading = weighingOf(frames);
     if (!reading || !wasReported) return { type: 'record', reading, identity };
     const { takenAt, userId, weightKg, ...composition } = reading;
