@@ -37,7 +37,7 @@ test('a critical reading warns before it is saved', async () => {
   expect(await phone.readings()).toEqual([]);
   expect(await phone.engine.heart.pendingWarning()).toMatchObject({
     reason: 'pressure',
-    reading: { systolic: 190, takenAt: phone.clock.now() },
+    reading: { systolic: 190, takenAt: phone.clock.now(), isUnclaimed: false },
   });
 });
 

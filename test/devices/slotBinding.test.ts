@@ -107,6 +107,17 @@ test('undo offers the same slots again', async () => {
   expect(await devices.getSlotOptions(bleId)).toEqual(expectedOptions);
 });
 
+test('a critical reading warns as unclaimed while no slot is bound', async () => {
+  const { phone } = await pairCuffWithTwoUsers();
+
+  measurePressure(phone, 2, 201);
+  await phone.settle();
+
+  expect(await phone.engine.heart.pendingWarning()).toMatchObject({
+    reading: { systolic: 201, isUnclaimed: true },
+  });
+});
+
 test('an undated reading of the bound slot stays held for its date', async () => {
   const phone = await createPhoneAmongDevices();
   const cuff = phone.addDevice(createCuff, { name: 'No clock', layout: 'users', clock: null });

@@ -26,8 +26,8 @@ export const findHeldReading = (db: Db, id: string) =>
 
 /** For the critical warning, which does not wait until a reading is dated or claimed. */
 export const heldPressureReadings = async (db: Db) =>
-  (await allHeldReadings(db)).flatMap(({ record, isUndated }) =>
-    'systolic' in record ? { ...record, isUndated } : [],
+  (await allHeldReadings(db)).flatMap(({ record, isUndated, isUnclaimed }) =>
+    'systolic' in record ? { ...record, isUndated, isUnclaimed } : [],
   );
 
 export const wasDeclined = async (db: Db, id: string) =>

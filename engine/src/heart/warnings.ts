@@ -17,8 +17,8 @@ export const WARNING_QUEUED = 'warningQueued';
 
 /** One warning stands for all the critical readings that wait. */
 export interface Warning {
-  /** A cuff whose clock was never set leaves it undated. */
-  reading: PressureReading & { isUndated?: boolean };
+  /** The flags are those of a held reading. */
+  reading: PressureReading & { isUndated?: boolean; isUnclaimed?: boolean };
   reason: CriticalReason;
   readingIds: string[];
 }

@@ -13,13 +13,14 @@ import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
 import { Notice } from '../../ui/Notice';
 import { Columns } from '../../ui/Stack';
+import { useToast } from '../../ui/overlay/Toast';
 import { useEmergencyCall } from './useEmergencyCall';
 import type { PressureForm } from './usePressureForm';
 
 /** Such a reading is not saved and so raises no warning, but it may be true. */
 function BeyondLimitsNotice({ form: { control } }: { form: PressureForm }) {
   const { t } = useTranslation();
-  const { number, label, dial } = useEmergencyCall();
+  const { number, label, dial } = useEmergencyCall(useToast());
   const { isSubmitted } = useFormState({ control });
   const typed = useWatch({ control });
   const tooHigh = PRESSURE_NUMBERS.find((name) =>

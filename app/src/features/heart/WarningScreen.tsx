@@ -3,7 +3,7 @@ import type { Warning } from '@abt/engine';
 import { StatusBar } from 'expo-status-bar';
 import Phone from 'lucide-react-native/icons/phone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useShell } from '../../shell';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
+import { useDeferToasts } from '../../ui/overlay/Toast';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MAX_CONTENT_WIDTH, space, useTheme } from '../../ui/theme';
@@ -38,6 +39,7 @@ function CriticalReading({ reading, reason, readingIds }: Warning) {
           isPressure ? pulseText(t, reading) : pressureText(reading),
         )}
       </Text>
+      {reading.isUnclaimed && <Text color="onCritical">{t('heart.warning.unclaimed')}</Text>}
       {readingIds.length > 1 && (
         <Text color="onCritical">
           {t('heart.warning.others', { count: readingIds.length - 1 })}
@@ -50,7 +52,8 @@ function CriticalReading({ reading, reason, readingIds }: Warning) {
 function CallCard({ reason }: Pick<Warning, 'reason'>) {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
-  const { number, label, dial } = useEmergencyCall();
+  const [dialFailure, setDialFailure] = useState<{ message: string }>();
+  const { number, label, dial } = useEmergencyCall(setDialFailure);
   // Large text would push the button off the screen.
   const flexDirection = isLargeText ? 'column-reverse' : 'column';
   return (
@@ -64,6 +67,11 @@ function CallCard({ reason }: Pick<Warning, 'reason'>) {
         </Text>
       </Stack>
       <Button variant="destructive" glyph={Phone} label={label} onPress={dial} />
+      {dialFailure && (
+        <Text role="alert" aria-live="assertive" variant="label" color="inkOnWhite">
+          {dialFailure.message}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -75,6 +83,7 @@ export function WarningScreen({ warning, onDismiss }: { warning: Warning; onDism
   const insets = useSafeAreaInsets();
   const title = t(`heart.warning.title.${warning.reason}`);
 
+  useDeferToasts();
   // People press back out of habit after saving, which would close the warning unread.
   useBackButton(() => shell.haptic('warning'));
   useEffect(() => {

@@ -2,18 +2,18 @@ import { emergencyNumber } from '@abt/core';
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../data/engine';
 import { useShell } from '../../shell';
-import { useToast } from '../../ui/overlay/Toast';
 
-export function useEmergencyCall() {
+export function useEmergencyCall(onFailure: (failure: { message: string }) => void) {
   const { t } = useTranslation();
   const shell = useShell();
-  const toast = useToast();
   const number = emergencyNumber(shell.locale().regionCode, useEngine().time.timeZone());
   return {
     number,
     label: t('heart.warning.call', { number }),
     dial: () => {
-      shell.dial(number).catch(() => toast({ message: t('heart.warning.cannotCall', { number }) }));
+      shell
+        .dial(number)
+        .catch(() => onFailure({ message: t('heart.warning.cannotCall', { number }) }));
     },
   };
 }

@@ -15,6 +15,18 @@ interface Toast {
 const [ToastContext, useToast] = requiredContext<(toast: Toast | null) => void>('ToastHost');
 export { useToast };
 
+const [SetDeferredContext, useSetDeferred] =
+  requiredContext<(isDeferred: boolean) => void>('ToastHost');
+
+/** While the caller is mounted, no toast covers it. The latest one shows afterwards. */
+export function useDeferToasts() {
+  const setDeferred = useSetDeferred();
+  useEffect(() => {
+    setDeferred(true);
+    return () => setDeferred(false);
+  }, [setDeferred]);
+}
+
 const SHOWN_MS = 4000;
 const SHOWN_PER_LETTER_MS = 70;
 const SHOWN_WITH_ACTION_MS = 10_000;
@@ -23,7 +35,9 @@ const ABOVE_MAIN_ACTION = 84;
 export function ToastHost({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [latestToast, setToast] = useState<Toast | null>(null);
+  const [isDeferred, setDeferred] = useState(false);
+  const toast = isDeferred ? null : latestToast;
 
   useEffect(() => {
     if (!toast) return;
@@ -41,7 +55,7 @@ export function ToastHost({ children }: PropsWithChildren) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <SetDeferredContext value={setDeferred}>{children}</SetDeferredContext>
       {toast && (
         <View
           style={[

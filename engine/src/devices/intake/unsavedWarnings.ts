@@ -30,7 +30,11 @@ export const warnOfUnsavedReadings = (
         reading.takenAt === null ? null : momentOfStamp(reading.takenAt, wrongClocks, phoneTime);
       const record = buildRecord(pairing, { id, reading, arrived, taken });
       if ('systolic' in record && raisesWarning(record, tx.now) && !(await isKnown(tx, record))) {
-        queueUnsavedWarning(tx, unsavedWarnings, { ...record, isUndated: taken === null });
+        queueUnsavedWarning(tx, unsavedWarnings, {
+          ...record,
+          isUndated: taken === null,
+          isUnclaimed: reading.userId !== pairing.slot,
+        });
       }
     }
   });
