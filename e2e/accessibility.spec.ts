@@ -83,17 +83,15 @@ async function loadSampleData(phone) {
   await expect(phone.row('Details: ')).toHaveCount(5);
 }
 
-test('onboarding and empty screens', async ({ phone }) => {
+test('onboarding, empty screens, entry forms and the warning', async ({ phone }) => {
   await auditScreen(phone);
   await auditEach(phone, 'Privacy', 'Use locally');
   await phone.onboard();
   await auditScreen(phone);
   await auditEach(phone, 'Sleep', 'Body', 'Heart');
   await auditPath(phone, 'Activity', 'All entries');
-});
+  await navigate(phone, BACK, BACK);
 
-test('entry forms and the warning', async ({ phone }) => {
-  await phone.onboard();
   await auditPath(phone, 'Add entry', 'Steps', 'Date');
   await navigate(phone, BACK, BACK, 'Add entry');
   await auditEach(phone, 'Sleep');
@@ -210,7 +208,7 @@ test('a paired device and the health store', async ({ phone }) => {
   await auditPath(phone, 'Heart', 'Show all days', '\\d+–');
 });
 
-test('settings, export and backup', async ({ phone }) => {
+test('settings, backup, import, and a task that fails or is under way', async ({ phone }) => {
   await phone.onboard();
   await auditTab(phone, 'Settings');
   await auditEach(phone, 'Profile', 'Step goal', 'Export as CSV', 'Delete all local');
@@ -221,11 +219,8 @@ test('settings, export and backup', async ({ phone }) => {
   await auditPath(phone, 'Restore a backup');
   await chooseFile(phone, backup.name, backup.bytes);
   await auditWhenVisible(phone, phone.button('Restore'));
-});
+  await navigate(phone, BACK);
 
-test('an import, and a task that fails or is under way', async ({ phone }) => {
-  await phone.onboard();
-  await openTab(phone, 'Settings');
   await auditPath(phone, 'Import a file');
   await chooseFile(phone, 'diary.csv', 'Date,Steps\n01/02/2027,9120\nsoon,1');
   await auditWhenVisible(phone, phone.button(/Day first/));
