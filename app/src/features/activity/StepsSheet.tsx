@@ -11,6 +11,7 @@ import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
+import { SourceNote } from '../entries/SourceNote';
 import { useWalkedDays } from './queries';
 import { useStepsFormat } from './useStepsFormat';
 
@@ -67,6 +68,7 @@ export function StepsSheet({
         autoFocus={!day}
       />
       <DateField control={control} name="date" label={t('entries.date')} />
+      {day && <SourceNote record={day} />}
     </FormSheet>
   );
 }

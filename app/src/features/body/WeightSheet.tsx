@@ -14,7 +14,7 @@ import { TextField } from '../../ui/form/TextField';
 import { TimeField } from '../../ui/form/TimeField';
 import { Columns } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useSourceLabel } from '../entries/useSourceLabel';
+import { SourceNote } from '../entries/SourceNote';
 import { useBodyFormat } from './useBodyFormat';
 import { useWeightForm } from './useWeightForm';
 
@@ -25,7 +25,6 @@ export function WeightSheet({ entry }: { entry?: BodyMeasurement }) {
   const { t } = useTranslation();
   const { body } = useEngine();
   const bodyFormat = useBodyFormat();
-  const sourceLabel = useSourceLabel();
   const remove = useDeleteCommand((_, id: string) => body.remove(id));
   const form = useWeightForm(entry);
   const { control } = form;
@@ -69,11 +68,7 @@ export function WeightSheet({ entry }: { entry?: BodyMeasurement }) {
         <Columns key={row}>{pair.map(measureField)}</Columns>
       ))}
       <TextField control={control} name="note" label={t('entries.note')} />
-      {entry && (
-        <Text variant="note" color="muted">
-          {t('entries.origin', { source: sourceLabel(entry) })}
-        </Text>
-      )}
+      {entry && <SourceNote record={entry} />}
     </FormSheet>
   );
 }

@@ -2,11 +2,17 @@ import type { Source } from '@abt/core';
 import { useTranslation } from 'react-i18next';
 import { useEngineQuery } from '../../data/engine';
 
+export interface SourcedRecord {
+  source: Source;
+  deviceId: string | null;
+  edited?: boolean;
+}
+
 /** Says where a record came from, by the device's name where that is known. */
 export function useSourceLabel() {
   const { t } = useTranslation();
   const devices = useEngineQuery(['devices', 'known'], (engine) => engine.devices.known());
-  return (record: { source: Source; deviceId: string | null; edited?: boolean }) => {
+  return (record: SourcedRecord) => {
     const source =
       devices.find(({ id }) => id === record.deviceId)?.name ??
       t(`entries.source.${record.source}`);

@@ -9,6 +9,7 @@ import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
+import { SourceNote } from '../entries/SourceNote';
 
 const FIELDS = ['minBpm', 'meanBpm', 'maxBpm'] as const;
 
@@ -57,6 +58,7 @@ export function HeartRateSheet({ day }: { day: HeartRateDay }) {
           inputMode="numeric"
         />
       ))}
+      <SourceNote record={day} />
     </FormSheet>
   );
 }

@@ -8,20 +8,10 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { TimeField } from '../../ui/form/TimeField';
 import { Columns } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { ToggleRow } from '../../ui/Toggle';
-import { useSourceLabel } from '../entries/useSourceLabel';
+import { SourceNote } from '../entries/SourceNote';
 import { PressureFields } from './PressureFields';
 import { usePressureForm } from './usePressureForm';
-
-function Origin({ reading }: { reading: PressureReading }) {
-  const { t } = useTranslation();
-  return (
-    <Text variant="note" color="muted">
-      {t('entries.origin', { source: useSourceLabel()(reading) })}
-    </Text>
-  );
-}
 
 /** Edits `reading`, or adds one. */
 export function PressureSheet({ reading }: { reading?: PressureReading }) {
@@ -56,7 +46,7 @@ export function PressureSheet({ reading }: { reading?: PressureReading }) {
         value={irregular.value}
         onChange={irregular.onChange}
       />
-      {reading && <Origin reading={reading} />}
+      {reading && <SourceNote record={reading} />}
     </FormSheet>
   );
 }

@@ -23,7 +23,7 @@ import type { Submit } from '../../ui/form/useSubmit';
 import { useToast } from '../../ui/overlay/Toast';
 import { Columns } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useSourceLabel } from '../entries/useSourceLabel';
+import { SourceNote } from '../entries/SourceNote';
 import { StageBar } from './parts';
 import { useLatestSleepDay } from './queries';
 import { useSleepFormat } from './useSleepFormat';
@@ -61,7 +61,6 @@ export function SleepSheet({ session, date }: { session?: SleepSession; date?: C
   const { t } = useTranslation();
   const { sleep, time } = useEngine();
   const toast = useToast();
-  const sourceLabel = useSourceLabel();
   const remove = useDeleteCommand((_, id: string) => sleep.remove(id));
   const suggested = suggestedSleepTimes(useLatestSleepDay()?.night, time.moment(), time.timeZone());
   const schema = useSleepSchema(session);
@@ -110,11 +109,7 @@ export function SleepSheet({ session, date }: { session?: SleepSession; date?: C
         <TextField {...minutes} name="awakeMin" label={t('sleep.parts.awake')} />
       </Columns>
       <Preview entry={typedSoFar && entryOf(typedSoFar)} />
-      {session && (
-        <Text variant="note" color="muted">
-          {t('entries.origin', { source: sourceLabel(session) })}
-        </Text>
-      )}
+      {session && <SourceNote record={session} />}
     </FormSheet>
   );
 }
