@@ -160,6 +160,26 @@ test('sleep stages that can be hours raise a question about their unit', async (
   expect(sleep).toMatchObject([{ deepMin: 90, awakeMin: 15 }]);
 });
 
+test('beside deep sleep in hours, a stage with a value above 12 is in minutes', async () => {
+  const table = 'Date,Bedtime,Wake time,Deep,REM,Awake\n2027-03-02,23:00,06:30,1.5,80,20';
+  const { sleep } = await read(table, { answers: ['h'] });
+  expect(sleep).toMatchObject([{ deepMin: 90, remMin: 80, awakeMin: 20 }]);
+});
+
+test.each([
+  { cells: '1.5,5', answers: ['h', 'min'], expectedAwakeMin: 5 },
+  { cells: '1.5,1', answers: ['h', 'h'], expectedAwakeMin: 60 },
+  { cells: '90,0.5', answers: ['h'], expectedAwakeMin: 30 },
+])(
+  'deep sleep and time awake of $cells raise a question about the unit of the time awake',
+  async ({ cells, answers, expectedAwakeMin }) => {
+    const table = `Date,Bedtime,Wake time,Deep,Awake\n2027-03-02,23:00,06:30,${cells}`;
+    const { sleep, questions } = await read(table, { answers });
+    expect(questions.at(-1).topic).toBe('awakeUnit');
+    expect(sleep).toMatchObject([{ deepMin: 90, awakeMin: expectedAwakeMin }]);
+  },
+);
+
 test('a value without a date is reported as skipped', async () => {
   const { skipped } = await read('Date,kg\n2027-03-01,81\n,80.5');
   expect(skipped).toEqual([['unreadableTime', 3]]);

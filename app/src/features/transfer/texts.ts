@@ -124,6 +124,10 @@ export const en = {
       title: 'Which unit are the sleep stages in?',
       message: 'The table names no unit. {{example}}',
     },
+    awakeUnit: {
+      title: 'Which unit is the time awake in?',
+      message: 'It can differ from that of the sleep stages. {{example}}',
+    },
     stepRows: {
       title: 'How do a day’s steps count?',
       message: 'The day in line {{line}} has several rows: {{example}}',
@@ -334,6 +338,10 @@ export const de: typeof en = {
     stageUnit: {
       title: 'In welcher Einheit stehen die Schlafphasen?',
       message: 'Die Tabelle nennt keine Einheit. {{example}}',
+    },
+    awakeUnit: {
+      title: 'In welcher Einheit steht die Wachzeit?',
+      message: 'Sie kann eine andere sein als bei den Schlafphasen. {{example}}',
     },
     stepRows: {
       title: 'Wie zählen die Schritte eines Tages?',

@@ -30,7 +30,7 @@ export type Question =
   | About<'massUnit', 'kg' | 'lb' | 'st'>
   | (About<'column', (typeof COLUMN_CHOICES)[number]> & { column: string })
   | (About<'valueColumn', string> & { examples: string[] })
-  | About<'stageUnit', 'h' | 'min'>
+  | About<'stageUnit' | 'awakeUnit', 'h' | 'min'>
   | About<'stepRows', 'add' | 'largest'>
   | About<'spans', 'sleep' | 'other'>
   | (About<'person', string> & { rowCounts: number[] });

@@ -1,4 +1,4 @@
-import { BODY_LIMITS, dateOfDayNumber, DAY_MS, groupBy, parseDecimal, sorted } from '@abt/core';
+import { BODY_LIMITS, dateOfDayNumber, DAY_MS, groupBy, sorted } from '@abt/core';
 import { forEachPaced, type Task } from '../../task';
 import type { Job } from '../job';
 import { EVERYONE } from '../questions';
@@ -7,7 +7,6 @@ import { DATE_ORDERS, type DateOrder, type WrittenDate } from '../spelling/dates
 import { parseTime } from '../spelling/times';
 import type { Column } from './columns';
 import { cellAt, type Row } from './rows';
-import { formatExamples, getSampleValues, type Section } from './sections';
 
 // Each function settles one thing from what the table shows, or else asks.
 
@@ -84,30 +83,6 @@ export async function settleMassUnit(
     line: row.line,
     example: cellAt(row, weight.index),
     options: ['kg', 'lb', 'st'],
-  });
-}
-
-/** Up to this value, a duration of deep or light sleep can be in hours. */
-const MAX_STAGE_HOURS = 12;
-
-/** Returns the unit of the sleep stage columns whose title and cells have none. */
-export async function resolveStageUnit(section: Section, job: Job): Promise<'h' | 'min'> {
-  const columns = section.columns.filter(
-    ({ field, unit }) => (field === 'deep' || field === 'light') && !unit,
-  );
-  const values = columns
-    .flatMap((column) => getSampleValues(section, column))
-    .map((text) => parseDecimal(text) ?? NaN)
-    .filter((value) => value > 0);
-  if (values.length === 0 || Math.max(...values) > MAX_STAGE_HOURS) return 'min';
-
-  return job.ask({
-    topic: 'stageUnit',
-    line: section.line,
-    example: columns
-      .map((column) => `${column.title}: ${formatExamples(section, column)}`)
-      .join('; '),
-    options: ['h', 'min'],
   });
 }
 

@@ -12,6 +12,7 @@ import { DATE_ORDERS } from '../spelling/dates';
 import { parseTimeCell, type WrittenTime } from '../spelling/times';
 import { keyOf } from '../spelling/words';
 import type { TableEntry } from './entry';
+import type { StageUnits } from './stageUnits';
 import type { Field } from './vocabulary';
 
 // Each function takes one kind of measurement from an entry, and says whether it had any.
@@ -103,7 +104,7 @@ function sleepSpan({ date, place }: TableEntry, bed: WrittenTime | null, wake: W
   };
 }
 
-export function readSleep(entry: TableEntry, stageUnit: Unit, findings: Findings) {
+export function readSleep(entry: TableEntry, stageUnits: StageUnits, findings: Findings) {
   const { line, layout, text } = entry;
   const bed = text('start') || text('bedTime');
   const wake = text('end') || text('wakeTime');
@@ -113,8 +114,8 @@ export function readSleep(entry: TableEntry, stageUnit: Unit, findings: Findings
     return hasSleep;
   }
   const { start, end } = sleepSpan(entry, parseTimeCell(bed), parseTimeCell(wake));
-  const minutes = (field: Field) =>
-    parseMinutes(text(field), layout[field]?.unit ?? stageUnit) ?? 0;
+  const minutes = (field: keyof StageUnits) =>
+    parseMinutes(text(field), layout[field]?.unit ?? stageUnits[field]) ?? 0;
   if (text('sleepId')) {
     const stage = SAMSUNG_STAGES[Number(text('stage'))] ?? 'inBed';
     findings.addSleepSample(line, { start, end, stage, writer: 'Samsung', night: text('sleepId') });

@@ -1,7 +1,7 @@
 import { forEachPaced, type Task } from '../../task';
 import type { Job } from '../job';
 import type { DateOrder } from '../spelling/dates';
-import { ownRows, resolveStageUnit, settleMassUnit } from './clarify';
+import { ownRows, settleMassUnit } from './clarify';
 import { hasAny } from './columns';
 import { createEntryReader, type TableEntry } from './entry';
 import type { TableFormat } from './formats';
@@ -9,6 +9,7 @@ import { layoutsOf } from './layouts';
 import { readPressure, readSleep, readWeight } from './measures';
 import { cellAt, isHeading, type Row } from './rows';
 import { startsWithDigit, type Section } from './sections';
+import { resolveStageUnits, STAGES_IN_MINUTES } from './stageUnits';
 import { createStepRows } from './stepRows';
 import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
 
@@ -48,7 +49,7 @@ export async function readSection(
   const rows = person ? await ownRows(section.rows, person, job) : section.rows;
   const massUnit = weight && !weightUnit ? await settleMassUnit(rows, weight, job) : undefined;
   const hasSleep = await holdsSleep(section, job);
-  const stageUnit = format.app ? 'min' : await resolveStageUnit(section, job);
+  const stageUnits = format.app ? STAGES_IN_MINUTES : await resolveStageUnits(section, job);
   const stepRows = createStepRows(format, job);
 
   let lastWeight = '';
@@ -65,7 +66,7 @@ export async function readSection(
       readWeighIn(entry),
       readPressure(entry, findings),
       stepRows.read(entry),
-      hasSleep && readSleep(entry, stageUnit, findings),
+      hasSleep && readSleep(entry, stageUnits, findings),
     ].includes(true);
 
   const readers = layouts.map((layout) => createEntryReader(layout, order, job));
