@@ -16,6 +16,20 @@ test('a device reading hides a typed one within 60 s, and no later one', async (
   expect(await systolics(engine)).toEqual([122, 120]);
 });
 
+test.each([
+  { subject: 'body', kind: 'bodyMeasurement', createEntry: (at) => weight(at, 81) },
+  { subject: 'heart', kind: 'pressureReading', createEntry: (at) => pressure(at, 120, 80) },
+])('saving a $kind returns whether it is hidden', async ({ subject, kind, createEntry }) => {
+  const { engine, moment } = await createTestPhone();
+  await engine.ingest({ [kind]: [reported('device', createEntry(moment('2027-03-10T08:00')))] });
+
+  const duplicate = await engine[subject].add(createEntry(moment('2027-03-10T08:01')));
+  const distinct = await engine[subject].add(createEntry(moment('2027-03-10T08:02')));
+
+  expect(duplicate.isHidden).toBe(true);
+  expect(distinct.isHidden).toBe(false);
+});
+
 test('a critical reading is never hidden by one that is not', async () => {
   const { engine, moment } = await createTestPhone();
   const at = moment('2027-03-10T08:00');

@@ -21,7 +21,7 @@ export type { WeightOverview } from './overview';
 async function save(tx: Transaction, measurement: BodyMeasurement) {
   refuseFuture(tx, measurement.takenAt);
   await saveRecords(tx, 'bodyMeasurement', [measurement]);
-  return measurement;
+  return { ...measurement, isHidden: await weightDuplicates.isHidden(tx, measurement.id) };
 }
 
 export function createBody(context: Context) {

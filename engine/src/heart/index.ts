@@ -40,7 +40,7 @@ async function save(tx: Transaction, reading: PressureReading, before?: Pressure
   refuseFuture(tx, reading.takenAt);
   await saveRecords(tx, 'pressureReading', [reading]);
   if (typed.length > 0) await queueWarnings(tx, [{ ...reading, source: 'manual' }]);
-  return reading;
+  return { ...reading, isHidden: await pressureDuplicates.isHidden(tx, reading.id) };
 }
 
 export function createHeart(context: Context) {

@@ -1,5 +1,5 @@
 import { DUPLICATE_WINDOW_MS, SOURCES } from '@abt/core';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { bodyMeasurements } from '../body/tables';
 import type { pressureReadings } from '../heart/tables';
@@ -26,10 +26,13 @@ export function duplicateRule(table: ReadingTable, unless: SQL = sql`0`) {
   const hides = sql`${hiding.takenAt}
     BETWEEN ${table.takenAt} - ${DUPLICATE_WINDOW_MS} AND ${table.takenAt} + ${DUPLICATE_WINDOW_MS}
     AND ${getSourceRank(hiding.source)} < ${getSourceRank(table.source)} AND NOT (${unless})`;
+  const isVisible = sql`(${table.source} = ${SOURCES[0]}
+    OR NOT EXISTS (SELECT 1 FROM ${table} AS ${hiding} WHERE ${hides}))`;
 
   return {
-    isVisible: sql`(${table.source} = ${SOURCES[0]}
-      OR NOT EXISTS (SELECT 1 FROM ${table} AS ${hiding} WHERE ${hides}))`,
+    isVisible,
+    isHidden: async ({ db }: Connection, id: string) =>
+      (await db.$count(table, and(eq(table.id, id), not(isVisible)))) > 0,
     hiddenBy: ({ db }: Connection, id: string): Promise<{ id: string }[]> =>
       db
         .select({ id: table.id })

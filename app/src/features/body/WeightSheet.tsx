@@ -15,6 +15,7 @@ import { TimeField } from '../../ui/form/TimeField';
 import { Columns } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SourceNote } from '../entries/SourceNote';
+import { useNotifyIfHidden } from '../entries/useNotifyIfHidden';
 import { useBodyFormat } from './useBodyFormat';
 import { useWeightForm } from './useWeightForm';
 
@@ -25,6 +26,7 @@ export function WeightSheet({ entry }: { entry?: BodyMeasurement }) {
   const { t } = useTranslation();
   const { body } = useEngine();
   const bodyFormat = useBodyFormat();
+  const notifyIfHidden = useNotifyIfHidden();
   const remove = useDeleteCommand((_, id: string) => body.remove(id));
   const form = useWeightForm(entry);
   const { control } = form;
@@ -46,13 +48,17 @@ export function WeightSheet({ entry }: { entry?: BodyMeasurement }) {
       title={t(entry ? 'body.edit' : 'body.add')}
       form={form}
       onSubmit={async ({ when, ...values }, wasChanged) => {
-        if (!entry) return body.add({ ...values, ...when });
-        if (!wasChanged('when', ...VALUE_FIELDS)) return entry;
+        if (!entry) {
+          notifyIfHidden(await body.add({ ...values, ...when }));
+          return;
+        }
+        if (!wasChanged('when', ...VALUE_FIELDS)) return;
         const changed = VALUE_FIELDS.filter((name) => wasChanged(name));
-        return body.edit(entry.id, {
+        const saved = await body.edit(entry.id, {
           ...Object.fromEntries(changed.map((name) => [name, values[name]])),
           ...(wasChanged('when') && when),
         });
+        notifyIfHidden(saved);
       }}
       onDelete={entry && (() => remove.mutate(entry.id))}
     >

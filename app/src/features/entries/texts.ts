@@ -16,6 +16,7 @@ export const en = {
   source: { manual: 'Typed', device: 'Device', healthStore: 'Health store', file: 'Imported file' },
   edited: '{{source}}, edited',
   origin: 'Source: {{source}}',
+  savedButHidden: 'Saved. Another source has an entry for the same time, and that one is shown.',
 };
 
 export const de: typeof en = {
@@ -41,4 +42,6 @@ export const de: typeof en = {
   },
   edited: '{{source}}, bearbeitet',
   origin: 'Quelle: {{source}}',
+  savedButHidden:
+    'Gespeichert. Eine andere Quelle hat einen Eintrag zur selben Zeit; dieser wird angezeigt.',
 };

@@ -20,10 +20,10 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { TimeField } from '../../ui/form/TimeField';
 import type { Submit } from '../../ui/form/useSubmit';
-import { useToast } from '../../ui/overlay/Toast';
 import { Columns } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SourceNote } from '../entries/SourceNote';
+import { useNotifyIfHidden } from '../entries/useNotifyIfHidden';
 import { StageBar } from './parts';
 import { useLatestSleepDay } from './queries';
 import { useSleepFormat } from './useSleepFormat';
@@ -60,7 +60,7 @@ function Preview({ entry }: { entry: Entry<SleepSession> | undefined }) {
 export function SleepSheet({ session, date }: { session?: SleepSession; date?: CalendarDate }) {
   const { t } = useTranslation();
   const { sleep, time } = useEngine();
-  const toast = useToast();
+  const notifyIfHidden = useNotifyIfHidden();
   const remove = useDeleteCommand((_, id: string) => sleep.remove(id));
   const suggested = suggestedSleepTimes(useLatestSleepDay()?.night, time.moment(), time.timeZone());
   const schema = useSleepSchema(session);
@@ -84,7 +84,7 @@ export function SleepSheet({ session, date }: { session?: SleepSession; date?: C
     };
     if (session && Object.keys(changes).length === 0) return;
     const saved = await (session ? sleep.edit(session.id, changes) : sleep.add(entryOf(typed)));
-    if (saved.isHidden) toast({ message: t('sleep.savedButHidden') });
+    notifyIfHidden(saved);
   };
 
   return (

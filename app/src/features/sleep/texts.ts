@@ -38,7 +38,6 @@ export const en = {
   deepSleep: 'Deep sleep',
   stagesOptional: 'Deep sleep and time awake are optional.',
   restIsLight: 'The other {{duration}} count as light sleep.',
-  savedButHidden: 'Saved. Another source has this sleep too, and its entry is the one shown.',
   faults: {
     endNotAfterStart: 'The wake time must be after the bed time.',
     tooLong: 'Sleep can last at most {{max}}. Check both times.',
@@ -91,8 +90,6 @@ export const de: typeof en = {
   deepSleep: 'Tiefschlaf',
   stagesOptional: 'Tiefschlaf und Wachzeit sind optional.',
   restIsLight: 'Die übrigen {{duration}} sind Leichtschlaf.',
-  savedButHidden:
-    'Gespeichert. Eine andere Quelle kennt diesen Schlaf schon; angezeigt wird ihr Eintrag.',
   faults: {
     endNotAfterStart: 'Das Aufwachen muss nach dem Zubettgehen liegen.',
     tooLong: 'Möglich sind höchstens {{max}}. Prüfe beide Uhrzeiten.',
