@@ -1,4 +1,4 @@
-import { ALL_TIME } from '@abt/core';
+import { ALL_TIME, findHigherCount } from '@abt/core';
 import { expect, test } from 'vitest';
 import { FIRST_PAGE, reportedSteps, weight } from '../support/entries';
 import { createTestPhone } from '../support/testPhone';
@@ -40,6 +40,38 @@ test('a typed total stands until a tracker has a new count or the health store a
   expect(await report('healthStore', 5000)).toBe(6000);
   expect(await report('healthStore', 6500)).toBe(6500);
   expect(await report('device', 2100)).toBe(2100);
+});
+
+/** The tracker has 3,000 steps on 9 and 10 March; the health store has `storeSteps` on 9 March. */
+async function createTwoDayDiary(storeSteps) {
+  const { engine } = await createTestPhone();
+  await engine.ingest({
+    activityDay: [
+      reportedSteps('healthStore', '2027-03-09', storeSteps),
+      reportedSteps('device', '2027-03-09', 3000),
+      reportedSteps('device', '2027-03-10', 3000),
+    ],
+  });
+  return engine.activity;
+}
+
+test('an earlier day’s count is offered when it is 1,000 steps higher', async () => {
+  const activity = await createTwoDayDiary(4000);
+  const higher = findHigherCount(await activity.daysWithin(ALL_TIME));
+  expect(higher).toMatchObject({ date: '2027-03-09', steps: 4000 });
+});
+
+test('a slightly higher count is offered only on the last day of the range', async () => {
+  const activity = await createTwoDayDiary(3999);
+  const days = await activity.daysWithin(ALL_TIME);
+  expect(findHigherCount(days)).toBeNull();
+  expect(findHigherCount(days.slice(0, 1))).toMatchObject({ steps: 3999 });
+});
+
+test('no count is offered for an earlier day with a typed total', async () => {
+  const activity = await createTwoDayDiary(9000);
+  await activity.setSteps({ date: '2027-03-09', steps: 5000 });
+  expect(findHigherCount(await activity.daysWithin(ALL_TIME))).toBeNull();
 });
 
 test('kcal use the last weight by that date, or else an estimate', async () => {

@@ -32,3 +32,18 @@ export function dayCount(rows: readonly ActivityDay[]): DayCount | null {
   if (!counted) return null;
   return { counted, higher: reports.find((report) => report.steps > counted.steps) ?? null };
 }
+
+/** Two sources rarely agree, so a smaller difference on an earlier day is not worth a notice. */
+const MIN_MISSED_STEPS = 1000;
+
+const hasMissedSteps = ({ counted, higher }: DayCount) =>
+  counted.source !== 'manual' &&
+  higher !== null &&
+  higher.steps - counted.steps >= MIN_MISSED_STEPS;
+
+/**
+ * Returns the uncounted row to offer for `days`, which are sorted by date: that of the last day,
+ * or else that of the latest day on which the counted source missed steps.
+ */
+export const findHigherCount = (days: readonly DayCount[]): ActivityDay | null =>
+  days.at(-1)?.higher ?? days.filter(hasMissedSteps).at(-1)?.higher ?? null;

@@ -1,3 +1,4 @@
+import { findHigherCount } from '@abt/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
@@ -23,7 +24,7 @@ export function ActivityScreen() {
   const days = useWalkedDays(period.range);
   const headline = useActivityHeadline(period.length, days);
   const showEntries = () => navigation.navigate('StepEntries');
-  const higher = days.at(-1)?.higher;
+  const higher = findHigherCount(days);
 
   return (
     <SubjectScreen
