@@ -76,6 +76,11 @@ test('Apple Health hides a refusal, and a critical reading from the background w
   await expect(phone.text('No data found')).toBeVisible();
   await phone.tab('Today');
   await expect(phone.row('Activity')).toContainText('6,900');
+  await phone.open('Activity');
+  await phone.open('6,900');
+  await expect(phone.sheet).toContainText('Source: Health store');
+  await expect(phone.button('Date, Today')).toBeHidden();
+  await phone.tap('Close');
 
   await phone.panel.getByLabel('App is in the background').check();
   await store(phone, 'Pressure, pulse', '185/95 72');

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { useEngine } from '../../data/engine';
 import { useToday } from '../../data/today';
 import { useDeleteCommand } from '../../data/useCommand';
+import { useFormat } from '../../i18n/useFormat';
 import { createZodResolver } from '../../ui/form/createZodResolver';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
@@ -26,6 +27,7 @@ export function StepsSheet({
   const { t } = useTranslation();
   const { activity } = useEngine();
   const today = useToday();
+  const format = useFormat();
   const fields = useFieldSchemas();
   const stepsFormat = useStepsFormat();
   const remove = useDeleteCommand((_, id: string) => activity.remove(id));
@@ -41,10 +43,13 @@ export function StepsSheet({
   const { control } = form;
   const [known] = useWalkedDays(lastDays(1, useDeferredValue(useWatch({ control, name: 'date' }))));
   const replaces = known && known.counted.id !== day?.id;
+  // A source's count cannot move: a new date would count the same steps on both days.
+  const isDateFixed = day !== undefined && day.source !== 'manual';
+  const title = t(day ? 'activity.edit' : 'activity.add');
 
   return (
     <FormSheet
-      title={t(day ? 'activity.edit' : 'activity.add')}
+      title={isDateFixed ? format.facts(title, format.day(day.date)) : title}
       form={form}
       onSubmit={async (entry, wasChanged) => {
         if (day && !wasChanged('steps', 'date')) return;
@@ -67,7 +72,7 @@ export function StepsSheet({
         inputMode="numeric"
         autoFocus={!day}
       />
-      <DateField control={control} name="date" label={t('entries.date')} />
+      {!isDateFixed && <DateField control={control} name="date" label={t('entries.date')} />}
       {day && <SourceNote record={day} />}
     </FormSheet>
   );
