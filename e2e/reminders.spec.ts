@@ -39,6 +39,8 @@ test('an alarm is off, with a way on, whenever the phone would not ring it on ti
   await phone.panel.getByLabel('Deny notifications').uncheck();
   await expect(phone.text('Notifications are off')).toBeHidden();
   await expect(scheduledNotifications(phone)).toHaveCount(0);
+  await phone.tap('Back');
+  await expect(phone.row('Alarm')).toContainText('Off');
 });
 
 test('“Measure again” closes the warning, and its reminder opens the form from a cold start', async ({

@@ -22,7 +22,8 @@ export function AlarmsRow({ withBadge }: { withBadge?: boolean }) {
     ({ at }) => at,
   );
   const isHeldUp = alarms.some((alarm) => alarm.isHeldUp);
-  const summary = next ? format.moment(next) : t('reminders.alarm.noneOn');
+  const inactiveText = t(alarms.length > 0 ? 'reminders.off' : 'reminders.alarm.noneOn');
+  const summary = next ? format.moment(next) : inactiveText;
   return (
     <ListRow
       badge={withBadge && <IconBadge {...(isHeldUp ? HELD_UP : READY)} />}
