@@ -30,6 +30,10 @@ test('a second phone gets the diary, and learns of a deletion that began offline
   await expect(phone.text('Not deleted yet')).toBeVisible();
   await phone.page.reload();
   await expect(phone.text('Deletion pending')).toBeVisible();
+  await phone.tab('Settings');
+  await phone.open('Delete all local data');
+  await expect(phone.sheet).toContainText('This has to wait until your deletion request');
+  await expect(phone.button('Delete everything')).toBeHidden();
   await setAirplaneMode(phone, false);
   await expect(phone.button('Use locally')).toBeVisible();
 
