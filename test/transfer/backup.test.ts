@@ -2,7 +2,7 @@ import { ALL_TIME, RECORD_KINDS } from '@abt/core';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { FIRST_PAGE, pressure, reportedSteps, weight } from '../support/entries';
+import { FIRST_PAGE, pressure, reported, reportedSteps, weight } from '../support/entries';
 import { createTestPhone } from '../support/testPhone';
 import { anyMeasurements } from './diaries';
 import { dump, hourlyPressureTable, importFile, preview } from './support';
@@ -187,4 +187,18 @@ test('a partial step count in a backup does not replace the full count on a new 
   await importFile(newPhone.engine, await backUp(oldPhone));
 
   expect(await newPhone.engine.activity.daysWithin(ALL_TIME)).toMatchObject([{ steps: 9000 }]);
+});
+
+test('a device’s 270/130 survives a backup', async () => {
+  const phone = await createTestPhone();
+  const { engine, moment } = phone;
+  await engine.ingest({
+    pressureReading: [reported('device', pressure(moment('2027-03-10T08:00'), 270, 130))],
+  });
+  const backup = await backUp(phone);
+  await engine.wipe();
+
+  await importFile(engine, backup);
+
+  expect(await engine.heart.entries(FIRST_PAGE)).toMatchObject([{ systolic: 270, diastolic: 130 }]);
 });
