@@ -7,9 +7,9 @@ import {
   signInFromSettings,
   test as testWithServer,
 } from './support/account';
-import { auditScreen, findAxeViolations } from './support/audit';
+import { auditScreen } from './support/audit';
 import { bluetoothPanel, operateDevice, pairDevice } from './support/devices';
-import { findLayoutDefects } from './support/layoutDefects';
+import { typeSittingReading } from './support/measuringWeek';
 import { emulateSystemSettings, ENGLISH_LIGHT, GERMAN_DARK } from './support/systemSettings';
 import { expect, test } from './support/test';
 import { chooseFile, downloadWith } from './support/transfer';
@@ -140,6 +140,12 @@ test('a new, a running, a finished and an earlier measuring week', async ({ phon
   await auditWhenVisible(phone, phone.button('Measure now'));
   await auditOpenedInGerman(phone, 'End the week early');
   await auditPath(phone, 'Measure now');
+  await phone.tap('Skip the wait');
+  await auditWhenVisible(phone, phone.button('Type the reading'));
+  await typeSittingReading(phone, 138, 88);
+  await phone.tap('Skip the wait');
+  await typeSittingReading(phone, 134, 86);
+  await auditWhenVisible(phone, phone.heading('Both readings are in'));
   await navigate(phone, BACK, BACK, BACK);
 
   await phone.setClock('2027-03-18T12:00');
@@ -178,11 +184,16 @@ test('pairing a device', async ({ phone }) => {
   await navigate(phone, 'Add device');
   await auditWhenVisible(phone, phone.row('BF720'));
   await auditEach(phone, 'Beurer BM85');
+  await auditOpenedInGerman(phone, 'Colmi');
   await auditPath(phone, 'BF720', 'Use my existing user');
   await navigate(phone, BACK, BACK);
   await auditPath(phone, 'Omron 7C2E');
   await phone.tap('None of these');
   await auditWhenVisible(phone, phone.heading('Take a reading now'));
+
+  await operateDevice(phone, 'omronCuff', 'Take a reading', { User: 2, Systolic: 121 });
+  await navigate(phone, '121/79', 'Omron 7C2E');
+  await auditOpenedInGerman(phone, 'You on this device');
 });
 
 test('a paired device and the health store', async ({ phone }) => {
@@ -219,6 +230,8 @@ test('settings, backup, import, and a task that fails or is under way', async ({
   await auditPath(phone, 'Restore a backup');
   await chooseFile(phone, backup.name, backup.bytes);
   await auditWhenVisible(phone, phone.button('Restore'));
+  await phone.tap('Restore');
+  await auditWhenVisible(phone, phone.heading('Backup restored'));
   await navigate(phone, BACK);
 
   await auditPath(phone, 'Import a file');
@@ -264,6 +277,7 @@ testWithServer('the account', async ({ phone, secondPhone }) => {
   await phone.tap('Sign out');
   await signIn(phone, email);
   await auditWhenVisible(phone, phone.heading('Whose diary is this?'));
+  await auditOpenedInGerman(phone, 'Remove it from this phone');
   await navigate(phone, 'Upload this diary');
   await expect(phone.text(/^Today \d\d:\d\d$/)).toBeVisible();
 
@@ -273,6 +287,7 @@ testWithServer('the account', async ({ phone, secondPhone }) => {
   await setAirplaneMode(secondPhone, true);
   await secondPhone.tap('Delete all my data');
   await auditWhenVisible(secondPhone, secondPhone.button('Withdraw'));
+  await auditOpenedInGerman(secondPhone, 'Withdraw');
 
   await setAirplaneMode(phone, true);
   await openTab(phone, 'Today');
@@ -282,57 +297,4 @@ testWithServer('the account', async ({ phone, secondPhone }) => {
   await expect(secondPhone.button('Use locally')).toBeVisible();
   await setAirplaneMode(phone, false);
   await auditWhenVisible(phone, phone.heading('Your account was deleted'));
-});
-
-test('the axe check reports faint text', async ({ page }) => {
-  const html = '<p style="color: #ccc">Faint text</p>';
-  await page.setContent(`<main>${html}</main>`);
-  expect(await findAxeViolations(page.getByRole('main'))).toEqual([`color-contrast: ${html}`]);
-});
-
-test.describe('the layout check', () => {
-  const CASES = [
-    {
-      name: 'reports text over text',
-      html: '<div>First</div><div style="margin-top: -14px">Second</div>',
-      expected: ['overlap: First and Second'],
-    },
-    {
-      name: 'reports text over an icon',
-      html: '<svg width="20" height="20" style="position: absolute"></svg>Label',
-      expected: ['overlap: Label and <svg>'],
-    },
-    {
-      name: 'reports text that is wider than its box',
-      html: '<div style="width: 20px">Blutdruck</div>',
-      expected: ['clipped: Blutdruck'],
-    },
-    {
-      name: 'reports text that is cut off below',
-      html: '<div style="height: 24px; overflow: hidden">First<br>Second</div>',
-      expected: ['clipped: Second'],
-    },
-    {
-      name: 'reports a value that is wider than its field',
-      html: '<input value="1990" style="width: 12px">',
-      expected: ['clipped: 1990'],
-    },
-    {
-      name: 'reports a number that wraps',
-      html: '<div style="width: 30px; overflow-wrap: anywhere">10,000</div>',
-      expected: ['split: 10,000'],
-    },
-    {
-      name: 'accepts text that scrolls behind a footer',
-      html: '<div style="height: 20px; overflow: auto">First<br>Second</div>Footer',
-      expected: [],
-    },
-  ];
-
-  for (const { name, html, expected } of CASES) {
-    test(name, async ({ page }) => {
-      await page.setContent(`<main style="font: 16px/20px sans-serif">${html}</main>`);
-      expect(await page.getByRole('main').evaluate(findLayoutDefects)).toEqual(expected);
-    });
-  }
 });

@@ -1,5 +1,6 @@
 import { PROTOCOL_WEEK } from '../test/measuring-week/protocolWeek';
 import { measurePressure, pairCuff } from './support/devices';
+import { typeSittingReading } from './support/measuringWeek';
 import { scheduledNotifications } from './support/reminders';
 import { listedReadings, printReport } from './support/report';
 import { expect, test } from './support/test';
@@ -52,11 +53,6 @@ test('a week on a two-user cuff ends in a report with the protocol mean', async 
 
 test('a sitting is guided, a missed one ends nothing, and a past week stays', async ({ phone }) => {
   const timer = phone.app.getByRole('timer');
-  async function type(Systolic, Diastolic) {
-    await phone.tap('Type the reading');
-    await phone.fill({ Systolic, Diastolic });
-    await phone.tap('Save');
-  }
   await phone.onboard();
   await startWeek(phone);
   await expect(scheduledNotifications(phone)).toHaveCount(13);
@@ -64,10 +60,10 @@ test('a sitting is guided, a missed one ends nothing, and a past week stays', as
   await phone.open('Evening readings are due');
   await expect(timer).toHaveText(/^4:5/);
   await phone.operate('+5 min');
-  await type(138, 88);
+  await typeSittingReading(phone, 138, 88);
   await expect(timer).toHaveText(/^0:5/);
   await phone.tap('Skip the wait');
-  await type(134, 86);
+  await typeSittingReading(phone, 134, 86);
   await expect(phone.heading('Both readings are in')).toBeVisible();
   await expect(scheduledNotifications(phone)).toHaveCount(12);
   await phone.tap('Done');
