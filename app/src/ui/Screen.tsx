@@ -22,8 +22,8 @@ interface Props extends PropsWithChildren {
   actions?: ReactNode;
   /** The main action. It stays within reach of the thumb and above the keyboard. */
   footer?: ReactNode;
-  /** Replaces going back in the navigator. Null hides the arrow. */
-  onBack?: (() => void) | null;
+  /** The first screen of a stack has no back arrow. */
+  isRoot?: boolean;
   /** Off for a child that scrolls by itself. */
   scroll?: boolean;
 }
@@ -33,7 +33,7 @@ export function Screen({
   overline,
   actions,
   footer,
-  onBack,
+  isRoot = false,
   scroll = true,
   children,
 }: Props) {
@@ -42,7 +42,7 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = use(TabBarLayoutContext) !== undefined;
-  const hasBack = !isTab && onBack !== null;
+  const hasBack = !isTab && !isRoot;
   const [isTopInSight, setTopInSight] = useState(true);
   const bottomInset = isTab ? 0 : insets.bottom;
   const footerPadding = Math.max(bottomInset, space.lg);
@@ -70,10 +70,10 @@ export function Screen({
             <IconButton
               glyph={ChevronLeft}
               label={t('common.back')}
-              onPress={onBack ?? (() => navigation.goBack())}
+              onPress={() => navigation.goBack()}
             />
           )}
-          <Stack fill>
+          <Stack fill style={hasBack && !actions && styles.titleWithoutActions}>
             {overline !== undefined && (
               <Text variant="note" color="muted">
                 {overline}
@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: { minHeight: 52, paddingHorizontal: space.lg, paddingBottom: space.sm },
   headerWithBack: { paddingHorizontal: space.xs },
+  titleWithoutActions: { paddingRight: space.lg - space.xs },
   content: { flexGrow: 1, paddingHorizontal: space.lg, gap: space.gap },
   footer: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.gap },
 });

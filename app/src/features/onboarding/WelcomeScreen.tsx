@@ -32,7 +32,7 @@ export function WelcomeScreen() {
   return (
     <Screen
       title={t('onboarding.welcome')}
-      onBack={null}
+      isRoot
       actions={
         <IconButton
           glyph={Info}
