@@ -62,6 +62,10 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'Import icons one by one: Metro would bundle them all.',
         },
+        {
+          name: '@hookform/resolvers/zod',
+          message: 'Use createZodResolver: this entry bundles React Hook Form twice.',
+        },
         { name: 'react-native', importNames: ['Alert'], message: 'Use a sheet from ui/overlay.' },
       ],
     },
