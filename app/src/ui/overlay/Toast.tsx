@@ -30,10 +30,12 @@ export function useDeferToasts() {
 const SHOWN_MS = 4000;
 const SHOWN_PER_LETTER_MS = 70;
 const SHOWN_WITH_ACTION_MS = 10_000;
-const ABOVE_MAIN_ACTION = 84;
+const BOTTOM_OFFSET = 84;
+/** Clears a main action whose label wraps to two lines at 200 % text. */
+const LARGE_TEXT_BOTTOM_OFFSET = 124;
 
 export function ToastHost({ children }: PropsWithChildren) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const [latestToast, setToast] = useState<Toast | null>(null);
   const [isDeferred, setDeferred] = useState(false);
@@ -61,7 +63,7 @@ export function ToastHost({ children }: PropsWithChildren) {
           style={[
             styles.container,
             {
-              bottom: insets.bottom + ABOVE_MAIN_ACTION,
+              bottom: insets.bottom + (isLargeText ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET),
               left: insets.left + space.lg,
               right: insets.right + space.lg,
               pointerEvents: toast.action ? 'auto' : 'none',
