@@ -13,15 +13,24 @@ import type { Run } from './run';
  */
 const TRANSACTION_GROWTH = 0.25;
 
-/** A page and its cursor are stored together. To skip an unreadable row would lose it for good. */
-async function storePage(tx: Transaction, { rows, since, more }: PullReply) {
-  const { adoptsProfile } = await storedCheckpoint.read(tx.db);
-  for (const batch of rows) {
+/** Throws on an unreadable row, because skipping it would lose it for good. */
+function parsePage({ rows, since, more }: PullReply) {
+  const batches = rows.map((batch) => {
     const { kind } = batch;
     if (!isRecordKind(kind)) throw new ServerFailure('outdated');
     const { versions, invalidIds } = readBatch(kind, batch);
     if (invalidIds.length > 0) throw new ServerFailure('outdated');
+    return { kind, versions };
+  });
+  return { batches, since, more };
+}
 
+type ParsedPage = ReturnType<typeof parsePage>;
+
+/** A page and its cursor are stored together. */
+async function storePage(tx: Transaction, { batches, since, more }: ParsedPage) {
+  const { adoptsProfile } = await storedCheckpoint.read(tx.db);
+  for (const { kind, versions } of batches) {
     if (kind === 'profile' && adoptsProfile) {
       await tx.db.delete(profiles);
       await updateCheckpoint(tx, { adoptsProfile: false });
@@ -32,41 +41,31 @@ async function storePage(tx: Transaction, { rows, since, more }: PullReply) {
 }
 
 export async function pull(run: Run, client: SyncClient): Promise<void> {
-  const checkpoint = await storedCheckpoint.read(run.db);
-  let { since } = checkpoint;
-  let hasMore = true;
-  let pageCount = 0;
-  let rowCount = 0;
+  const { since } = await storedCheckpoint.read(run.db);
+  const pendingPages: ParsedPage[] = [];
+  let storedPageCount = 0;
 
-  /** Fetches the pages of the next transaction. */
-  async function fetchPages(): Promise<PullReply[]> {
-    const limit = Math.max(1, Math.floor(pageCount * TRANSACTION_GROWTH));
-    const pages: PullReply[] = [];
-    while (hasMore && pages.length < limit) {
-      const page = await client.pull(since, run.signal);
-      pages.push(page);
-      since = page.since;
-      hasMore = page.more;
-      pageCount += 1;
-      rowCount += countRows(page.rows);
-      if (hasMore) {
-        run.report({
-          progress: { direction: 'down', done: rowCount, total: rowCount + page.remaining },
-        });
-      }
-    }
-    return pages;
-  }
+  async function processPage(reply: PullReply) {
+    pendingPages.push(parsePage(reply));
+    const pagesPerTransaction = Math.floor(storedPageCount * TRANSACTION_GROWTH);
+    if (reply.more && pendingPages.length < pagesPerTransaction) return;
 
-  const storePages = (pages: readonly PullReply[]) =>
-    run.commit(async (tx) => {
+    const pages = pendingPages.splice(0);
+    await run.commit(async (tx) => {
       for (const page of pages) await storePage(tx, page);
     });
-
-  let pages = await fetchPages();
-  while (pages.at(-1)?.more) {
-    const currentPages = pages;
-    [pages] = await overlap(fetchPages(), () => storePages(currentPages));
+    storedPageCount += pages.length;
   }
-  if (since !== checkpoint.since) await storePages(pages);
+
+  let reply = await client.pull(since, run.signal);
+  let rowCount = 0;
+  while (reply.more) {
+    const currentReply = reply;
+    rowCount += countRows(reply.rows);
+    run.report({
+      progress: { direction: 'down', done: rowCount, total: rowCount + reply.remaining },
+    });
+    [reply] = await overlap(client.pull(reply.since, run.signal), () => processPage(currentReply));
+  }
+  if (reply.since !== since) await processPage(reply);
 }
