@@ -1,7 +1,10 @@
 import concurrently from 'concurrently';
+import { setTimeout } from 'node:timers/promises';
 import { backendCommands } from '../backend/processes';
 import { databaseAdvice, provideDatabase } from '../backend/database';
 import { settings } from '../backend/settings';
+
+const POLL_INTERVAL_MS = 250;
 
 const { origin, port } = new URL(settings.WEB_REDIRECT_URI);
 const app = { name: 'app', command: `npm start -s -w dev -- --port ${port}` };
@@ -23,9 +26,21 @@ async function chooseCommands() {
   }
 }
 
+const isAppListening = () =>
+  fetch(origin, { method: 'HEAD' }).then(
+    () => true,
+    () => false,
+  );
+
+async function printUrlWhenListening() {
+  // The timer is unreferenced, so that a failed start can end the process.
+  while (!(await isAppListening())) await setTimeout(POLL_INTERVAL_MS, null, { ref: false });
+  console.log(`Open ${origin}`);
+}
+
 async function start() {
   const commands = await chooseCommands();
-  console.log(`Open ${origin}`);
+  void printUrlWhenListening();
   await concurrently(commands, { killOthersOn: ['failure', 'success'] }).result;
 }
 
