@@ -16,7 +16,7 @@ const FIRST_CARD_HEIGHT = 220;
 
 interface Props extends PropsWithChildren {
   title: string;
-  /** A small line above a tab's title. */
+  /** A small line above the title. */
   overline?: string;
   /** Icon buttons beside the title. */
   actions?: ReactNode;

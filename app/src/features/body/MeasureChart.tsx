@@ -83,7 +83,7 @@ export function MeasureChart({ measure, range, history, goal, band }: Props) {
       </Chart>
       <ChartKey>
         <KeyEntry
-          shape="dot"
+          shape={daysPerPoint === 1 ? 'dot' : 'box'}
           color={colors.body}
           opacity={READING_OPACITY}
           label={t('body.chart.readings')}

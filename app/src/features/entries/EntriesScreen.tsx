@@ -40,6 +40,7 @@ export function EntriesScreen<Entry extends { id: string }>({
   return (
     <Screen
       title={t('entries.all')}
+      overline={t(`${subject}.title`)}
       scroll={entries.length === 0}
       footer={addSheet && <AddButton label={t(`${subject}.add`)} sheet={addSheet} />}
     >
