@@ -7,7 +7,7 @@ import { pull } from '../../engine/src/sync/pull';
 import { bootPhone } from '../support/bootPhone';
 import { reportedSteps } from '../support/entries';
 
-const PAGE_COUNT = 22;
+const PAGE_COUNT = 36;
 
 /** A page of one record. The cursor is the number of pages read. */
 function createPage(index) {
@@ -48,11 +48,11 @@ test('the transactions of a long download grow', async () => {
 
   await pullAll();
 
-  expect(commitSizes).toEqual([1, 1, 1, 1, 1, 1, 1, 1, 2, 2, 3, 3, 4]);
+  expect(commitSizes).toEqual([...Array(20).fill(1), 2, 2, 2, 2, 2, 3, 3]);
 });
 
 test('a download that fails between two pages of one transaction skips none when it resumes', async () => {
-  const { pullAll, countRecords } = await createDownload({ failingIndex: 11 });
+  const { pullAll, countRecords } = await createDownload({ failingIndex: 23 });
   await expect(pullAll()).rejects.toThrow('unreachable');
 
   await pullAll();

@@ -9,9 +9,10 @@ import type { Run } from './run';
 
 /**
  * A transaction's size as a fraction of the pages before it. Each commit rewrites most of the
- * indexes, so transactions of a fixed size would make a first download quadratic.
+ * indexes, so transactions of a fixed size would make a first download quadratic. It is small,
+ * because only one request overlaps with each transaction.
  */
-const TRANSACTION_GROWTH = 0.25;
+const TRANSACTION_GROWTH = 0.1;
 
 /** Throws on an unreadable row, because skipping it would lose it for good. */
 function parsePage({ rows, since, more }: PullReply) {
