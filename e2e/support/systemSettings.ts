@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 export const ENGLISH_LIGHT = { languageTag: 'en-GB', colorScheme: 'light', fontScale: 1 };
 export const GERMAN_DARK = { languageTag: 'de-DE', colorScheme: 'dark', fontScale: 1 };
 
@@ -17,6 +19,23 @@ function isFontScaleRendered(fontScale) {
 }
 
 /**
+ * The page can miss a media query's change event, probably when a render reads `matches` before
+ * the next frame. Each further attempt therefore switches to the other scheme and back.
+ */
+async function emulateColorScheme(page, colorScheme) {
+  let attemptCount = 0;
+  await expect(async () => {
+    attemptCount++;
+    if (attemptCount > 1) {
+      await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+    await page.emulateMedia({ colorScheme });
+    await page.waitForFunction(isSchemeRendered, colorScheme, { timeout: 10_000 });
+  }).toPass({ timeout: 60_000 });
+}
+
+/**
  * Changes the system's settings under the running app, and waits until it has rendered them. The
  * app reads `languageTag` only when `colorScheme` or `fontScale` changes with it.
  */
@@ -28,8 +47,7 @@ export async function emulateSystemSettings(page, { languageTag, colorScheme, fo
     },
     [languageTag, fontScale],
   );
-  await page.emulateMedia({ colorScheme });
-  await page.waitForFunction(isSchemeRendered, colorScheme);
+  await emulateColorScheme(page, colorScheme);
   await page.evaluate(() => window.dispatchEvent(new Event('resize')));
   await page.waitForFunction(isFontScaleRendered, fontScale);
 }
