@@ -1,4 +1,4 @@
-import { schemaOf } from '@abt/core';
+import { getRecordSchema } from '@abt/core';
 import { FileRefusal, readFile } from '@abt/engine';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -99,7 +99,7 @@ test('arbitrary bytes give valid records or a refusal', async () => {
         const result = await readFile(fileOf(bytes), { ...SITUATION, ask }).catch((error) => error);
         if (result instanceof Error && !(result instanceof FileRefusal)) throw result;
         for (const [kind, records] of Object.entries(result.found?.records ?? {})) {
-          for (const record of records) schemaOf(kind).parse(record);
+          for (const record of records) getRecordSchema(kind).parse(record);
         }
       },
     ),

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { activityDaySchema } from '../activity/activityDay';
 import { bodyMeasurementSchema } from '../body/bodyMeasurement';
 import { deviceSchema } from '../devices/device';
@@ -34,7 +34,13 @@ type FieldsByKind = { [Kind in RecordKind]: z.infer<(typeof recordSchemas)[Kind]
 export type Fields<Kind extends RecordKind> = FieldsByKind[Kind];
 export type Stamped<Kind extends RecordKind> = Fields<Kind> & { id: string } & Stamp;
 
-const schemasByKind: { [Kind in RecordKind]: z.ZodType<Fields<Kind>> } = recordSchemas;
+type SchemasByKind = { [Kind in RecordKind]: z.ZodType<Fields<Kind>> };
+const schemasByKind: SchemasByKind = recordSchemas;
+const compiledSchemas: Partial<SchemasByKind> = {};
 
-export const schemaOf = <Kind extends RecordKind>(kind: Kind): z.ZodType<Fields<Kind>> =>
-  schemasByKind[kind];
+/** Compiled, because sync and import validate every row. Compiling on first use spares the launch. */
+export function getRecordSchema<Kind extends RecordKind>(kind: Kind): z.ZodType<Fields<Kind>> {
+  const schema = compiledSchemas[kind] ?? z.compile(schemasByKind[kind]);
+  compiledSchemas[kind] = schema;
+  return schema;
+}

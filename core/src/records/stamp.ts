@@ -6,7 +6,7 @@ export const stampSchema = z.object({ updatedAt: z.int().min(0), writerId: idSch
 export type Stamp = z.infer<typeof stampSchema>;
 
 /** All that remains of a deleted record. */
-export const tombstoneSchema = stampSchema.extend({ id: idSchema });
+export const tombstoneSchema = z.compile(stampSchema.extend({ id: idSchema }));
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 
 /** Last write wins. The writer breaks ties, so that every phone picks the same winner. */

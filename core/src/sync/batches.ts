@@ -2,7 +2,7 @@ import { z } from 'zod';
 import {
   RECORD_KINDS,
   recordSchemas,
-  schemaOf,
+  getRecordSchema,
   type RecordKind,
   type Stamped,
 } from '../records/kinds';
@@ -51,7 +51,7 @@ export function readBatch(kind: RecordKind, { deleted, columns }: Batch) {
     for (const [field, values] of fields) row[field] = values[index];
 
     const stamp = tombstoneSchema.safeParse(row).data;
-    const record = deleted ? undefined : schemaOf(kind).safeParse(row).data;
+    const record = deleted ? undefined : getRecordSchema(kind).safeParse(row).data;
     if (stamp && deleted) versions.tombstones.push(stamp);
     else if (stamp && record) versions.records.push(Object.assign(record, stamp));
     else invalidIds.push(id);

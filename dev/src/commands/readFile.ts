@@ -4,7 +4,7 @@ import {
   MINUTE_MS,
   pressureCategory,
   RECORD_KINDS,
-  schemaOf,
+  getRecordSchema,
   sleepStages,
   takenMoment,
   wakeMoment,
@@ -75,7 +75,7 @@ async function describeFile(path: string | undefined) {
   });
   if (backup) {
     const saved = <Kind extends RecordKind>(kind: Kind) =>
-      schemaOf(kind)
+      getRecordSchema(kind)
         .array()
         .parse(backup.versions.get(kind)?.records ?? []);
     const counts = RECORD_KINDS.map((kind) => [kind, saved(kind).length] as const);

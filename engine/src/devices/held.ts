@@ -1,4 +1,4 @@
-import { isFamiliarWeight, schemaOf, stampOfReport } from '@abt/core';
+import { isFamiliarWeight, getRecordSchema, stampOfReport } from '@abt/core';
 import { eq } from 'drizzle-orm';
 import { refuseFuture } from '../readings/commands';
 import { Refusal } from '../refusal';
@@ -29,7 +29,7 @@ async function storeReleasedRecord(tx: Transaction, record: HeldReading['record'
   const kind = kindOf(record);
   const versions = await loadVersions(tx, kind, [record.id]);
   const stamp = { updatedAt: stampOfReport(versions.stampOf(record.id)), writerId: tx.writerId };
-  await versions.put([{ ...schemaOf(kind).parse(record), ...stamp, dirty: true }]);
+  await versions.put([{ ...getRecordSchema(kind).parse(record), ...stamp, dirty: true }]);
 }
 
 /** Reverts a release. Unlike a user's deletion, it lets `record` be released again. */

@@ -1,4 +1,4 @@
-import { schemaOf, stampOfEdit, type Fields, type RecordKind, type Stamp } from '@abt/core';
+import { getRecordSchema, stampOfEdit, type Fields, type RecordKind, type Stamp } from '@abt/core';
 import { Refusal } from '../refusal';
 import { findRecords, loadVersions } from '../store/records';
 import type { Commit, Transaction } from './commit';
@@ -35,7 +35,7 @@ export async function saveRecords<Kind extends RecordKind>(
   );
   await versions.put(
     records.map((record) => ({
-      ...schemaOf(kind).parse(record),
+      ...getRecordSchema(kind).parse(record),
       ...editStamp(tx, versions.stampOf(record.id)),
     })),
   );

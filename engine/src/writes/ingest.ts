@@ -2,7 +2,7 @@ import {
   criticalReason,
   elapsedMin,
   isInFuture,
-  schemaOf,
+  getRecordSchema,
   stampOfReport,
   type Fields,
 } from '@abt/core';
@@ -80,7 +80,7 @@ export async function ingestKind<Kind extends MeasurementKind>(
   };
   const valid = new Map<string, Fields<Kind>>();
   for (const draft of drafts) {
-    const { data } = schemaOf(kind).safeParse(draft);
+    const { data } = getRecordSchema(kind).safeParse(draft);
     if (data && isPossible(tx, data)) valid.set(data.id, data);
     else outcome.invalid.push(draft.id);
   }

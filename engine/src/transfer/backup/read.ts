@@ -1,4 +1,4 @@
-import { schemaOf, type CalendarDate, type RecordKind, type Versions } from '@abt/core';
+import { getRecordSchema, type CalendarDate, type RecordKind, type Versions } from '@abt/core';
 import CRC32 from 'crc-32';
 import { z } from 'zod';
 import { fileNameOf, headOf, streamText, type Content } from '../files/content';
@@ -49,7 +49,8 @@ function take(backup: Backup, line: z.infer<typeof lineSchema>) {
     backup.versions.set(line.kind, ofKind);
     const { updatedAt, writerId } = line.data;
     if (line.type === 'deletion') ofKind.tombstones.push(line.data);
-    else ofKind.records.push({ ...schemaOf(line.kind).parse(line.data), updatedAt, writerId });
+    else
+      ofKind.records.push({ ...getRecordSchema(line.kind).parse(line.data), updatedAt, writerId });
   }
 }
 
