@@ -8,7 +8,7 @@ import {
   joinBodyFat,
   localDate,
   momentAt,
-  schemaOf,
+  getRecordSchema,
   type Fields,
 } from '@abt/core';
 import { isPossible, type MeasurementKind } from '../../writes/ingest';
@@ -67,7 +67,7 @@ export function createFindings({ now, timeZone }: Situation) {
   ) {
     if (typeof draft === 'string') skip(line, draft);
     else if (!isPossible({ now, today }, draft)) skip(line, 'inFuture');
-    else if (!schemaOf(kind).safeParse(draft).success) skip(line, 'outOfRange');
+    else if (!getRecordSchema(kind).safeParse(draft).success) skip(line, 'outOfRange');
     else hold(records[kind], draft);
   }
 

@@ -2,7 +2,7 @@ import {
   groupBy,
   MINUTE_MS,
   roundToTenths,
-  schemaOf,
+  getRecordSchema,
   sleepStages,
   sorted,
   type Fields,
@@ -70,7 +70,7 @@ function completed<Kind extends MeasurementKind>(
     ([field, value]) => value !== null && held[field] === null,
   );
   if (added.length === 0) return null;
-  return schemaOf(kind).safeParse({ ...stored, ...Object.fromEntries(added) }).data ?? null;
+  return getRecordSchema(kind).safeParse({ ...stored, ...Object.fromEntries(added) }).data ?? null;
 }
 
 /** One draft for each id, earliest first. */
