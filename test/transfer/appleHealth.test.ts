@@ -128,3 +128,18 @@ test('no record is lost between the pieces of a stream, and a cut-off file says 
     skipped: [['cutOff', 5004]],
   });
 });
+
+test.each(['\n', '\r\n', '\r'])('skipped lines are numbered with line end %j', async (lineEnd) => {
+  const validRecords = Array.from({ length: 1000 }, () => steps('08:00', '08:01', 2));
+  const xml = exportOf(...validRecords, steps('09:00', '09:01', 'many'));
+
+  const { skipped } = await read(xml.replaceAll('\n', lineEnd));
+
+  expect(skipped).toEqual([['unreadableNumber', 1005]]);
+});
+
+test('a date that does not start with its year is skipped, not guessed', async () => {
+  const xml = exportOf(record('BodyMass', '03/01/2027 07:30', 80, { unit: 'kg' }));
+
+  expect(await read(xml)).toEqual({ apps: ['Apple Health'], skipped: [['unreadableTime', 5]] });
+});

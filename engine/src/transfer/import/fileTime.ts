@@ -14,7 +14,7 @@ const NOON_MS = 12 * HOUR_MS;
 export function placeInTime(
   time: WrittenTime | null,
   { timeZone, now }: Pick<Situation, 'timeZone' | 'now'>,
-  order: DateOrder = 'dayFirst',
+  order: DateOrder,
 ): FileTime | null {
   const midnight = time?.date?.[order] ?? NaN;
   if (!time || Number.isNaN(midnight)) return null;

@@ -21,7 +21,10 @@ export function createTimeReader(job: Job) {
   const ownOffsets = [0, 6].map((month) => momentAt(Date.UTC(year, month), job.timeZone).offsetMin);
 
   function parse(text: string): FileTime | null {
-    const time = placeInTime(parseTime(text), job);
+    const written = parseTime(text);
+    // Apple writes the year first. A stream is read once, so no other order can be resolved.
+    if (written?.date?.mayVary) return null;
+    const time = placeInTime(written, job, 'yearFirst');
     if (time && ownOffsets.includes(time.offsetMin)) {
       time.offsetMin = momentAt(time.at, job.timeZone).offsetMin;
     }

@@ -1,5 +1,5 @@
 import { FILE_LIMITS, FileRefusal } from '../../files/limits';
-import { countLineEnds } from '../spelling/words';
+import { countLineEnds, normalizeLineEnds } from '../spelling/words';
 
 // Most of an export is of no use here, so the wanted tags are searched for and the rest is never
 // parsed, the malformed DTD of iOS 16 included. This rests on XML allowing no `<` inside a tag.
@@ -23,7 +23,8 @@ export async function scanRecords(texts: AsyncIterable<string>, readers: RecordR
   const wantedType = new RegExp(`TypeIdentifier(${Object.keys(readers).join('|')})["']`, 'g');
   let line = 1;
 
-  function scan(text: string) {
+  function scan(rawText: string) {
+    const text = normalizeLineEnds(rawText);
     let counted = 0;
     for (let match = wantedType.exec(text); match; match = wantedType.exec(text)) {
       const start = Math.max(0, text.lastIndexOf('<', match.index));

@@ -22,6 +22,10 @@ export function dictionary<Meaning extends string>(spellings: Partial<Record<Mea
   );
 }
 
+/** Replaces CRLF and CR with LF, the only line end that `countLineEnds` counts. */
+export const normalizeLineEnds = (text: string): string =>
+  text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+
 export function countLineEnds(text: string, from: number, to: number): number {
   const part = text.slice(from, to);
   let count = 0;

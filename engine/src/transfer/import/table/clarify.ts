@@ -1,9 +1,10 @@
-import { BODY_LIMITS, dateOfDayNumber, DAY_MS, groupBy, sorted } from '@abt/core';
+import { BODY_LIMITS, groupBy, sorted } from '@abt/core';
 import { forEachPaced, type Task } from '../../task';
+import { resolveDateOrder, type OrderDependentDate } from '../dateOrder';
 import type { Job } from '../job';
 import { EVERYONE } from '../questions';
 import { isBlank, isMassUnit, parseAmount, type MassUnit } from '../spelling/amounts';
-import { DATE_ORDERS, type DateOrder, type WrittenDate } from '../spelling/dates';
+import type { DateOrder } from '../spelling/dates';
 import { parseTime } from '../spelling/times';
 import type { Column } from './columns';
 import { cellAt, type Row } from './rows';
@@ -17,38 +18,19 @@ export async function settleDateOrder(
   job: Job,
   task: Task,
 ): Promise<DateOrder> {
-  const open: { line: number; text: string; date: WrittenDate }[] = [];
+  const dates: OrderDependentDate[] = [];
   for (const { columns, rows } of sections) {
     const dated = columns.filter(({ field }) => field && DATED_FIELDS.has(field));
     await forEachPaced(task, rows, (row) => {
       for (const { index } of dated) {
         const text = cellAt(row, index);
         const date = parseTime(text)?.date;
-        if (date?.mayVary) open.push({ line: row.line, text, date });
+        if (date?.mayVary) dates.push({ line: row.line, text, date });
       }
     });
   }
 
-  const fitting = DATE_ORDERS.filter((order) => open.every(({ date }) => date[order] >= 0));
-  if (fitting.includes('dayFirst') && open.every(({ text }) => /\d\. ?\d+\./.test(text))) {
-    return 'dayFirst';
-  }
-  const possible = DATE_ORDERS.filter((order) => open.some(({ date }) => date[order] >= 0));
-  const options = fitting.length > 0 ? fitting : possible;
-  const disputed = open.find(({ date }) => new Set(options.map((order) => date[order])).size > 1);
-  if (!disputed) return options[0] ?? 'dayFirst';
-
-  const { line, text, date } = disputed;
-  const meanings = options
-    .filter((order) => date[order] >= 0)
-    .map((order) => [order, dateOfDayNumber(date[order] / DAY_MS)] as const);
-  return job.ask({
-    topic: 'dateOrder',
-    line,
-    example: text,
-    options,
-    meanings: Object.fromEntries(meanings),
-  });
+  return resolveDateOrder(dates, job.ask);
 }
 
 /** Hardly anyone weighs under 100 lb or over 150 kg. Between the two, either unit is likely. */

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { FILE_LIMITS, FileRefusal } from '../../files/limits';
 import type { Task } from '../../task';
-import { countLineEnds } from '../spelling/words';
+import { countLineEnds, normalizeLineEnds } from '../spelling/words';
 import { columnOf } from './columns';
 
 export interface Row {
@@ -35,7 +35,7 @@ export function delimiterOf(head: string): string {
 
 export async function parseRows(rawText: string, delimiter: string, task: Task): Promise<Row[]> {
   const spaceBeforeQuoted = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,9999}")`, 'gm');
-  const text = rawText.replace(/\r\n?/g, '\n').replace(spaceBeforeQuoted, '$1$2');
+  const text = normalizeLineEnds(rawText).replace(spaceBeforeQuoted, '$1$2');
 
   const rows: Row[] = [];
   let line = 1;
