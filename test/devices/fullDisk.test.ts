@@ -1,17 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@abt/core';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
+import { ignoreFullDiskErrors } from '../support/fullDisk';
 import { createPhoneAmongDevices } from './support';
 
 const getSystolics = async (phone) => (await phone.readings()).map(({ systolic }) => systolic);
 
-/** Pairs `deviceKey`, then fills the disk. Errors other than the full disk still fail the test. */
+/** Pairs `deviceKey`, then fills the disk. */
 async function createPhoneWithFullDisk(deviceKey = 'cuff', user?) {
   const phone = await createPhoneAmongDevices();
-  const { reportError } = phone.ports;
-  vi.spyOn(phone.ports, 'reportError').mockImplementation((error) => {
-    if (!String(error.cause ?? error).includes('disk is full')) reportError(error);
-  });
-  await phone.restart();
+  await ignoreFullDiskErrors(phone);
   phone.notifications.setAccess({ permission: 'granted' });
   await phone.pair(phone[deviceKey], user);
   phone.disk.setFull(true);

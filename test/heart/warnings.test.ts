@@ -124,3 +124,35 @@ test('a failed measurement is no reading and no warning', async () => {
   expect(await engine.heart.latest()).toBeNull();
   expect(await engine.heart.pendingWarning()).toBeNull();
 });
+
+test('a typed critical reading warns although the disk is full', async () => {
+  const { engine, moment, disk } = await createTestPhone();
+  disk.setFull(true);
+
+  const saving = engine.heart.add(pressure(moment('2027-03-10T17:55'), 185, 95));
+
+  await expect(saving).rejects.toThrow('disk is full');
+  expect(await engine.heart.pendingWarning()).toMatchObject({ reading: { systolic: 185 } });
+});
+
+test('dismissing the warning of a failed edit does not silence the next edit', async () => {
+  const { engine, moment, disk } = await createTestPhone();
+  const { id } = await engine.heart.add(pressure(moment('2027-03-10T17:00'), 128, 95));
+  disk.setFull(true);
+  await expect(engine.heart.edit(id, { systolic: 182 })).rejects.toThrow('disk is full');
+  await dismiss(engine);
+  disk.setFull(false);
+
+  await engine.heart.edit(id, { systolic: 218 });
+
+  expect(await engine.heart.pendingWarning()).toMatchObject({ readingIds: [id] });
+});
+
+test('a typed reading that is refused does not warn', async () => {
+  const { engine, moment } = await createTestPhone();
+
+  const saving = engine.heart.add(pressure(moment('2027-03-11T17:55'), 185, 95));
+
+  await expect(saving).rejects.toMatchObject({ code: 'inFuture' });
+  expect(await engine.heart.pendingWarning()).toBeNull();
+});

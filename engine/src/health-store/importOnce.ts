@@ -5,12 +5,13 @@ import { readCursors, type Cursor } from './cursors';
 import { daysLeft, getStepsPerCommit, isRecheckDue, planHistory, stepBack } from './history';
 import type { HealthStore, HealthType } from './port';
 import type { Run, Write } from './run';
+import { warnOfUnsavedSamples } from './unsavedWarnings';
 import { noteWatches } from './watches';
 
 /** What a run's `commit` throws once a toggle, a wipe or leaving the app has called it off. */
 export class CalledOff extends Error {}
 
-interface Setting extends Pick<Context, 'db' | 'commit' | 'time' | 'appState'> {
+interface Setting extends Pick<Context, 'db' | 'commit' | 'time' | 'appState' | 'unsavedWarnings'> {
   store: HealthStore;
   /** The user tapped for it. */
   isAskedFor: boolean;
@@ -18,22 +19,21 @@ interface Setting extends Pick<Context, 'db' | 'commit' | 'time' | 'appState'> {
   keepToForeground: () => void;
 }
 
-/** Applies revocations, and returns the types to read. None if the store cannot be read now. */
-async function readableTypes(setting: Setting): Promise<HealthType[]> {
-  const { db, commit, appState, store, keepToForeground } = setting;
-  const wanted = (await readCursors(db)).map(({ type }) => type);
-  if (wanted.length === 0 || (await store.availability()) !== 'available') return [];
-  const { allowed, inBackground, history, isLocked } = await store.access(wanted);
-  if (isLocked || !(appState.isActive() || inBackground)) return [];
+/** Returns the types to read, and the write that applies revocations. Null if none can be read now. */
+async function readAccess({ db, appState, store, keepToForeground }: Setting) {
+  const enabledTypes = (await readCursors(db)).map(({ type }) => type);
+  if (enabledTypes.length === 0 || (await store.availability()) !== 'available') return null;
+  const { allowed, inBackground, history, isLocked } = await store.access(enabledTypes);
+  if (isLocked || !(appState.isActive() || inBackground)) return null;
   // A read that slips into the background can come back empty, and would pass for a gap.
   if (!inBackground) keepToForeground();
 
-  const revoked = wanted.filter((type) => allowed?.includes(type) === false);
-  await commit(async (tx) => {
-    await setToggles(tx, revoked, 'refused');
+  const revokedTypes = enabledTypes.filter((type) => allowed?.includes(type) === false);
+  const saveAccess: Write = async (tx) => {
+    await setToggles(tx, revokedTypes, 'refused');
     await updateConnection(tx, { inBackground, history, hasFailed: false });
-  });
-  return wanted.filter((type) => !revoked.includes(type));
+  };
+  return { types: enabledTypes.filter((type) => !revokedTypes.includes(type)), saveAccess };
 }
 
 async function catchUp(run: Run, { type, token }: Cursor, isAskedFor: boolean) {
@@ -51,13 +51,8 @@ async function catchUp(run: Run, { type, token }: Cursor, isAskedFor: boolean) {
 }
 
 /** Takes each type's changes, then what is left of its history. A type that fails stops no other. */
-export async function importOnce(setting: Setting): Promise<void> {
-  const { db, commit, time, store, isAskedFor } = setting;
-  const types = await readableTypes(setting);
-  if (types.length === 0) return;
-  const at = { now: time.now(), today: time.today(), timeZone: time.timeZone() };
-  const run: Run = { store, db, commit, types, ...at };
-
+async function importTypes(run: Run, isAskedFor: boolean): Promise<void> {
+  const { db, commit, types } = run;
   const failures = new Map<HealthType, unknown>();
   const attempt = <T>({ type }: Cursor, work: Promise<T>) =>
     work.catch((error: unknown) => {
@@ -91,4 +86,22 @@ export async function importOnce(setting: Setting): Promise<void> {
     const { firstImportAt } = await storedConnection.read(tx.db);
     await updateConnection(tx, { firstImportAt: firstImportAt ?? run.now, lastImportAt: tx.now });
   });
+}
+
+export async function importOnce(setting: Setting): Promise<void> {
+  const { db, commit, time, unsavedWarnings, store, isAskedFor } = setting;
+  const access = await readAccess(setting);
+  if (!access) return;
+  const { types, saveAccess } = access;
+  const at = { now: time.now(), today: time.today(), timeZone: time.timeZone() };
+  const run: Run = { store, db, commit, types, ...at };
+  try {
+    await commit(saveAccess);
+    if (types.length > 0) await importTypes(run, isAskedFor);
+  } catch (error) {
+    if (error instanceof CalledOff) throw error;
+    // If the store is what failed, this rejects too, and must not replace `error`.
+    await Promise.allSettled([warnOfUnsavedSamples(run, unsavedWarnings)]);
+    throw error;
+  }
 }

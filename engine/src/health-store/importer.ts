@@ -42,6 +42,8 @@ export function createImporter(
         await importOnce(setting).catch((error: unknown) => {
           if (round.isCalledOff) return;
           reportError(error);
+          // On a full disk the commit below rejects too, which would drop the import that is due.
+          if (round.isDue) return;
           return context.commit((tx) => updateConnection(tx, { hasFailed: true }));
         });
       }

@@ -36,16 +36,6 @@ export async function queueWarnings(tx: Transaction, readings: readonly Pressure
   }
 }
 
-export function queueUnsavedWarning(
-  tx: Transaction,
-  unsavedWarnings: UnsavedWarnings,
-  reading: Warning['reading'],
-) {
-  if (unsavedWarnings.has(reading.id)) return;
-  unsavedWarnings.set(reading.id, { reading, isDismissed: false });
-  tx.touchLocal(WARNING_QUEUED);
-}
-
 /** Includes held readings, which warn before they are dated or claimed. */
 async function loadQueuedReadings(db: Db): Promise<Warning['reading'][]> {
   const pending = db.select().from(pendingWarnings);

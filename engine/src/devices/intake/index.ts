@@ -1,6 +1,5 @@
 import { deriveId, type Moment } from '@abt/core';
 import type { Context } from '../../context';
-import { dismissWarnings } from '../../heart/warnings';
 import type { Transaction } from '../../writes/commit';
 import { updatePairing } from '../pairings';
 import { findPairing } from '../queries';
@@ -13,7 +12,7 @@ import { warnOfUnsavedReadings } from './unsavedWarnings';
 
 /** Saves what one device reports, each report in a commit of its own. */
 export function createIntake(context: Context, { bleId, driver }: Pairing) {
-  const { commit, time, unsavedWarnings } = context;
+  const { commit, time } = context;
   const timelessIds = createTimelessIds();
   const records = createRecordIntake(time.timeZone);
   const unsaved: QueuedEvent[] = [];
@@ -30,11 +29,7 @@ export function createIntake(context: Context, { bleId, driver }: Pairing) {
       case 'clock':
         return records.checkClock(tx, pairing, { shown: event.shown, moment: arrived });
       case 'record':
-        await records.add(tx, pairing, event, arrived);
-        if (unsavedWarnings.get(event.id)?.isDismissed) {
-          await dismissWarnings(tx, unsavedWarnings, [event.id]);
-        }
-        return;
+        return records.add(tx, pairing, event, arrived);
       case 'composition':
         return records.addComposition(tx, event.composition);
       case 'day':
@@ -60,7 +55,6 @@ export function createIntake(context: Context, { bleId, driver }: Pairing) {
     for (const { event, arrived } of [...unsaved]) {
       await commit((tx) => apply(tx, { event, arrived }));
       unsaved.shift();
-      if (event.type === 'record') unsavedWarnings.delete(event.id);
     }
   }
 

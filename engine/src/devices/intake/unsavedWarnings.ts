@@ -1,6 +1,6 @@
 import { isClockWrong, momentOfStamp, raisesWarning } from '@abt/core';
 import type { Context } from '../../context';
-import { queueUnsavedWarning } from '../../heart/warnings';
+import { queueUnsavedWarnings } from '../../heart/unsavedWarnings';
 import { findPairing } from '../queries';
 import type { QueuedEvent } from './events';
 import { buildRecord, isFromOtherSlot, isKnown } from './readings';
@@ -30,11 +30,8 @@ export const warnOfUnsavedReadings = (
         reading.takenAt === null ? null : momentOfStamp(reading.takenAt, wrongClocks, phoneTime);
       const record = buildRecord(pairing, { id, reading, arrived, taken });
       if ('systolic' in record && raisesWarning(record, tx.now) && !(await isKnown(tx, record))) {
-        queueUnsavedWarning(tx, unsavedWarnings, {
-          ...record,
-          isUndated: taken === null,
-          isUnclaimed: reading.userId !== pairing.slot,
-        });
+        const flags = { isUndated: taken === null, isUnclaimed: reading.userId !== pairing.slot };
+        await queueUnsavedWarnings(tx, unsavedWarnings, [{ ...record, ...flags }]);
       }
     }
   });

@@ -30,10 +30,14 @@ export async function withPulses(run: Run, samples: readonly StoreSample<'pressu
   });
 }
 
-export async function rebuildPressure(tx: Transaction, run: Run, change: SampleChange<'pressure'>) {
-  const records = await findRecords(tx, 'pressureReading', change.fresh.map(recordIdOf));
+export async function buildPressureDrafts(
+  tx: Transaction,
+  run: Run,
+  samples: readonly StoreSample<'pressure'>[],
+) {
+  const records = await findRecords(tx, 'pressureReading', samples.map(recordIdOf));
   const stored = new Map(records.map((record) => [record.id, record]));
-  const drafts = change.fresh.map((sample) => {
+  return samples.map((sample) => {
     const reading = readingOf(run, sample);
     return {
       ...reading,
@@ -43,5 +47,9 @@ export async function rebuildPressure(tx: Transaction, run: Run, change: SampleC
       irregularPulse: false,
     };
   });
+}
+
+export async function rebuildPressure(tx: Transaction, run: Run, change: SampleChange<'pressure'>) {
+  const drafts = await buildPressureDrafts(tx, run, change.fresh);
   await restate(tx, 'pressureReading', { drafts, withdrawnIds: withdrawnIdsOf(change) });
 }
