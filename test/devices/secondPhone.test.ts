@@ -95,3 +95,54 @@ test('an earlier edit wins a merge with an undone binding', async () => {
 
   expect(await newPhone.readings()).toMatchObject([{ note: 'After coffee' }]);
 });
+
+test.each([1, 2])('the other phone’s reading survives %i undone bindings', async (undoCount) => {
+  const { oldPhone, newPhone } = await createPhones();
+  for (let count = 0; count < undoCount; count++) {
+    const undo = await bindSlot(newPhone);
+    await undo();
+  }
+
+  await mergeRecords(newPhone, oldPhone);
+  await mergeRecords(oldPhone, newPhone);
+
+  expect(await oldPhone.readings()).toMatchObject([{ systolic: 121 }]);
+  expect(await newPhone.readings()).toMatchObject([{ systolic: 121 }]);
+});
+
+test('a reading that the other phone never held survives an undone binding', async () => {
+  const oldPhone = await createPhoneAmongDevices();
+  oldPhone.omronCuff.measure({ user: SLOT, systolic: 121, diastolic: 80 });
+  await oldPhone.pair(oldPhone.omronCuff, { slot: SLOT });
+  const newPhone = await createPhoneWithHeldReading();
+  const undo = await bindSlot(newPhone);
+  await undo();
+
+  await mergeRecords(newPhone, oldPhone);
+
+  expect(await oldPhone.readings()).toMatchObject([{ id: newPhone.readingId }]);
+});
+
+test('undo keeps a reading that was merged after the binding', async () => {
+  const { oldPhone, newPhone } = await createPhones();
+  const undo = await bindSlot(newPhone);
+  await mergeRecords(newPhone, oldPhone);
+  await mergeRecords(oldPhone, newPhone);
+
+  await undo();
+
+  expect(await newPhone.readings()).toMatchObject([{ systolic: 121 }]);
+});
+
+test('undo removes a reading from the phones that have it only from that binding', async () => {
+  const otherPhone = await createPhoneAmongDevices();
+  const phone = await createPhoneWithHeldReading();
+  const undo = await bindSlot(phone);
+  await mergeRecords(phone, otherPhone);
+  expect(await otherPhone.readings()).toHaveLength(1);
+
+  await undo();
+  await mergeRecords(phone, otherPhone);
+
+  expect(await otherPhone.readings()).toEqual([]);
+});

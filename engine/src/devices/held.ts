@@ -1,13 +1,13 @@
-import { isFamiliarWeight, getRecordSchema, stampOfReport } from '@abt/core';
+import { getRecordSchema, isFamiliarWeight } from '@abt/core';
 import { eq } from 'drizzle-orm';
 import { refuseFuture } from '../readings/commands';
 import { Refusal } from '../refusal';
 import { loadVersions } from '../store/records';
 import type { Commit, Transaction } from '../writes/commit';
 import type { Undo } from '../writes/edit';
-import { restate } from '../writes/restate';
 import { DEVICES_CHANGED, updatePairing } from './pairings';
 import { allHeldReadings, findHeldReading, findPairing } from './queries';
+import { createReleaseStamp, isOwnRelease } from './releaseStamp';
 import { declinedReadings, heldReadings, type HeldReading } from './tables';
 
 export const kindOf = (reading: { systolic: number } | { weightKg: number }) =>
@@ -23,18 +23,26 @@ export async function isStoredOrDeleted(tx: Transaction, record: HeldReading['re
   return versions.live.has(record.id) || versions.isDeletedByUser(record.id);
 }
 
-/** Stamps `record` as a report, so that an edit or deletion on another phone wins a merge. */
 async function storeReleasedRecord(tx: Transaction, record: HeldReading['record']) {
   if (await isStoredOrDeleted(tx, record)) return;
   const kind = kindOf(record);
   const versions = await loadVersions(tx, kind, [record.id]);
-  const stamp = { updatedAt: stampOfReport(versions.stampOf(record.id)), writerId: tx.writerId };
+  const stamp = createReleaseStamp(tx, versions.stampOf(record.id));
   await versions.put([{ ...getRecordSchema(kind).parse(record), ...stamp, dirty: true }]);
 }
 
-/** Reverts a release. Unlike a user's deletion, it lets `record` be released again. */
-export const withdrawRecord = (tx: Transaction, record: HeldReading['record']) =>
-  restate(tx, kindOf(record), { drafts: [], withdrawnIds: [record.id] });
+/**
+ * Deletes `record` if it is still the version that this phone released, and returns whether it did.
+ * Unlike a user's deletion, this lets `record` be released again.
+ */
+export async function revertRelease(tx: Transaction, record: HeldReading['record']) {
+  const { id } = record;
+  const versions = await loadVersions(tx, kindOf(record), [id]);
+  const stored = versions.live.get(id);
+  if (!stored || !isOwnRelease(tx, stored)) return false;
+  await versions.bury([{ id, ...createReleaseStamp(tx, stored), dirty: true }]);
+  return true;
+}
 
 /** Holds a reading while a doubt remains. Then it becomes a record, without warning once more. */
 export async function holdOrRelease(tx: Transaction, held: HeldReading) {

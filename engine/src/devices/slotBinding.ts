@@ -1,7 +1,7 @@
 import { sorted } from '@abt/core';
 import type { Commit } from '../writes/commit';
 import type { Undo } from '../writes/edit';
-import { holdOrRelease, isStoredOrDeleted, removeHeldReading, withdrawRecord } from './held';
+import { holdOrRelease, isStoredOrDeleted, removeHeldReading, revertRelease } from './held';
 import { updatePairing } from './pairings';
 import { allHeldReadings } from './queries';
 import type { HeldReading, Pairing } from './tables';
@@ -59,7 +59,7 @@ export async function bindSlot(commit: Commit, bleId: string, slot: number): Pro
   return () =>
     commit(async (tx) => {
       await updatePairing(tx, bleId, { slot: null });
-      for (const record of newRecords) await withdrawRecord(tx, record);
+      for (const record of newRecords) await revertRelease(tx, record);
       for (const held of previouslyHeld) await holdOrRelease(tx, held);
     });
 }

@@ -9,7 +9,7 @@ import {
 import type { Transaction } from '../../writes/commit';
 import { findRecords } from '../../store/records';
 import type { Composition } from '../decoders/reading';
-import { holdOrRelease, kindOf, withdrawRecord } from '../held';
+import { holdOrRelease, kindOf, revertRelease } from '../held';
 import { updatePairing } from '../pairings';
 import { findHeldReading } from '../queries';
 import type { HeldReading, Pairing } from '../tables';
@@ -32,8 +32,7 @@ async function withdrawDate(tx: Transaction, { held }: Guess) {
   const stillHeld = await findHeldReading(tx.db, held.id);
   if (stillHeld) return holdOrRelease(tx, { ...stillHeld, isUndated: true });
   const [record] = await findRecords(tx, kindOf(held.record), [held.id]);
-  if (!record || record.edited) return;
-  await withdrawRecord(tx, record);
+  if (!record || !(await revertRelease(tx, record))) return;
   await holdOrRelease(tx, { ...held, record, isUnclaimed: false });
 }
 
