@@ -87,7 +87,11 @@ async function describeFile(path: string | undefined) {
         pressureReading: saved('pressureReading'),
       }),
       skipped: [],
-      backup: { madeOn: backup.madeOn, ...Object.fromEntries(counts) },
+      backup: {
+        madeOn: backup.madeOn,
+        ...Object.fromEntries(counts),
+        heldReading: backup.heldReadings.length,
+      },
     };
   }
 

@@ -53,7 +53,7 @@ interface Arrival {
   taken: Moment | null;
 }
 
-export const isFromOtherSlot = ({ slot }: Pairing, { userId }: Arrival['reading']) =>
+export const isFromOtherSlot = ({ slot }: Pairing, { userId }: { userId: number | null }) =>
   userId !== null && slot !== null && userId !== slot;
 
 export function buildRecord(
@@ -65,6 +65,12 @@ export function buildRecord(
   return { ...origin, ...values, takenAt: at, offsetMin, note: null };
 }
 
+/** A reading from another phone's backup has that phone's `bleId` until its device repeats it. */
+async function reassignHeldReading(tx: Transaction, id: string, bleId: string) {
+  const held = await findHeldReading(tx.db, id);
+  if (held && held.bleId !== bleId) await holdOrRelease(tx, { ...held, bleId });
+}
+
 /** Stores a reading, holds it or, if it is a repeat or another user's, drops it. */
 export async function saveReading(
   tx: Transaction,
@@ -74,9 +80,12 @@ export async function saveReading(
   const { id, reading, taken } = arrival;
   if (isFromOtherSlot(pairing, reading)) return;
   const record = buildRecord(pairing, arrival);
-  if (await isKnown(tx, record)) return;
-
   const { bleId, slot: usersSlot } = pairing;
+  if (await isKnown(tx, record)) {
+    await reassignHeldReading(tx, id, bleId);
+    return;
+  }
+
   const slot = reading.userId;
   const isUsers =
     slot === null && 'weightKg' in record

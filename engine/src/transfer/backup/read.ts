@@ -1,6 +1,7 @@
 import { getRecordSchema, type CalendarDate, type RecordKind, type Versions } from '@abt/core';
 import CRC32 from 'crc-32';
 import { z } from 'zod';
+import type { HeldReading } from '../../devices/tables';
 import { fileNameOf, headOf, streamText, type Content } from '../files/content';
 import { FILE_LIMITS, FileRefusal } from '../files/limits';
 import type { Task } from '../task';
@@ -18,6 +19,7 @@ export interface Backup {
   madeOn: CalendarDate;
   settings: SettingRestorer[];
   versions: Map<RecordKind, Versions>;
+  heldReadings: HeldReading[];
 }
 
 export const isBackup = async (content: Content) =>
@@ -37,13 +39,15 @@ async function forEachLine(content: Content, task: Task, visit: (line: string) =
 
 function emptyBackup(header: unknown): Backup {
   if (versionSchema.parse(header).version > BACKUP_VERSION) throw new FileRefusal('backupNewer');
-  return { ...headerSchema.parse(header), settings: [], versions: new Map() };
+  return { ...headerSchema.parse(header), settings: [], versions: new Map(), heldReadings: [] };
 }
 
 function take(backup: Backup, line: z.infer<typeof lineSchema>) {
   if (line.type === 'setting') {
     const setting = BACKED_UP_SETTINGS.find(({ key }) => key === line.key);
     if (setting) backup.settings.push(setting.restorerOf(line.value));
+  } else if (line.type === 'heldReading') {
+    backup.heldReadings.push(line.data);
   } else if (line.type !== 'end') {
     const ofKind = backup.versions.get(line.kind) ?? { records: [], tombstones: [] };
     backup.versions.set(line.kind, ofKind);

@@ -1,4 +1,5 @@
 import { profileSchema, type CalendarDate, type RecordKind } from '@abt/core';
+import { restoreHeldReadings } from '../../devices/heldBackup';
 import { continuedProfile } from '../../profile/defaults';
 import { findProfile } from '../../profile/queries';
 import type { Commit, Transaction } from '../../writes/commit';
@@ -12,7 +13,7 @@ export interface BackupPreview {
   type: 'backup';
   madeOn: CalendarDate;
   counts: Partial<Record<RecordKind, number>>;
-  /** All or nothing. Resolves with the number of records that were missing or older. */
+  /** All or nothing. Resolves with the number of entries that were missing or older. */
   store: (options?: TaskOptions) => Promise<number>;
 }
 
@@ -25,7 +26,8 @@ async function continueProfile(tx: Transaction, versions: Backup['versions']) {
   return true;
 }
 
-async function restore(tx: Transaction, { madeOn, settings, versions }: Backup, task: Task) {
+async function restore(tx: Transaction, backup: Backup, task: Task) {
+  const { madeOn, settings, versions, heldReadings } = backup;
   let kept = 0;
   for (const [[kind, all], part] of shareOut(
     task,
@@ -44,6 +46,7 @@ async function restore(tx: Transaction, { madeOn, settings, versions }: Backup, 
     await inBatches(part.part(1, 1), all.tombstones, (tombstones) => merge({ tombstones }));
   }
   if (await continueProfile(tx, versions)) kept++;
+  kept += await restoreHeldReadings(tx, heldReadings);
   for (const restoreSetting of settings) await restoreSetting(tx);
   await noteBackup(tx, madeOn);
   return kept;

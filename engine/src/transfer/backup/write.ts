@@ -1,6 +1,7 @@
 import { RECORD_KINDS, type RecordKind } from '@abt/core';
 import CRC32 from 'crc-32';
 import { inArray } from 'drizzle-orm';
+import { listHeldReadingsForBackup } from '../../devices/heldBackup';
 import { recordTables } from '../../store/recordTables';
 import { selectRows } from '../../store/rows';
 import { localValues, tombstones } from '../../store/tables';
@@ -45,6 +46,8 @@ async function* backupText(tx: Transaction, task: Task) {
       }
     }
   }
+  const heldReadings = await listHeldReadingsForBackup(tx.db);
+  yield lines(heldReadings.map((data) => ({ type: 'heldReading', data })));
   yield lines([{ type: 'end', crc32: crc32 >>> 0 }]);
 }
 
