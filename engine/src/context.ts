@@ -3,6 +3,7 @@ import { createLifecycle } from './lifecycle';
 import type { BasePorts } from './ports';
 import { migrate } from './store/migrate';
 import migrations from './store/migrations.json';
+import { applyPragmas } from './store/pragmas';
 import { watchRoom } from './store/room';
 import { createStore } from './store/store';
 import { createTime } from './time';
@@ -13,8 +14,7 @@ import { createWipe } from './writes/wipe';
 export async function createContext(ports: BasePorts) {
   const { sql, storage } = watchRoom(ports.sql);
   const store = createStore(sql);
-  // Otherwise deleted rows stay readable in the file's free pages.
-  await store.sql.values('PRAGMA secure_delete = ON', []);
+  await applyPragmas(store.sql);
   await migrate(store, migrations);
   const time = createTime(ports.clock);
   // Only ties between equal stamps depend on the writer, so it need not outlive the process.

@@ -40,7 +40,7 @@ async function openFakeDatabase(execute, finalize) {
     return statements.at(-1);
   }
   const sql = await openSqlite({
-    openDatabaseAsync: async () => ({ prepareAsync, execAsync: async () => undefined }),
+    openDatabaseAsync: async () => ({ prepareAsync }),
   });
   const finalised = () => statements.filter(({ finalizeAsync }) => finalizeAsync.mock.lastCall);
   return { sql, statements, finalised };

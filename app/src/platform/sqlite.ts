@@ -8,10 +8,6 @@ export async function openSqlite(
   sqlite: Pick<typeof ExpoSqlite, 'openDatabaseAsync'>,
 ): Promise<SqlDriver> {
   const database = await sqlite.openDatabaseAsync('activity-body-tracker.db');
-  // A large import touches index pages at random, and the default 2 MB would keep rewriting them.
-  await database.execAsync('PRAGMA cache_size = -64000');
-  // Otherwise each multi-row INSERT in a transaction writes its statement journal to a temporary file.
-  await database.execAsync('PRAGMA temp_store = MEMORY');
 
   // Preparing and finalising are each a trip to SQLite's thread. The least recently used is first.
   const idle = new Map<string, ExpoSqlite.SQLiteStatement>();
