@@ -1,4 +1,5 @@
-import { expect, test, vi } from 'vitest';
+import { momentAt } from '@abt/core';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createAppState } from './appState';
 import { createClock } from './clock';
 import { openSqlite } from './sqlite';
@@ -31,6 +32,27 @@ test('the clock follows the phone into another zone, and keeps it while the phon
     'America/New_York',
     'America/New_York',
   ]);
+});
+
+/** Like Hermes on iOS, accepts an unlisted `systemTimeZone` only after it was resolved as the default. */
+function stubAppleDateTimeFormat(systemTimeZone) {
+  const { DateTimeFormat } = Intl;
+  const validTimeZones = new Set(['UTC']);
+  const spy = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    if (!options?.timeZone) validTimeZones.add(systemTimeZone);
+    else if (!validTimeZones.has(options.timeZone)) {
+      throw new RangeError('Incorrect timeZone information provided');
+    }
+    return new DateTimeFormat(locale, options);
+  });
+  onTestFinished(() => spy.mockRestore());
+}
+
+test('Intl accepts a system time zone that iOS does not list', () => {
+  stubAppleDateTimeFormat('Asia/Kolkata');
+  const clock = createClock({ getCalendars: () => [{ timeZone: 'Asia/Kolkata' }] }, () => 0);
+
+  expect(momentAt(clock.now(), clock.timeZone()).offsetMin).toBe(330);
 });
 
 async function openFakeDatabase(execute, finalize) {
