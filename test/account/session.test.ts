@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@abt/core';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { loseReply, loseRequest, newEmail } from './support/phones';
 import {
   backend,
@@ -51,6 +51,62 @@ test('a sign-in finishes after the system has ended the app, but not by a link w
   await phone.engine.idle();
   expect(await phone.status()).toMatchObject({ mode: 'cloud', email: phone.email });
   expect(phone.requests.filter((route) => route === 'POST /session')).toHaveLength(1);
+});
+
+test('a page that stayed open still signs in after a second tap on "Sign in"', async () => {
+  const phone = await newPhone();
+  const { browse } = phone;
+  let firstPageUrl;
+  phone.browse = async (url) => {
+    firstPageUrl = url;
+    return null;
+  };
+  await phone.signIn(newEmail());
+
+  phone.browse = () => browse(firstPageUrl);
+  await phone.signIn(phone.email);
+
+  expect(await phone.status()).toMatchObject({ mode: 'cloud', email: phone.email });
+});
+
+test('a finished sign-in shares neither state nor code challenge with the next', async () => {
+  const phone = await newPhone();
+  const browse = vi.spyOn(phone, 'browse');
+  await phone.signIn(newEmail());
+  await phone.engine.account.signOut();
+  await phone.engine.idle();
+  await phone.signIn(phone.email);
+
+  const [first, second] = browse.mock.calls.map(([url]) => new URL(url).searchParams);
+  expect(second.get('state')).not.toBe(first.get('state'));
+  expect(second.get('code_challenge')).not.toBe(first.get('code_challenge'));
+});
+
+test('a phone without a profile keeps the token of a redirect that launched the app', async () => {
+  const phone = await newPhone({ profile: null });
+  const { browse } = phone;
+  let redirect;
+  phone.browse = async (url) => {
+    redirect = await browse(url);
+    return null;
+  };
+  await phone.signIn(newEmail());
+
+  // The screens mount after the token is stored and before the mode changes.
+  const { authClient } = phone.ports;
+  const { startSession } = authClient;
+  authClient.startSession = async (...args) => {
+    const identity = await startSession(...args);
+    onTestFinished(phone.engine.start());
+    await phone.status();
+    await phone.status();
+    return identity;
+  };
+  phone.openLink(redirect);
+  await phone.engine.idle();
+  await phone.sync();
+
+  expect(await phone.status()).toMatchObject({ mode: 'cloud', email: phone.email });
 });
 
 test('an expired access token is refreshed, also when the reply is lost the first time', async () => {

@@ -23,7 +23,10 @@ export function createAccount(context: Context, ports: AccountPorts) {
   const session = createSession(context, ports);
   const { runner, goLocal, refuseWhileDeleting } = session;
   const joining = createJoining(context, session);
-  const signIn = createSignIn(context, ports, { sync: joining.admit, erase: eraseAs });
+  const { signIn, waitForRedirects } = createSignIn(context, ports, {
+    sync: joining.admit,
+    erase: eraseAs,
+  });
   const status = () => accountStatus(db);
 
   async function startDeletion(progress: 'pending' | 'done') {
@@ -63,6 +66,8 @@ export function createAccount(context: Context, ports: AccountPorts) {
 
   // iOS keeps the keychain when the app is removed, so a new database can meet an old token.
   context.onOpen(async () => {
+    // A redirect that launched the app stores its token before the mode changes.
+    await waitForRedirects();
     if (!(await findProfile(db)) && (await status()).mode === 'local')
       await authClient.forgetSession();
   });

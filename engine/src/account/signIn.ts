@@ -19,9 +19,8 @@ const refuseIfUnavailable = (purpose: SignInPurpose) => (error: unknown) => {
   throw error instanceof ServerFailure ? new Refusal(UNAVAILABLE[purpose]) : error;
 };
 
-/** Returns the function that leads through the sign-in page. It gives false if the user cancels. */
 export function createSignIn(
-  { commit, randomId, spawn }: Context,
+  { db, commit, randomId, spawn }: Context,
   { authClient, authBrowser }: AccountPorts,
   onSignedIn: Record<SignInPurpose, (identity: Identity) => Promise<void>>,
 ) {
@@ -42,10 +41,26 @@ export function createSignIn(
     return true;
   }
 
-  authBrowser.onRedirect((redirect) => spawn(finish(redirect)));
+  let pendingRedirects: Promise<unknown> = Promise.resolve();
+  authBrowser.onRedirect((redirect) => {
+    const result = finish(redirect);
+    pendingRedirects = Promise.allSettled([pendingRedirects, result]);
+    spawn(result);
+  });
 
-  return async (purpose: SignInPurpose, language: SignInRequest['language']): Promise<boolean> => {
-    const [state, verifier] = [randomId(), randomId() + randomId()];
+  /**
+   * Android reports the page as closed when the user switches back to the app, but keeps it open in
+   * a task of its own. Reusing the unfinished attempt keeps that page's redirect valid.
+   */
+  async function getOrCreateAttempt(purpose: SignInPurpose) {
+    const unfinished = await storedAttempt.read(db);
+    if (unfinished?.purpose === purpose) return unfinished;
+    return { state: randomId(), verifier: randomId() + randomId(), purpose };
+  }
+
+  /** Leads through the sign-in page. Resolves to false if the user cancels. */
+  async function signIn(purpose: SignInPurpose, language: SignInRequest['language']) {
+    const { state, verifier } = await getOrCreateAttempt(purpose);
     const url = await authClient
       .signInUrl({ state, purpose, language, redirect_uri: authBrowser.redirectUri }, verifier)
       .catch(refuseIfUnavailable(purpose));
@@ -55,5 +70,7 @@ export function createSignIn(
       throw new Refusal(UNAVAILABLE[purpose]);
     });
     return redirect !== null && finish(redirect);
-  };
+  }
+
+  return { signIn, waitForRedirects: () => pendingRedirects };
 }
