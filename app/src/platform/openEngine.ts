@@ -13,15 +13,17 @@ import { shareAttempt } from './shareAttempt';
 import { openSqlite } from './sqlite';
 import { createTransferPorts } from './transfer';
 
+const appState = createAppState(AppState);
+
 const ports = {
   clock: createClock(Localization, Date.now),
-  appState: createAppState(AppState),
+  appState,
   randomId: randomUUID,
   reportError: console.error,
   ...createRemindersPorts(),
   ...createDevicesPorts(),
   ...createHealthStorePorts(),
-  ...createAccountPorts(),
+  ...createAccountPorts(appState),
   ...createTransferPorts(),
 };
 

@@ -1,5 +1,5 @@
 import { APP_REDIRECT_URI } from '@abt/core';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createAuthBrowser } from './authBrowser';
 import { createKeychain } from './keychain';
 import { createNetwork } from './network';
@@ -7,18 +7,29 @@ import { secureServerUrl } from './serverUrl';
 
 const REDIRECT = `${APP_REDIRECT_URI}?code=c&state=s`;
 
-function browserThat(behave, initialUrl = null) {
-  const strays = [];
-  let sendLink;
+/** As in expo-linking on Android, every link replaces `linkingUrl`, with or without a `url` event. */
+function setUpBrowser(runAuthSession, linkingUrl = null) {
+  const redirects = [];
+  let urlListener;
+  let appStateListener;
+
+  function sendLink(url, { emitsEvent = true } = {}) {
+    linkingUrl = url;
+    if (emitsEvent) urlListener({ url });
+    appStateListener(true);
+  }
+
   const browser = createAuthBrowser(
-    { openAuthSessionAsync: async (...call) => behave(sendLink, call) },
+    { openAuthSessionAsync: async (...call) => runAuthSession(sendLink, call) },
     {
-      getInitialURL: async () => initialUrl,
-      addEventListener: (_, listener) => (sendLink = (url) => listener({ url })),
+      getLinkingURL: () => linkingUrl,
+      clearInitialURL: () => (linkingUrl = null),
+      addEventListener: (_, listener) => (urlListener = listener),
     },
+    { onChange: (listener) => (appStateListener = listener) },
   );
-  browser.onRedirect((url) => strays.push(url));
-  return { open: () => browser.open('https://example.org/sign-in'), strays, sendLink };
+  browser.onRedirect((url) => redirects.push(url));
+  return { open: () => browser.open('https://example.org/sign-in'), redirects, sendLink };
 }
 
 test('only an HTTPS server is accepted', () => {
@@ -50,18 +61,18 @@ test('the session is stored so that a locked iPhone can read it and no other pho
 });
 
 test('the page gives its redirect once, although Android also sends it as a link', async () => {
-  const { open, strays } = browserThat((sendLink, [, redirectUrl, options]) => {
+  const { open, redirects } = setUpBrowser((sendLink, [, redirectUrl, options]) => {
     expect([redirectUrl, options]).toEqual([APP_REDIRECT_URI, { preferEphemeralSession: true }]);
     sendLink(REDIRECT);
     return { type: 'success', url: REDIRECT };
   });
 
   expect(await open()).toBe(REDIRECT);
-  expect(strays).toEqual([]);
+  expect(redirects).toEqual([]);
 });
 
 test('a link counts even if the library then reports the page as closed', async () => {
-  const { open } = browserThat((sendLink) => {
+  const { open } = setUpBrowser((sendLink) => {
     sendLink(REDIRECT);
     return { type: 'dismiss' };
   });
@@ -69,19 +80,29 @@ test('a link counts even if the library then reports the page as closed', async 
   expect(await open()).toBe(REDIRECT);
 });
 
-test.for(['cancel', 'dismiss'])(
-  'after %s, a late redirect is passed on, as is one that launched the app',
-  async (type) => {
-    const { open, strays, sendLink } = browserThat(() => ({ type }), `${REDIRECT}1`);
-    await Promise.resolve();
+test.for(['cancel', 'dismiss'])('after %s, a late redirect is passed on once', async (type) => {
+  const { open, redirects, sendLink } = setUpBrowser(() => ({ type }));
 
-    expect(await open()).toBeNull();
-    sendLink('de.activitybodytracker.app://elsewhere');
-    sendLink(`${REDIRECT}2`);
+  expect(await open()).toBeNull();
+  sendLink('de.activitybodytracker.app://elsewhere');
+  sendLink(REDIRECT);
 
-    expect(strays).toEqual([`${REDIRECT}1`, `${REDIRECT}2`]);
-  },
-);
+  expect(redirects).toEqual([REDIRECT]);
+});
+
+test('a redirect that restarted the process is passed on', () => {
+  const { redirects } = setUpBrowser(vi.fn(), REDIRECT);
+
+  expect(redirects).toEqual([REDIRECT]);
+});
+
+test('a redirect that creates a new activity in a running process is passed on', () => {
+  const { redirects, sendLink } = setUpBrowser(vi.fn());
+
+  sendLink(REDIRECT, { emitsEvent: false });
+
+  expect(redirects).toEqual([REDIRECT]);
+});
 
 test('only going offline or online is a change of network, and an unknown state counts as online', async () => {
   const listeners = new Set();

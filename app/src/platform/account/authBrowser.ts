@@ -1,45 +1,45 @@
 import { APP_REDIRECT_URI } from '@abt/core';
-import type { AuthBrowser } from '@abt/engine';
+import type { AppState, AuthBrowser } from '@abt/engine';
+import type * as Linking from 'expo-linking';
 import type * as WebBrowser from 'expo-web-browser';
 
-interface Linking {
-  getInitialURL: () => Promise<string | null | undefined>;
-  addEventListener: (type: 'url', listener: (event: { url: string }) => void) => unknown;
-}
-
 /**
- * On Android the redirect is a link into the app, and the library may report the page as closed
- * just before or after that link arrives. If the system has ended the app, the link launches it.
+ * On Android the redirect is a deep link, and the library may report the page as closed just before
+ * or after it arrives. A link that restarts the process or creates the activity emits no `url`
+ * event, and React Native's `getInitialURL` can miss it. `getLinkingURL` returns it in both cases.
  */
 export function createAuthBrowser(
   browser: Pick<typeof WebBrowser, 'openAuthSessionAsync'>,
-  linking: Linking,
+  linking: Pick<typeof Linking, 'addEventListener' | 'getLinkingURL' | 'clearInitialURL'>,
+  appState: Pick<AppState, 'onChange'>,
 ): AuthBrowser {
-  let heardWhileOpen: string[] | null = null;
+  let redirectsWhileOpen: string[] | null = null;
 
   return {
     redirectUri: APP_REDIRECT_URI,
 
     async open(url) {
-      heardWhileOpen = [];
+      redirectsWhileOpen = [];
       try {
         const result = await browser.openAuthSessionAsync(url, APP_REDIRECT_URI, {
           preferEphemeralSession: true,
         });
-        return result.type === 'success' ? result.url : (heardWhileOpen.at(-1) ?? null);
+        return result.type === 'success' ? result.url : (redirectsWhileOpen.at(-1) ?? null);
       } finally {
-        heardWhileOpen = null;
+        redirectsWhileOpen = null;
       }
     },
 
     onRedirect(listener) {
-      function hear(url: string | null | undefined) {
+      function handleUrl(url: string | null) {
         if (!url?.startsWith(APP_REDIRECT_URI)) return;
-        if (heardWhileOpen) heardWhileOpen.push(url);
+        linking.clearInitialURL();
+        if (redirectsWhileOpen) redirectsWhileOpen.push(url);
         else listener(url);
       }
-      linking.addEventListener('url', ({ url }) => hear(url));
-      void linking.getInitialURL().then(hear);
+      linking.addEventListener('url', ({ url }) => handleUrl(url));
+      appState.onChange(() => handleUrl(linking.getLinkingURL()));
+      handleUrl(linking.getLinkingURL());
     },
   };
 }
