@@ -134,6 +134,13 @@ describe('iOS', () => {
     });
   });
 
+  test('the app adopts the scene life cycle, without which an Xcode 27 build fails at launch', () => {
+    expect(info.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+    expect(read(target, 'AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
   test('the app runs in the background for Bluetooth and for its one task', () => {
     expect(info.UIBackgroundModes.toSorted()).toEqual(['bluetooth-central', 'processing']);
     expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual([
