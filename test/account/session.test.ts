@@ -146,6 +146,18 @@ test('a locked keychain is not taken for being signed out', async () => {
   expect(await phone.status()).toMatchObject({ mode: 'cloud' });
 });
 
+test('signing out removes a token that cannot be read', async () => {
+  const [phone] = await signedIn({});
+  const readError = new Error('Could not decrypt the value');
+  vi.spyOn(phone.keychain, 'read').mockRejectedValueOnce(readError);
+
+  await phone.engine.account.signOut();
+  await phone.engine.idle();
+
+  expect(await phone.keychain.read()).toBeNull();
+  expect(phone.errors.splice(0)).toEqual([readError]);
+});
+
 test('signing out revokes the session and keeps the records; signing in again sends only what is new', async () => {
   const [phone] = await signedIn({});
   await weigh(phone, 80);

@@ -95,9 +95,8 @@ export function createHttpClients({ serverUrl, fetch, keychain }: Setup) {
       return { email, accountId };
     },
     async endSession() {
-      const tokens = await readTokens();
+      const tokens = await readTokens().finally(keychain.remove);
       if (!tokens) return;
-      await keychain.remove();
       await Promise.allSettled([post('/session/revoke', { refreshToken: tokens.refreshToken })]);
     },
     forgetSession: keychain.remove,
