@@ -24,14 +24,14 @@ interface Entry {
   addFinding: (entryNumber: number, job: Job, order: DateOrder) => void;
 }
 
-const stage = z.object({ minutes: z.number() }).default({ minutes: 0 });
+const stage = z.object({ minutes: z.coerce.number() }).default({ minutes: 0 });
 
 const sleepEntrySchema = z
   .object({
     dateOfSleep: z.iso.date().optional().catch(undefined),
     startTime: z.string(),
     endTime: z.string(),
-    minutesAwake: z.number().default(0),
+    minutesAwake: z.coerce.number().default(0),
     levels: z
       .object({ summary: z.object({ deep: stage, light: stage, rem: stage }).prefault({}) })
       .prefault({}),

@@ -59,11 +59,15 @@ export const inKg = ({ value, unit }: Amount): number =>
   isMassUnit(unit) ? value * KG_PER[unit] : NaN;
 
 /** `11.745` and `11,745` are thousands. `11.74` is what a spreadsheet leaves of `11.740`. */
+export function parseCount(text: string): number | null {
+  const digits = text.replace(/[.,]00?$/, '');
+  const isFraction = /^(\d{4,}[.,]\d+|\d+[.,]\d{4,}|[\d.,]+e\+?\d+)$/i.test(digits);
+  return isFraction ? Math.round(decimal(digits)) : parseWholeNumber(digits);
+}
+
 export function parseSteps(text: string): number | null {
   if (isBlank(text)) return null;
-  const digits = text.replace(/ ?(steps|schritte)$/i, '').replace(/[.,]00?$/, '');
-  const isFraction = /^(\d{4,}[.,]\d+|\d+[.,]\d{4,}|[\d.,]+e\+?\d+)$/i.test(digits);
-  const steps = isFraction ? Math.round(decimal(digits)) : parseWholeNumber(digits);
+  const steps = parseCount(text.replace(/ ?(steps|schritte)$/i, ''));
   return steps === 0 ? null : steps;
 }
 

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@abt/core';
+import { parseCount } from './amounts';
 import { certainDate, midnightOf, parseDate, type WrittenDate } from './dates';
 import { dictionary, keyOf } from './words';
 
@@ -40,6 +41,14 @@ export function parseOffset(text = ''): number | null {
   if (!sign) return /^(Z|UTC|GMT)$/i.test(text) ? 0 : null;
   const offsetMin = 60 * Number(hours) + Number(minutes);
   return sign === '-' ? 0 - offsetMin : offsetMin;
+}
+
+/** Takes an offset in milliseconds, such as `-14400000` or `3,600,000`, and returns minutes. */
+export function parseMillisecondOffset(text: string): number | null {
+  const unsignedText = text.replace(/^[-−]/, '');
+  const minutes = (parseCount(unsignedText) ?? NaN) / MINUTE_MS;
+  if (!Number.isInteger(minutes)) return null;
+  return unsignedText === text ? minutes : 0 - minutes;
 }
 
 function clockMsOf(hours = '', minutes = '0', seconds = '0', half?: string): number | null {

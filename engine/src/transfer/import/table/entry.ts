@@ -1,9 +1,14 @@
-import { MINUTE_MS, momentAt } from '@abt/core';
+import { momentAt } from '@abt/core';
 import { placeInTime, type FileTime } from '../fileTime';
 import type { Job } from '../job';
 import { isBlank } from '../spelling/amounts';
 import type { DateOrder, WrittenDate } from '../spelling/dates';
-import { parseOffset, parseTimeCell, type WrittenTime } from '../spelling/times';
+import {
+  parseMillisecondOffset,
+  parseOffset,
+  parseTimeCell,
+  type WrittenTime,
+} from '../spelling/times';
 import type { Layout } from './layouts';
 import { cellAt, type Row } from './rows';
 import type { Field } from './vocabulary';
@@ -47,6 +52,16 @@ export function createEntryReader(layout: Layout, order: DateOrder, job: Job) {
     };
   }
 
+  /** Beside `UTC-0300`, `time` is in UTC. Beside milliseconds, as in older files, it is local. */
+  function resolveSamsungTime(time: WrittenTime, offsetText: string): FileTime | null {
+    const namedOffsetMin = parseOffset(offsetText);
+    const offsetMin = namedOffsetMin ?? parseMillisecondOffset(offsetText);
+    if (offsetMin === null) return null;
+    const writtenOffsetMin = time.offsetMin ?? (namedOffsetMin === null ? offsetMin : 0);
+    const fileTime = placeInTime({ ...time, offsetMin: writtenOffsetMin }, job, order);
+    return fileTime && { ...fileTime, offsetMin };
+  }
+
   return (row: Row): TableEntry => {
     function text(field: Field) {
       const cell = layout[field] ? cellAt(row, layout[field].index) : '';
@@ -55,14 +70,9 @@ export function createEntryReader(layout: Layout, order: DateOrder, job: Job) {
 
     function place(time: WrittenTime | null): FileTime | null {
       if (!time) return null;
-      const zone = text('zone') || text('zoneFromUtc');
-      const named = parseOffset(zone);
-      if (layout.zoneFromUtc && named !== null) {
-        const inUtc = placeInTime({ ...time, offsetMin: 0 }, job, order);
-        return inUtc && { ...inUtc, offsetMin: named };
-      }
-      // Samsung's older files have local times, and their offset in milliseconds.
-      const offsetMin = /^-?\d{7,}$/.test(zone) ? Number(zone) / MINUTE_MS : named;
+      if (text('zoneFromUtc')) return resolveSamsungTime(time, text('zoneFromUtc'));
+      const zone = text('zone');
+      const offsetMin = parseOffset(zone) ?? (parseMillisecondOffset(zone) || null);
       const where = isZoneName(zone) ? { now: job.now, timeZone: zone } : job;
       return placeInTime({ ...time, offsetMin: time.offsetMin ?? offsetMin }, where, order);
     }

@@ -4,6 +4,7 @@ import {
   inKg,
   LB_PER_STONE,
   parseAmount,
+  parseCount,
   parseMinutes,
   UNIT_WORDS,
   type Unit,
@@ -117,7 +118,8 @@ export function readSleep(entry: TableEntry, stageUnits: StageUnits, findings: F
   const minutes = (field: keyof StageUnits) =>
     parseMinutes(text(field), layout[field]?.unit ?? stageUnits[field]) ?? 0;
   if (text('sleepId')) {
-    const stage = SAMSUNG_STAGES[Number(text('stage'))] ?? 'inBed';
+    const stage = SAMSUNG_STAGES[parseCount(text('stage')) ?? NaN] ?? 'inBed';
+    if (text('stage') && stage === 'inBed') findings.skip(line, 'valueLeftOut');
     findings.addSleepSample(line, { start, end, stage, writer: 'Samsung', night: text('sleepId') });
   } else {
     findings.addSleep(line, start, end, {

@@ -4,7 +4,7 @@ import { LIST_SEPARATOR, unguardText } from '../../export/csv';
 import { MOMENT_HEADERS, type Header } from '../../export/headers';
 import { placeInTime } from '../fileTime';
 import type { Job } from '../job';
-import { parseAmount, parseSteps } from '../spelling/amounts';
+import { isBlank, parseAmount, parseSteps } from '../spelling/amounts';
 import type { DateOrder } from '../spelling/dates';
 import { parseOffset, parseTimeCell } from '../spelling/times';
 import { isYes } from './measures';
@@ -13,7 +13,7 @@ import { cellAt, type Row } from './rows';
 export function cellsOf(row: Row, headers: (Header | undefined)[], order: DateOrder, job: Job) {
   const cell = (header: Header) => cellAt(row, headers.indexOf(header));
   const number = (header: Header) =>
-    cell(header) ? (parseAmount(cell(header))?.value ?? 0) : null;
+    isBlank(cell(header)) ? null : (parseAmount(cell(header))?.value ?? 0);
 
   function moment(name: keyof typeof MOMENT_HEADERS) {
     const { date, time, zone, ms } = MOMENT_HEADERS[name];
@@ -64,7 +64,7 @@ export const VALUE_READERS: {
     return (
       day && {
         date: localDate(day),
-        steps: parseSteps(cell('steps')) ?? 0,
+        steps: isBlank(cell('steps')) ? NaN : (parseSteps(cell('steps')) ?? 0),
         hourlySteps,
         countedAt: now,
       }
