@@ -208,3 +208,23 @@ test.each([
     skipped: [['unreadableTime', 3]],
   });
 });
+
+test('a second table is recognised although one of its titles starts with a digit', async () => {
+  const table = [
+    'Date,Weight (kg)',
+    '2027-03-01,80',
+    'Date,Systolic,Diastolic,7-day average',
+    '2027-03-02,128,82,126',
+  ].join('\n');
+
+  expect(await read(table)).toMatchObject({
+    weights: [{ weightKg: 80 }],
+    pressures: [{ systolic: 128, diastolic: 82 }],
+  });
+});
+
+test('a row without a bare number is data, although its note could be a title', async () => {
+  const table = 'Date,Weight,Note\n1 March 2027,80 kg,Start\n2 March 2027,79 kg,';
+
+  expect((await read(table)).weights).toMatchObject([{ weightKg: 80 }, { weightKg: 79 }]);
+});

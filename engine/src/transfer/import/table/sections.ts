@@ -1,7 +1,7 @@
 import { forEachPaced, type Task } from '../../task';
-import { isBlank, UNIT_WORDS } from '../spelling/amounts';
+import { isBlank, parseAmount, UNIT_WORDS } from '../spelling/amounts';
 import { parseDate } from '../spelling/dates';
-import { dayPartMs } from '../spelling/times';
+import { dayPartMs, parseTime } from '../spelling/times';
 import { keyOf, wordsOf } from '../spelling/words';
 import {
   columnOf,
@@ -35,6 +35,15 @@ export const formatExamples = (section: Section, column: Column) =>
   getSampleValues(section, column).slice(0, 3).join(' · ');
 
 export const startsWithDigit = (cell: string) => /^\s*\d/.test(cell);
+
+const isBareNumber = (cell: string) => /^\s*\d[^a-z]*$/i.test(cell);
+
+const isValue = (cell: string) =>
+  parseTime(cell) !== null || Boolean(parseAmount(cell.trim())?.value);
+
+/** A title can start with a digit too, as "7-day average" does. Bare numbers are the cheap test. */
+const isDataRow = ({ cells }: Row) =>
+  cells.some(isBareNumber) || (cells.some(startsWithDigit) && cells.some(isValue));
 
 /** Names the columns by their places, unless a title that is understood speaks against it. */
 export function byPosition(columns: Column[], positions: TableFormat['positions'] = []): Column[] {
@@ -86,13 +95,13 @@ export async function findSections(rows: readonly Row[], format: TableFormat, ta
 
   await forEachPaced(task, rows, (row) => {
     const open = sections.at(-1);
-    if (row.cells.some(startsWithDigit) && open) {
+    if (open && isDataRow(row)) {
       open.rows.push(row);
       return;
     }
     const titled = row.cells.map((_, index) => columnOf(cellAt(row, index), index, lexicon));
     const filled = titled.filter(({ title }) => title !== '');
-    const hasValues = filled.some(({ title }) => /^\d[^a-z]*$/i.test(title));
+    const hasValues = filled.some(({ title }) => isBareNumber(title));
     const columns = open || hasValues ? titled : byPosition(titled, format.positions);
     const isSubtitle = ({ title, field }: Column) => field ?? UNIT_WORDS.has(keyOf(title));
 
