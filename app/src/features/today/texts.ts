@@ -3,8 +3,7 @@ export const en = {
   kinds: { activity: 'Steps', sleep: 'Sleep', body: 'Weight', heart: 'Blood pressure' },
   full: {
     title: 'The phone’s storage is full',
-    message:
-      'Your entries are safe. Until you free some storage, new readings cannot be saved, and a critical one raises no warning.',
+    message: 'Your entries are safe. Until you free some storage, new readings cannot be saved.',
   },
 };
 
@@ -14,6 +13,6 @@ export const de: typeof en = {
   full: {
     title: 'Der Speicher ist voll',
     message:
-      'Deine Einträge sind sicher. Bis du Speicher freigibst, lassen sich neue Messwerte nicht speichern, und ein kritischer löst keine Warnung aus.',
+      'Deine Einträge sind sicher. Bis du Speicher freigibst, lassen sich neue Messwerte nicht speichern.',
   },
 };
