@@ -13,6 +13,12 @@ export async function createTestPhone(options = {}) {
   });
 
   return Object.assign(phone, {
+    /** The process keeps running, as when Android destroys the activity. */
+    unmountScreens() {
+      phone.appState.setActive(false);
+      stop();
+    },
+
     /** Ends the app and launches it again on the same database. Returns the new engine. */
     async restart() {
       stop();

@@ -48,6 +48,11 @@ export function createWatchers(
     if (radio !== 'on') void stopAll();
   }
 
+  function resumeWatchers() {
+    isStopped = false;
+    return follow();
+  }
+
   async function drop(bleId: string) {
     const watcher = watchers.get(bleId);
     watchers.delete(bleId);
@@ -61,15 +66,14 @@ export function createWatchers(
   appState.onChange((isActive) => {
     if (!isActive) spawn(follow());
   });
-  context.onOpen(() => {
-    isStopped = false;
-    return follow();
-  });
+  context.onOpen(resumeWatchers);
   context.onStop(() => {
     isStopped = true;
     void stopAll();
   });
   context.onBackgroundRun(async () => {
+    // Android can unmount the screens and keep the process.
+    if (isStopped) await resumeWatchers();
     for (const pairing of await reachablePairings()) {
       if (!DRIVERS[pairing.driver].sleeps) spawn(watcherOf(pairing).syncNow());
     }
