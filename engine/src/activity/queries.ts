@@ -7,7 +7,7 @@ import {
   type DayCount,
 } from '@abt/core';
 import { between, desc, inArray, min } from 'drizzle-orm';
-import type { Page } from '../store/page';
+import { filterByMaxDate, type Page } from '../store/page';
 import type { Db } from '../store/store';
 import { activityDays } from './tables';
 
@@ -35,14 +35,15 @@ export interface StepEntries {
   others: ActivityDay[];
 }
 
-export async function stepEntriesPage(db: Db, { offset, limit }: Page): Promise<StepEntries[]> {
+export async function stepEntriesPage(db: Db, page: Page): Promise<StepEntries[]> {
   const { date } = activityDays;
   const dates = db
     .selectDistinct({ date })
     .from(activityDays)
+    .where(filterByMaxDate(page, date))
     .orderBy(desc(date))
-    .limit(limit)
-    .offset(offset);
+    .limit(page.limit)
+    .offset(page.offset);
   const rows = await db.select().from(activityDays).where(inArray(date, dates)).orderBy(desc(date));
   return byDate(rows).map(([id, ofDate]) => {
     const counted = dayCount(ofDate)?.counted ?? null;

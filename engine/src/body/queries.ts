@@ -2,7 +2,7 @@ import type { BodyMeasurement, DateRange } from '@abt/core';
 import { asc, between, desc } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 import { duplicateRule } from '../readings/duplicates';
-import type { Page } from '../store/page';
+import { filterByMaxDate, type Page } from '../store/page';
 import type { Db } from '../store/store';
 import { bodyMeasurements } from './tables';
 
@@ -29,13 +29,14 @@ export const firstWeightWithin = (db: Db, range: DateRange) =>
 export const lastWeightWithin = (db: Db, range: DateRange) =>
   within(db, range, desc).limit(1).get();
 
-export const weightsPage = (db: Db, { offset, limit }: Page): Promise<BodyMeasurement[]> =>
+export const weightsPage = (db: Db, page: Page): Promise<BodyMeasurement[]> =>
   db
     .select()
     .from(visibleWeights)
+    .where(filterByMaxDate(page, visibleWeights.date, visibleWeights.takenAt))
     .orderBy(desc(visibleWeights.takenAt), desc(visibleWeights.updatedAt))
-    .limit(limit)
-    .offset(offset)
+    .limit(page.limit)
+    .offset(page.offset)
     .all();
 
 export const latestWeight = async (db: Db) =>

@@ -2,7 +2,7 @@ import { chartSpans, sum, type DateRange, type HeartRateDay } from '@abt/core';
 import { and, between, count, desc, sql } from 'drizzle-orm';
 import { heartRateDays } from '../heart/tables';
 import { getSourceRank } from '../readings/duplicates';
-import type { Page } from '../store/page';
+import { filterByMaxDate, type Page } from '../store/page';
 import type { Db } from '../store/store';
 
 export interface HeartRateRange {
@@ -24,14 +24,14 @@ const { date, source, minBpm, meanBpm, maxBpm } = heartRateDays;
 const isCounted = sql`NOT EXISTS (SELECT 1 FROM ${heartRateDays} AS other WHERE other.date = ${date}
   AND ${getSourceRank(sql`other.source`)} < ${getSourceRank(source)})`;
 
-export const heartRatePage = (db: Db, { offset, limit }: Page): Promise<HeartRateDay[]> =>
+export const heartRatePage = (db: Db, page: Page): Promise<HeartRateDay[]> =>
   db
     .select()
     .from(heartRateDays)
-    .where(isCounted)
+    .where(and(filterByMaxDate(page, date), isCounted))
     .orderBy(desc(date))
-    .limit(limit)
-    .offset(offset)
+    .limit(page.limit)
+    .offset(page.offset)
     .all();
 
 /** Null without any heart rate in the range. */

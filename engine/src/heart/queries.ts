@@ -8,7 +8,7 @@ import {
 import { and, between, desc, min, sql } from 'drizzle-orm';
 import { alias, QueryBuilder, unionAll, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { duplicateRule, HIDING } from '../readings/duplicates';
-import type { Page } from '../store/page';
+import { filterByMaxDate, type Page } from '../store/page';
 import type { Db } from '../store/store';
 import { heartRateDays, pressureReadings } from './tables';
 
@@ -44,13 +44,14 @@ export const readingsWithin = (db: Db, { from, to }: DateRange) =>
     .orderBy(visibleReadings.date, visibleReadings.takenAt)
     .all();
 
-export const readingsPage = (db: Db, { offset, limit }: Page): Promise<PressureReading[]> =>
+export const readingsPage = (db: Db, page: Page): Promise<PressureReading[]> =>
   db
     .select()
     .from(visibleReadings)
+    .where(filterByMaxDate(page, visibleReadings.date, visibleReadings.takenAt))
     .orderBy(desc(visibleReadings.takenAt), desc(visibleReadings.updatedAt))
-    .limit(limit)
-    .offset(offset)
+    .limit(page.limit)
+    .offset(page.offset)
     .all();
 
 export const latestReading = async (db: Db) =>

@@ -14,7 +14,7 @@ import {
   type Span,
 } from '@abt/core';
 import { between, desc, sql } from 'drizzle-orm';
-import type { Page } from '../store/page';
+import { filterByMaxDate, type Page } from '../store/page';
 import type { Db } from '../store/store';
 import { sleepSessions } from './tables';
 
@@ -40,15 +40,16 @@ export async function sleepDaysWithin(db: Db, range: DateRange): Promise<SleepDa
   return sleepDays(sessions).filter(({ date }) => isWithin(date, range));
 }
 
-function selectWakeDates(db: Db) {
-  const { end, endOffsetMin } = sleepSessions;
-  const date = sql<CalendarDate>`date(${end} / 1000 + ${endOffsetMin} * 60, 'unixepoch')`;
-  return db.selectDistinct({ date }).from(sleepSessions);
-}
+const WAKE_DATE = sql<CalendarDate>`date(
+  ${sleepSessions.end} / 1000 + ${sleepSessions.endOffsetMin} * 60, 'unixepoch')`;
 
-async function wakeDatesPage(db: Db, { offset, limit }: Page): Promise<CalendarDate[]> {
-  const newestFirst = selectWakeDates(db).orderBy(desc(sleepSessions.end));
-  return (await newestFirst.limit(limit).offset(offset)).map(({ date }) => date);
+const selectWakeDates = (db: Db) => db.selectDistinct({ date: WAKE_DATE }).from(sleepSessions);
+
+async function wakeDatesPage(db: Db, page: Page): Promise<CalendarDate[]> {
+  const newestFirst = selectWakeDates(db)
+    .where(filterByMaxDate(page, WAKE_DATE, sleepSessions.end))
+    .orderBy(desc(sleepSessions.end));
+  return (await newestFirst.limit(page.limit).offset(page.offset)).map(({ date }) => date);
 }
 
 export async function firstSleepDate(db: Db): Promise<CalendarDate | null> {
