@@ -158,7 +158,7 @@ test('11. an alarm set for tomorrow 07:00 fires at 07:00', async ({ phone }) => 
   await phone.onboard();
   await addAlarm(phone, '7:00');
   await expect(phone.app.getByRole('switch')).toBeChecked();
-  await expect(phone.text(/^Tomorrow · in 1[23]\sh/)).toBeVisible();
+  await expect(phone.text(/^Tomorrow\s· in 1[23]\sh/)).toBeVisible();
 
   await phone.setClock('2027-03-11T06:59');
   await expect(scheduledNotifications(phone)).toHaveCount(1);

@@ -19,7 +19,7 @@ test('steps are checked, saved once for any date, shown on touch, edited, delete
   await expect(phone.text('No entries in this period.')).toBeVisible();
   await phone.tap('Earlier');
   await phone.app.getByRole('img', { name: /From 10,000 to 10,000 a day/ }).click();
-  await expect(phone.app.getByRole('status')).toHaveText(/10,000\ssteps.*Tue 2 Mar/);
+  await expect(phone.app.getByRole('status')).toHaveText(/10,000\ssteps.*Tue\s2\sMar/);
 
   await phone.tap('All entries');
   await phone.open('10,000');

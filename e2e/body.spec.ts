@@ -40,7 +40,7 @@ test('a weight takes a comma, and an edit in pounds leaves untouched values alon
 
   await showTableIn('Metric');
   const row = phone.row('93.5');
-  await expect(row).toHaveAccessibleName(/Typed · BMI\s28\.9 · Bone\s3\.3\skg · <b>New scale$/);
+  await expect(row).toHaveAccessibleName(/Typed\s· BMI\s28\.9\s· Bone\s3\.3\skg\s· <b>New scale$/);
   await row.click();
   await phone.tap('Delete');
   await expect(phone.heading('No entries')).toBeVisible();
@@ -112,9 +112,9 @@ test('three months show a trend, a goal with its arrival, and values on touch', 
   await expect(phone.row('Goal')).toContainText(/arrive around \w+ 2027.*0 of \d milestones/);
 
   await phone.choose('All');
-  await expect(phone.text(/kg less than on 11 Dec 2026\.$/)).toBeVisible();
+  await expect(phone.text(/kg less than on 11\sDec\s2026\.$/)).toBeVisible();
   await phone.choose('Year');
   await expect(phone.text('Apr 2026 – Mar 2027')).toBeVisible();
   await chart(phone).click();
-  await expect(phone.text(/Dec 2026 · Mean 8\d\.\d\skg$/)).toBeVisible();
+  await expect(phone.text(/Dec\s2026\s· Mean 8\d\.\d\skg$/)).toBeVisible();
 });

@@ -39,11 +39,11 @@ test('Health Connect fills the diary, and an import carries on after a reload', 
   await phone.open('Heart');
   await phone.choose('All');
   await expect(
-    phone.app.getByRole('img', { name: /^Heart rate, 4 Feb 2026 – 10 Mar/ }),
+    phone.app.getByRole('img', { name: /^Heart rate, 4\sFeb\s2026 – 10\sMar/ }),
   ).toBeVisible();
 
   await phone.tap('Show all days');
-  await phone.text(/^Yesterday · Health store$/).click();
+  await phone.text(/^Yesterday\s· Health store$/).click();
   await phone.fill({ 'Lowest, bpm': 45, 'Mean, bpm': 200, 'Highest, bpm': 150 });
   await phone.tap('Save');
   await expect(phone.text('Must lie between the lowest and the highest.')).toBeVisible();

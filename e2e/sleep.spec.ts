@@ -36,7 +36,7 @@ test('a night and a nap are read, corrected abroad, deleted and brought back', a
   await expect(phone.row('Sleep')).toContainText('7 h 10 min asleep · +25 min nap');
 
   await phone.open('Sleep');
-  await phone.app.getByRole('img', { name: /^Sleep, 4 Mar – 10 Mar/ }).click();
+  await phone.app.getByRole('img', { name: /^Sleep, 4\sMar – 10\sMar/ }).click();
   await expect(phone.app.getByRole('status')).toContainText('7 h 35 min asleep');
 
   await phone.panel.getByLabel('Time zone').selectOption('America/New_York');

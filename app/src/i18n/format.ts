@@ -50,8 +50,14 @@ function cached<Key, Value>(create: (key: Key) => Value) {
   };
 }
 
-/** Puts a no-break space into "10. März": at the end of a line, "10." reads as the end of a sentence. */
-const joinOrdinalToMonth = (dateText: string) => dateText.replace(/(\d\.) /, '$1\u00A0');
+/** With their names written out, these are wider than a small phone at 200 % text. */
+const LONG_DATE_STYLES: DateStyle[] = ['full', 'monthYear'];
+
+/** Joins `dateText` with no-break spaces. A long `style` may still wrap after its first word. */
+function preventWrapping(dateText: string, style: DateStyle): string {
+  const joined = dateText.replaceAll(' ', '\u00A0');
+  return LONG_DATE_STYLES.includes(style) ? joined.replace('\u00A0', ' ') : joined;
+}
 
 /** Turns stored values into what the user reads, in their language and units. */
 export function createFormat({ t, tag, units, uses24HourClock, today }: Settings) {
@@ -68,7 +74,7 @@ export function createFormat({ t, tag, units, uses24HourClock, today }: Settings
   const upToTenths = (value: number) =>
     number(value, Number.isInteger(roundToTenths(value)) ? 0 : 1);
   const date = (value: CalendarDate, style: DateStyle) =>
-    joinOrdinalToMonth(dateFormat(style).format(Date.parse(value)));
+    preventWrapping(dateFormat(style).format(Date.parse(value)), style);
   const time = (value: TimeOfDay) =>
     uses24HourClock ? value : `${onTwelveHourDial(value)}\u00A0${t(`common.${halfOf(value)}`)}`;
   const isThisYear = (value: CalendarDate) => value.slice(0, 4) === today.slice(0, 4);
@@ -134,8 +140,9 @@ export function createFormat({ t, tag, units, uses24HourClock, today }: Settings
         .flat()
         .map(({ value, unit }) => (unit === undefined ? value : `${value}\u00A0${unit}`))
         .join(' '),
-    /** Short facts on one line. */
-    facts: (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · '),
+    /** Short facts on one line. If it wraps, no line starts with the separator. */
+    facts: (...parts: (string | null | undefined | false)[]) =>
+      parts.filter(Boolean).join('\u00A0· '),
   };
 }
 

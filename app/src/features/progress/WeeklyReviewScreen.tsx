@@ -11,7 +11,7 @@ import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { space, useTheme } from '../../ui/theme';
 import { REVIEW_LOOK } from './looks';
 import { useOfferedWeek, useWeeklyReview } from './queries';
 import { DoctorStepCard, StepCard } from './StepCard';
@@ -41,6 +41,7 @@ export function WeeklyReviewScreen() {
     step,
     isStepAccepted,
   } = useWeeklyReview(weeksBack);
+  const { isLargeText } = useTheme();
   useClosedOffer();
 
   return (
@@ -52,7 +53,7 @@ export function WeeklyReviewScreen() {
           disabled={!hasEarlier}
           onPress={() => choose(weeksBack + 1)}
         />
-        <Text aria-live="polite" variant="label" align="center">
+        <Text aria-live="polite" variant={isLargeText ? 'noteStrong' : 'label'} align="center">
           {format.range(week)}
         </Text>
         <IconButton
