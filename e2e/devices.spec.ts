@@ -72,6 +72,22 @@ test('doubtful readings count only once the user has decided', async ({ phone })
   await expect(phone.row('Heart')).toContainText('190/79');
 });
 
+test('a toast leaves the main action of a tab uncovered', async ({ phone }) => {
+  await phone.onboard();
+  await pairDevice(phone, 'Basic BPM');
+  const mainAction = await phone.button('Add device').boundingBox();
+
+  // Measured inside the page, so that the toast's timeout cannot come first.
+  const [toastBottom] = await Promise.all([
+    phone.page.waitForFunction(
+      () => document.querySelector('main.phone [role=status]')?.getBoundingClientRect().bottom,
+    ),
+    phone.tap('Sync now'),
+  ]);
+
+  expect(await toastBottom.jsonValue()).toBeLessThanOrEqual(mainAction.y);
+});
+
 test('a device goes out of reach, comes back and is forgotten', async ({ phone }) => {
   await phone.onboard();
   await pairDevice(phone, 'BF720', 'Create a new user');

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { useIsCovered } from './overlay/Layer';
+import { ToastOutlet } from './overlay/Toast';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, space, useTheme } from './theme';
@@ -85,28 +86,29 @@ export function Screen({
           </Stack>
           {actions}
         </Row>
-        {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            scrollEventThrottle={100}
-            onScroll={({ nativeEvent }) =>
-              setTopInSight(nativeEvent.contentOffset.y < FIRST_CARD_HEIGHT)
-            }
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: space.lg + (footer ? 0 : bottomInset) },
-            ]}
-          >
-            <TopInSightContext value={isTopInSight}>{children}</TopInSightContext>
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              scrollEventThrottle={100}
+              onScroll={({ nativeEvent }) =>
+                setTopInSight(nativeEvent.contentOffset.y < FIRST_CARD_HEIGHT)
+              }
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: space.lg + (footer ? 0 : bottomInset) },
+              ]}
+            >
+              <TopInSightContext value={isTopInSight}>{children}</TopInSightContext>
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <ToastOutlet position={{ bottom: footer ? 0 : footerPadding }} />
+        </View>
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, space.lg) }]}>
-            {footer}
-          </View>
+          <View style={[styles.footer, { paddingBottom: footerPadding }]}>{footer}</View>
         ) : null}
       </View>
     </KeyboardAvoidingView>

@@ -17,6 +17,7 @@ import { Text } from '../Text';
 import { MAX_CONTENT_WIDTH, space, useTheme } from '../theme';
 import { useBackButton } from '../useBackButton';
 import { useCloseSheet } from './sheets';
+import { ToastOutlet } from './Toast';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -93,6 +94,7 @@ export function Sheet({ title, footer, onDismiss, children }: Props) {
         </ScrollView>
         {isFooterFixed && footer ? <View style={styles.footer}>{footer}</View> : null}
       </MotiView>
+      <ToastOutlet position={{ top: insets.top + space.lg }} />
     </KeyboardAvoidingView>
   );
 }

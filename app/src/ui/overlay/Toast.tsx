@@ -1,11 +1,11 @@
 import { MotiView } from 'moti';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { requiredContext } from '../requiredContext';
 import { Text } from '../Text';
 import { MAX_CONTENT_WIDTH, radius, space, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
+import { useIsCovered } from './Layer';
 
 interface Toast {
   message: string;
@@ -14,6 +14,8 @@ interface Toast {
 
 const [ToastContext, useToast] = requiredContext<(toast: Toast | null) => void>('ToastHost');
 export { useToast };
+
+const CurrentToastContext = createContext<Toast | null>(null);
 
 const [SetDeferredContext, useSetDeferred] =
   requiredContext<(isDeferred: boolean) => void>('ToastHost');
@@ -30,13 +32,9 @@ export function useDeferToasts() {
 const SHOWN_MS = 4000;
 const SHOWN_PER_LETTER_MS = 70;
 const SHOWN_WITH_ACTION_MS = 10_000;
-const BOTTOM_OFFSET = 84;
-/** Clears a main action whose label wraps to two lines at 200 % text. */
-const LARGE_TEXT_BOTTOM_OFFSET = 124;
 
+/** Holds the toast and its timeout. The screen or sheet in front draws it, in a `ToastOutlet`. */
 export function ToastHost({ children }: PropsWithChildren) {
-  const { colors, isLargeText } = useTheme();
-  const insets = useSafeAreaInsets();
   const [latestToast, setToast] = useState<Toast | null>(null);
   const [isDeferred, setDeferred] = useState(false);
   const toast = isDeferred ? null : latestToast;
@@ -50,52 +48,54 @@ export function ToastHost({ children }: PropsWithChildren) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const act = () => {
-    setToast(null);
-    toast?.action?.onPress();
-  };
-
   return (
     <ToastContext value={setToast}>
-      <SetDeferredContext value={setDeferred}>{children}</SetDeferredContext>
-      {toast && (
-        <View
-          style={[
-            styles.container,
-            {
-              bottom: insets.bottom + (isLargeText ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET),
-              left: insets.left + space.lg,
-              right: insets.right + space.lg,
-              pointerEvents: toast.action ? 'auto' : 'none',
-            },
-          ]}
-        >
-          <MotiView
-            role="status"
-            from={{ translateY: 12 }}
-            animate={{ translateY: 0 }}
-            transition={{ type: 'timing', duration: 160 }}
-            style={[styles.toast, { backgroundColor: colors.ink }]}
-          >
-            <Text color="ground" style={styles.message}>
-              {toast.message}
-            </Text>
-            {toast.action && (
-              <Touchable onPress={act} style={styles.action}>
-                <Text variant="label" color="ground">
-                  {toast.action.label}
-                </Text>
-              </Touchable>
-            )}
-          </MotiView>
-        </View>
-      )}
+      <SetDeferredContext value={setDeferred}>
+        <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      </SetDeferredContext>
     </ToastContext>
   );
 }
 
+/** Draws the toast unless its layer is covered. `position` must keep it clear of the main action. */
+export function ToastOutlet({ position }: { position: { top: number } | { bottom: number } }) {
+  const { colors } = useTheme();
+  const setToast = useToast();
+  const toast = use(CurrentToastContext);
+  const isCovered = useIsCovered();
+  if (!toast || isCovered) return null;
+
+  const runAction = () => {
+    setToast(null);
+    toast.action?.onPress();
+  };
+
+  return (
+    <View style={[styles.container, position, { pointerEvents: toast.action ? 'auto' : 'none' }]}>
+      <MotiView
+        role="status"
+        from={{ translateY: 6 }}
+        animate={{ translateY: 0 }}
+        transition={{ type: 'timing', duration: 160 }}
+        style={[styles.toast, { backgroundColor: colors.ink }]}
+      >
+        <Text color="ground" style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text variant="label" color="ground">
+              {toast.action.label}
+            </Text>
+          </Touchable>
+        )}
+      </MotiView>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  container: { position: 'absolute', alignItems: 'center' },
+  container: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center' },
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   message: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  action: { justifyContent: 'center', paddingHorizontal: space.lg },
+  action: { justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.md },
 });
