@@ -1,6 +1,7 @@
 import { dateOfDayNumber, DAY_MS, type CalendarDate } from '@abt/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
@@ -23,11 +24,11 @@ function calendarDateOf(picked: NonNullable<DateType>): CalendarDate {
   return dateOfDayNumber(Date.UTC(day.getFullYear(), day.getMonth(), day.getDate()) / DAY_MS);
 }
 
-/** Seven columns, and "September" between the arrows, must fit a width of 320. */
+/** Seven columns, and the month and year between the arrows, must fit a width of 320. */
 const MAX_TEXT_SCALE = 1.2;
 
 function useCalendarStyles() {
-  const { colors, textScale } = useTheme();
+  const { colors, tones, textScale } = useTheme();
   // The picker's labels apply the system's font scale themselves.
   const scale = Math.min(textScale, MAX_TEXT_SCALE) / useWindowDimensions().fontScale;
   const plain = {
@@ -36,23 +37,32 @@ function useCalendarStyles() {
     color: colors.ink,
   };
   const strong = { ...plain, fontFamily: textVariants.label.fontFamily };
+  const selectorLabel = { ...strong, color: colors.accent };
+  const arrow = { padding: 0, marginLeft: 0, marginRight: 0 };
   const cell = { borderRadius: radius.field };
   const chosen = { ...cell, backgroundColor: colors.accent };
   const chosenLabel = { ...strong, color: colors.onAccent };
+  // Drawn as buttons, since they are the only quick way to a date that lies years back.
   const selector = {
+    ...cell,
+    minWidth: MIN_TOUCH,
     minHeight: MIN_TOUCH,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
+    backgroundColor: tones.green.soft,
   } as const;
   return {
     day_label: plain,
     month_label: plain,
     year_label: plain,
     weekday_label: { ...plain, fontSize: 13 * scale, color: colors.muted },
+    button_prev: arrow,
+    button_next: arrow,
     month_selector: selector,
     year_selector: selector,
-    month_selector_label: strong,
-    year_selector_label: strong,
+    month_selector_label: selectorLabel,
+    year_selector_label: selectorLabel,
     today: { ...cell, borderWidth: 1, borderColor: colors.accent },
     disabled_label: { color: colors.outline },
     selected: chosen,
@@ -67,6 +77,14 @@ function useCalendarStyles() {
 export function CalendarSheet({ title, date, onPick }: Props) {
   const { i18n } = useTranslation();
   const close = useCloseSheet();
+  // The picker returns to the month of `date` whenever `onChange` is a new function.
+  const pickAndClose = useCallback(
+    ({ date: picked }: { date: DateType }) => {
+      if (picked) onPick(calendarDateOf(picked));
+      close();
+    },
+    [onPick, close],
+  );
   return (
     <Sheet title={title}>
       <Card style={{ padding: space.sm }}>
@@ -76,15 +94,14 @@ export function CalendarSheet({ title, date, onPick }: Props) {
           maxDate={`${useToday()}T23:59`}
           locale={i18n.language}
           firstDayOfWeek={1}
+          monthsFormat="short"
+          monthCaptionFormat="short"
           styles={useCalendarStyles()}
           components={{
             IconPrev: <IconBadge glyph={ChevronLeft} tone="grey" />,
             IconNext: <IconBadge glyph={ChevronRight} tone="grey" />,
           }}
-          onChange={({ date: picked }) => {
-            if (picked) onPick(calendarDateOf(picked));
-            close();
-          }}
+          onChange={pickAndClose}
         />
       </Card>
     </Sheet>
