@@ -90,7 +90,9 @@ test('onboarding, empty screens, entry forms and the warning', async ({ phone })
   await auditScreen(phone);
   await auditEach(phone, 'Sleep', 'Body', 'Heart');
   await auditPath(phone, 'Activity', 'All entries');
-  await navigate(phone, BACK, BACK);
+  await navigate(phone, 'Connect a device');
+  await expect(phone.heading('Devices')).toBeVisible();
+  await openTab(phone, 'Today');
 
   await auditPath(phone, 'Add entry', 'Steps', 'Date');
   await navigate(phone, BACK, BACK, 'Add entry');
@@ -114,7 +116,11 @@ test('Today, the companion, activity, sleep and alarms', async ({ phone }) => {
   await auditScreen(phone);
   await auditPath(phone, '\\d+.*Pip', 'Name and look');
   await navigate(phone, BACK, BACK);
-  await auditPath(phone, 'Activity', 'All entries');
+  await auditPath(phone, 'Activity');
+  await navigate(phone, 'All entries');
+  await auditPath(phone, 'Go to date');
+  await phone.sheet.getByText('2', { exact: true }).click();
+  await auditWhenVisible(phone, phone.button('Show latest'));
   await navigate(phone, BACK, BACK);
   await auditPath(phone, 'Sleep');
   await auditEach(phone, 'All entries');

@@ -1,10 +1,9 @@
 import { findHigherCount } from '@abt/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../ui/EmptyState';
+import { EmptySubject } from '../entries/EmptySubject';
 import { LatestEntries } from '../entries/LatestEntries';
 import { PeriodCard } from '../entries/PeriodCard';
-import { SUBJECTS } from '../entries/subjects';
 import { SubjectScreen } from '../entries/SubjectScreen';
 import { usePeriod } from '../entries/usePeriod';
 import { ActivityTotals } from './ActivityTotals';
@@ -34,8 +33,8 @@ export function ActivityScreen() {
       onShowEntries={showEntries}
     >
       {firstDate === null ? (
-        <EmptyState
-          {...SUBJECTS.activity}
+        <EmptySubject
+          subject="activity"
           title={t('activity.emptyTitle')}
           message={t('activity.emptyMessage')}
         />

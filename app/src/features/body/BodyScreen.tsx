@@ -4,10 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../data/profile';
 import { useToday } from '../../data/today';
-import { EmptyState } from '../../ui/EmptyState';
+import { EmptySubject } from '../entries/EmptySubject';
 import { LatestEntries } from '../entries/LatestEntries';
 import { PeriodCard } from '../entries/PeriodCard';
-import { SUBJECTS } from '../entries/subjects';
 import { BmiCard } from './BmiCard';
 import { BodyFrame } from './BodyFrame';
 import { CompositionCards } from './CompositionCards';
@@ -52,8 +51,8 @@ export function BodyScreen() {
           />
         </>
       ) : (
-        <EmptyState
-          {...SUBJECTS.body}
+        <EmptySubject
+          subject="body"
           title={t('body.emptyTitle')}
           message={t('body.emptyMessage')}
         />

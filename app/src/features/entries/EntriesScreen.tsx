@@ -1,79 +1,135 @@
 import { FlashList } from '@shopify/flash-list';
 import { useSuspenseInfiniteQuery } from '@tanstack/react-query';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine } from '../../data/engine';
+import { useToday } from '../../data/today';
+import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { CalendarSheet } from '../../ui/form/CalendarSheet';
 import { Divider } from '../../ui/List';
+import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
 import { space } from '../../ui/theme';
-import { AddButton } from './AddButton';
+import { EmptySubject } from './EmptySubject';
 import type { EntryList } from './entryList';
+import { MaxDateBar } from './MaxDateBar';
 import { SUBJECTS } from './subjects';
+import { useTableStart } from './useTableStart';
 
 const PAGE_SIZE = 100;
 
 /** `header` stays above the rows, as a table's does. */
 export function EntriesScreen<Entry extends { id: string }>({
   list: { subject, name, read, Row },
+  overline,
   header,
   addSheet,
 }: {
   list: EntryList<Entry>;
+  /** Defaults to the subject's title. */
+  overline?: string;
   header?: ReactNode;
   addSheet?: ReactElement;
 }) {
   const { t } = useTranslation();
   const engine = useEngine();
   const insets = useSafeAreaInsets();
+  const openSheet = useOpenSheet();
+  const today = useToday();
+  const { maxDate, jumpCount, goToDate } = useTableStart();
   const { data, hasNextPage, fetchNextPage } = useSuspenseInfiniteQuery({
-    queryKey: [subject, name, 'allEntries'],
-    queryFn: ({ pageParam: offset }) => read(engine, { offset, limit: PAGE_SIZE }),
+    queryKey: [subject, name, 'allEntries', maxDate],
+    queryFn: ({ pageParam: offset }) => read(engine, { maxDate, offset, limit: PAGE_SIZE }),
     initialPageParam: 0,
     getNextPageParam: (page, _, offset) => (page.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
   });
   const entries = data.pages.flat();
 
+  const openCalendar = () =>
+    openSheet(
+      <CalendarSheet title={t('entries.goToDate')} date={maxDate ?? today} onPick={goToDate} />,
+    );
+  const openAddSheet = (sheet: ReactElement) => {
+    // A new entry is dated now, so `maxDate` would hide it.
+    if (maxDate !== undefined) goToDate(today);
+    openSheet(sheet);
+  };
+  const maxDateBar = maxDate !== undefined && (
+    <MaxDateBar maxDate={maxDate} onShowLatest={() => goToDate(today)} />
+  );
+  const isDiaryEmpty = entries.length === 0 && maxDate === undefined;
+
   return (
     <Screen
       title={t('entries.all')}
-      overline={t(`${subject}.title`)}
+      overline={overline ?? t(`${subject}.title`)}
+      actions={
+        !isDiaryEmpty && (
+          <IconButton glyph={CalendarSearch} label={t('entries.goToDate')} onPress={openCalendar} />
+        )
+      }
       scroll={entries.length === 0}
-      footer={addSheet && <AddButton label={t(`${subject}.add`)} sheet={addSheet} />}
+      footer={
+        addSheet && (
+          <Button glyph={Plus} label={t(`${subject}.add`)} onPress={() => openAddSheet(addSheet)} />
+        )
+      }
     >
-      {entries.length === 0 ? (
-        <EmptyState
-          {...SUBJECTS[subject]}
+      {isDiaryEmpty && (
+        <EmptySubject
+          subject={subject}
           title={t('entries.none')}
           message={t('entries.noneMessage')}
         />
-      ) : (
-        <Card
-          style={[styles.card, !addSheet && { marginBottom: Math.max(insets.bottom, space.lg) }]}
-        >
-          {header}
-          <FlashList
-            data={entries}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <Row entry={item} />}
-            ItemSeparatorComponent={Divider}
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReachedThreshold={3}
-            onEndReached={() => {
-              if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-            }}
-            contentContainerStyle={styles.rows}
+      )}
+      {!isDiaryEmpty && entries.length === 0 && (
+        <>
+          {maxDateBar}
+          <EmptyState
+            {...SUBJECTS[subject]}
+            title={t('entries.none')}
+            message={t('entries.noneUpTo')}
           />
-        </Card>
+        </>
+      )}
+      {entries.length > 0 && (
+        <Stack
+          fill
+          gap="gap"
+          style={[styles.table, !addSheet && { marginBottom: Math.max(insets.bottom, space.lg) }]}
+        >
+          {maxDateBar}
+          <Card style={styles.card}>
+            {header}
+            <FlashList
+              key={jumpCount}
+              data={entries}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => <Row entry={item} />}
+              ItemSeparatorComponent={Divider}
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReachedThreshold={3}
+              onEndReached={() => {
+                if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+              }}
+              contentContainerStyle={styles.rows}
+            />
+          </Card>
+        </Stack>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, marginHorizontal: space.lg, padding: 0, gap: 0, overflow: 'hidden' },
+  table: { marginHorizontal: space.lg },
+  card: { flex: 1, padding: 0, gap: 0, overflow: 'hidden' },
   rows: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

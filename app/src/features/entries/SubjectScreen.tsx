@@ -1,9 +1,10 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Table from 'lucide-react-native/icons/table-2';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
+import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Screen } from '../../ui/Screen';
-import { AddButton } from './AddButton';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -22,6 +23,7 @@ export function SubjectScreen({
   children,
 }: Props) {
   const { t } = useTranslation();
+  const openSheet = useOpenSheet();
   return (
     <Screen
       title={title}
@@ -31,7 +33,7 @@ export function SubjectScreen({
           <IconButton glyph={Table} label={t('entries.all')} onPress={onShowEntries} />
         </>
       }
-      footer={<AddButton label={addLabel} sheet={addSheet} />}
+      footer={<Button glyph={Plus} label={addLabel} onPress={() => openSheet(addSheet)} />}
     >
       {children}
     </Screen>

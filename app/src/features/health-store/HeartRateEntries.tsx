@@ -1,4 +1,5 @@
 import type { HeartRateDay } from '@abt/core';
+import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { ListRow } from '../../ui/List';
 import { useOpenSheet } from '../../ui/overlay/sheets';
@@ -30,5 +31,6 @@ const heartRateEntries: EntryList<HeartRateDay> = {
 };
 
 export function HeartRateEntriesScreen() {
-  return <EntriesScreen list={heartRateEntries} />;
+  const { t } = useTranslation();
+  return <EntriesScreen list={heartRateEntries} overline={t('healthStore.type.heartRate')} />;
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
+import { EmptySubject } from '../entries/EmptySubject';
 import { LatestEntries } from '../entries/LatestEntries';
 import { PeriodCard } from '../entries/PeriodCard';
-import { SUBJECTS } from '../entries/subjects';
 import { SubjectScreen } from '../entries/SubjectScreen';
 import { usePeriod } from '../entries/usePeriod';
 import { HeartRateCard } from '../health-store/HeartRateCard';
@@ -35,8 +34,8 @@ export function HeartScreen() {
       onShowEntries={showEntries}
     >
       {firstDate === null ? (
-        <EmptyState
-          {...SUBJECTS.heart}
+        <EmptySubject
+          subject="heart"
           title={t('heart.emptyTitle')}
           message={t('heart.emptyMessage')}
         />

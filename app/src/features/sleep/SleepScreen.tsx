@@ -4,11 +4,10 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../data/profile';
 import { IconButton } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
+import { EmptySubject } from '../entries/EmptySubject';
 import { LatestEntries } from '../entries/LatestEntries';
 import { PeriodCard } from '../entries/PeriodCard';
-import { SUBJECTS } from '../entries/subjects';
 import { SubjectScreen } from '../entries/SubjectScreen';
 import { usePeriod } from '../entries/usePeriod';
 import { AlarmsRow } from '../reminders/AlarmsRow';
@@ -48,8 +47,8 @@ export function SleepScreen() {
       }
     >
       {firstDate === null ? (
-        <EmptyState
-          {...SUBJECTS.sleep}
+        <EmptySubject
+          subject="sleep"
           title={t('sleep.emptyTitle')}
           message={t('sleep.emptyMessage')}
         />

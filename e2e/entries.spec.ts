@@ -1,0 +1,29 @@
+import { expect, test } from './support/test';
+
+test('a table goes to a date, and stays there through an edit and a deletion', async ({
+  phone,
+}) => {
+  const firstRow = phone.row('[\\d,]+\\ssteps').first();
+  await phone.operate('Load 90 days');
+  await phone.open('Activity');
+  await phone.tap('All entries');
+
+  await phone.tap('Go to date');
+  for (const label of ['2027', '2026', 'Mar', 'Dec', '20']) {
+    await phone.sheet.getByText(label, { exact: true }).click();
+  }
+  await expect(phone.text('Up to 20 Dec 2026')).toBeVisible();
+  await expect(firstRow).toContainText('20 Dec 2026');
+
+  await firstRow.click();
+  await phone.tap('Delete');
+  await expect(phone.row('.*20\\sDec')).toHaveCount(0);
+  await phone.open('.*19\\sDec');
+  await phone.fill({ Steps: 33_333 });
+  await phone.tap('Save');
+  await expect(phone.row('33,333')).toBeInViewport();
+  await expect(phone.row('.*Yesterday')).toHaveCount(0);
+
+  await phone.tap('Show latest');
+  await expect(phone.row('.*Yesterday')).toBeInViewport();
+});
