@@ -42,13 +42,13 @@ function CategoriesSheet() {
 /** How a period's readings divide up. It is the charts' legend too. */
 export function CategoryShares({ summary: { count, categories } }: { summary: PressureSummary }) {
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { tones, isLargeText } = useTheme();
   const openSheet = useOpenSheet();
   const present = PRESSURE_CATEGORIES.filter((category) => categories[category] > 0);
   return (
     <List>
       {count > 0 && (
-        <Stack gap="sm" style={{ paddingVertical: space.md }}>
+        <Stack gap={isLargeText ? 'lg' : 'sm'} style={{ paddingVertical: space.md }}>
           <BandBar
             bands={present.map((category) => ({
               size: categories[category] / count,
@@ -56,7 +56,13 @@ export function CategoryShares({ summary: { count, categories } }: { summary: Pr
             }))}
           />
           {present.map((category) => (
-            <Row key={category} accessible wrap gap="sm" justify="space-between">
+            <Row
+              key={category}
+              accessible
+              wrap
+              justify="space-between"
+              style={{ columnGap: space.sm }}
+            >
               <Status pill label={t(`heart.category.${category}`)} {...CATEGORY_LOOKS[category]} />
               <Text variant="note" color="muted">
                 {t('heart.readings', { count: categories[category] })}

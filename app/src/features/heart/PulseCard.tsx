@@ -61,6 +61,9 @@ export function PulseCard({ chart, range }: { chart: PressureChart; range: DateR
           <Dots key={color} points={ofColor} color={color} />
         ))}
       </Chart>
+      <Text variant="note" color="muted">
+        {t('heart.pulseLegend')}
+      </Text>
     </Card>
   );
 }

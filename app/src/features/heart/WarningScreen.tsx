@@ -66,12 +66,14 @@ function CallCard({ reason }: Pick<Warning, 'reason'>) {
           {t(`heart.warning.symptoms.${reason === 'pressure' ? 'pressure' : 'pulse'}`)}
         </Text>
       </Stack>
-      <Button variant="destructive" glyph={Phone} label={label} onPress={dial} />
-      {dialFailure && (
-        <Text role="alert" aria-live="assertive" variant="label" color="inkOnWhite">
-          {dialFailure.message}
-        </Text>
-      )}
+      <Stack gap="md">
+        <Button variant="destructive" glyph={Phone} label={label} onPress={dial} />
+        {dialFailure && (
+          <Text role="alert" aria-live="assertive" variant="label" color="critical">
+            {dialFailure.message}
+          </Text>
+        )}
+      </Stack>{' '}
     </Card>
   );
 }

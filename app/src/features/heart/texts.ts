@@ -34,6 +34,7 @@ export const en = {
   },
   pulseChart: 'Pulse, {{range}}. From {{least}} to {{most}}.',
   pulseMean: 'Mean pulse',
+  pulseLegend: 'The colours show the blood pressure’s category.',
   category: {
     normal: 'Normal',
     elevated: 'Elevated',
@@ -123,6 +124,7 @@ export const de: typeof en = {
   },
   pulseChart: 'Puls, {{range}}. Von {{least}} bis {{most}}.',
   pulseMean: 'Puls im Mittel',
+  pulseLegend: 'Die Farben zeigen die Kategorie des Blutdrucks.',
   category: {
     normal: 'Normal',
     elevated: 'Erhöht',

@@ -17,7 +17,7 @@ import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { space, useTheme } from '../../ui/theme';
 import { FetchFromCuffButton } from '../devices/FetchFromCuffButton';
 import { SUBJECTS } from '../entries/subjects';
 import { PressureRow } from '../heart/PressureEntries';
@@ -32,11 +32,12 @@ const POSTURE = [
 
 function PostureCard() {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
-    <Card gap="md">
+    <Card gap={isLargeText ? 'xl' : 'md'}>
       {POSTURE.map(([step, glyph]) => (
         <Row key={step} gap="md">
-          <Icon glyph={glyph} color="accent" />
+          {!isLargeText && <Icon glyph={glyph} color="accent" />}
           <Text>{t(`measuringWeek.sitting.posture.${step}`)}</Text>
         </Row>
       ))}

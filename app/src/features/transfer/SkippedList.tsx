@@ -38,7 +38,7 @@ export function SkippedList({ fileName, skipped, unreadColumns }: ImportPreview)
           key={group.reason + group.file}
           title={t(`transfer.skipReasons.${group.reason}`)}
           detail={placeOf(group)}
-          trailing={format.number(group.count)}
+          trailing={`${format.number(group.count)}×`}
         />
       ))}
       {further > 0 && (

@@ -186,7 +186,7 @@ export const en = {
   backupOf: 'Backup of {{date}}',
   backupIntact: 'Checked and complete',
   mergeMessage:
-    'Restoring adds to what is on this phone. Where both have an entry, the later change counts, also if that was deleting it.',
+    'Restoring adds to what is on this phone. Where both have an entry, the later change counts, even if it was a deletion.',
   restoreAction: 'Restore',
   restored: 'Backup restored',
   restoredCount_one: '1 entry was added or brought up to date.',
@@ -401,7 +401,7 @@ export const de: typeof en = {
   backupOf: 'Sicherung vom {{date}}',
   backupIntact: 'Geprüft und vollständig',
   mergeMessage:
-    'Die Sicherung ergänzt, was auf diesem Handy ist. Gibt es einen Eintrag in beiden, zählt die spätere Änderung, auch wenn das sein Löschen war.',
+    'Die Sicherung ergänzt, was auf diesem Handy ist. Gibt es einen Eintrag in beiden, zählt die spätere Änderung, auch wenn er dabei gelöscht wurde.',
   restoreAction: 'Einspielen',
   restored: 'Sicherung eingespielt',
   restoredCount_one: '1 Eintrag wurde ergänzt oder aktualisiert.',

@@ -39,7 +39,9 @@ export function Bars({ bars, slot = 1, maxWidth = 24, radius = 5 }: BarsProps) {
   const width = clamp((x(slot) - x(0)) * 0.68, { min: 1.5, max: maxWidth });
   const outline = (bar: Bar) => {
     const height = Math.max(2, y(bar.from) - y(bar.to));
-    return roundedRect(x(bar.x) - width / 2, y(bar.from) - height, width, height, radius);
+    // The bar of a partial first week would be cut off at the chart's edge.
+    const left = Math.max(0, x(bar.x) - width / 2);
+    return roundedRect(left, y(bar.from) - height, width, height, radius);
   };
   return [...groupBy(bars, ({ color }) => color)].map(([color, ofColor]) => (
     <Path key={color} d={ofColor.map(outline).join('')} fill={color} />
