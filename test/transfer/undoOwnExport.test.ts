@@ -80,3 +80,21 @@ test('a device can report a reading again after its import was undone', async ()
 
   expect(await weightsOn(other)).toEqual([80]);
 });
+
+test.each([
+  ['removes a copy', '-000000-9f3c01ab', []],
+  ['keeps an original', '9f3c01ab', [80]],
+])('undoing an import by an earlier release %s', async (_, writerId, expected) => {
+  const { other } = await importExportOnOtherPhone();
+  const { sql } = other.ports;
+  await sql.values('UPDATE body_measurements SET writerId = ?', [writerId]);
+  await sql.values(
+    `UPDATE imported_batches
+      SET versions = (SELECT json_array(json_object('id', id, 'updatedAt', 0)) FROM body_measurements)`,
+    [],
+  );
+
+  await other.engine.transfer.undoImport();
+
+  expect(await weightsOn(other)).toEqual(expected);
+});

@@ -5,9 +5,9 @@ import { Refusal } from '../refusal';
 import { loadVersions } from '../store/records';
 import type { Commit, Transaction } from '../writes/commit';
 import type { Undo } from '../writes/edit';
+import { createUndoableStamp, isUndoableBy } from '../writes/undoableStamp';
 import { DEVICES_CHANGED, updatePairing } from './pairings';
 import { allHeldReadings, findHeldReading, findPairing } from './queries';
-import { createReleaseStamp, isOwnRelease } from './releaseStamp';
 import { declinedReadings, heldReadings, type HeldReading } from './tables';
 
 export const kindOf = (reading: { systolic: number } | { weightKg: number }) =>
@@ -27,7 +27,7 @@ async function storeReleasedRecord(tx: Transaction, record: HeldReading['record'
   if (await isStoredOrDeleted(tx, record)) return;
   const kind = kindOf(record);
   const versions = await loadVersions(tx, kind, [record.id]);
-  const stamp = createReleaseStamp(tx, versions.stampOf(record.id));
+  const stamp = createUndoableStamp(tx, versions.stampOf(record.id));
   await versions.put([{ ...getRecordSchema(kind).parse(record), ...stamp, dirty: true }]);
 }
 
@@ -39,8 +39,8 @@ export async function revertRelease(tx: Transaction, record: HeldReading['record
   const { id } = record;
   const versions = await loadVersions(tx, kindOf(record), [id]);
   const stored = versions.live.get(id);
-  if (!stored || !isOwnRelease(tx, stored)) return false;
-  await versions.bury([{ id, ...createReleaseStamp(tx, stored), dirty: true }]);
+  if (!stored || !isUndoableBy(tx.writerId, stored)) return false;
+  await versions.bury([{ id, ...createUndoableStamp(tx, stored), dirty: true }]);
   return true;
 }
 

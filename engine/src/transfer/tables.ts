@@ -2,9 +2,12 @@ import type { Fields } from '@abt/core';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { MeasurementKind } from '../writes/ingest';
 
-interface ImportedVersion {
+export interface ImportedVersion {
   id: string;
-  updatedAt: number;
+  /** Of the importing transaction. */
+  writerId?: string;
+  /** Earlier releases stored this instead of `writerId`. */
+  updatedAt?: number;
   previous?: Fields<MeasurementKind>;
 }
 

@@ -1,4 +1,4 @@
-import { sum } from '@abt/core';
+import { sum, type Stamped } from '@abt/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { localValue } from '../../store/localValue';
@@ -6,9 +6,9 @@ import { findRecords } from '../../store/records';
 import type { Transaction } from '../../writes/commit';
 import type { MeasurementKind } from '../../writes/ingest';
 import { mergeVersions } from '../../writes/merge';
-import { importedBatches } from '../tables';
+import { createUndoableStamp, isUndoableBy } from '../../writes/undoableStamp';
+import { importedBatches, type ImportedVersion } from '../tables';
 import type { Task } from '../task';
-import { createImportStamp, isOriginalRecord } from './importStamp';
 import type { Planned } from './plan';
 
 export const lastImport = localValue(
@@ -35,9 +35,9 @@ export async function writeImport(
   for (const [number, { kind, changes }] of batches.entries()) {
     const records = changes.map(({ record }) => record);
     await mergeVersions(tx, kind, { records, tombstones: [] }, { dirty: true });
-    const versions = changes.map(({ record: { id, updatedAt }, previous }) => ({
+    const versions = changes.map(({ record: { id }, previous }) => ({
       id,
-      updatedAt,
+      writerId: tx.writerId,
       previous,
     }));
     await tx.db.insert(importedBatches).values({ number, kind, versions });
@@ -47,7 +47,14 @@ export async function writeImport(
   return count;
 }
 
-/** Keeps records that were edited after the import, or replaced by their original. */
+function isImportedVersion(current: Stamped<MeasurementKind>, imported: ImportedVersion) {
+  if (imported.writerId) return isUndoableBy(imported.writerId, current);
+  // Earlier releases marked the rows of the app's own export with this prefix.
+  const isFromImport = current.source === 'file' || current.writerId.startsWith('-0');
+  return isFromImport && current.updatedAt === imported.updatedAt;
+}
+
+/** Keeps records that were edited after the import, or replaced by another phone's version. */
 export async function undoImport(tx: Transaction, task: Task) {
   const count = await tx.db.$count(importedBatches);
   for (let number = 0; number < count; number++) {
@@ -62,13 +69,11 @@ export async function undoImport(tx: Transaction, task: Task) {
         versions.map(({ id }) => id),
       );
       const stamps = new Map(stored.map((record) => [record.id, record]));
-      const reversals = versions.flatMap(({ id, updatedAt, previous }) => {
+      const reversals = versions.flatMap((imported) => {
+        const { id, previous } = imported;
         const current = stamps.get(id);
-        if (current?.updatedAt !== updatedAt || isOriginalRecord(current)) return [];
-        return {
-          previous,
-          stamp: { id, ...createImportStamp(current.source, tx.writerId, current) },
-        };
+        if (!current || !isImportedVersion(current, imported)) return [];
+        return { previous, stamp: { id, ...createUndoableStamp(tx, current) } };
       });
       const records = reversals.flatMap(({ previous, stamp }) =>
         previous ? { ...previous, ...stamp } : [],

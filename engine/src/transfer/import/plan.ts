@@ -14,7 +14,7 @@ import { recordTables } from '../../store/recordTables';
 import { selectRows } from '../../store/rows';
 import type { Transaction } from '../../writes/commit';
 import { getCoverage, type MeasurementKind } from '../../writes/ingest';
-import { createImportStamp } from './importStamp';
+import { createUndoableStamp } from '../../writes/undoableStamp';
 
 type Measurement = Fields<MeasurementKind>;
 
@@ -127,7 +127,7 @@ export async function planBatch<Kind extends MeasurementKind>(
   const alike = groupBy(others, likeness);
   const stamped = (record: Fields<Kind>, previous?: Stamp) => ({
     ...record,
-    ...createImportStamp(record.source, tx.writerId, previous),
+    ...createUndoableStamp(tx, previous),
   });
 
   return batch.flatMap((draft): Planned<Kind> | [] => {
