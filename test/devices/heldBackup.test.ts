@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@abt/core';
 import { expect, test } from 'vitest';
 import { weight } from '../support/entries';
-import { importFile } from '../transfer/support';
+import { importFile, preview } from '../transfer/support';
 import { createPhoneAmongDevices } from './support';
 
 async function createBackup(phone) {
@@ -46,6 +46,14 @@ test('backup, wipe and restore keep unclaimed and undated readings', async () =>
   await restoreBackup(phone, backup);
 
   expect(await engine.devices.held()).toEqual(expected);
+});
+
+test('the preview counts the held readings', async () => {
+  const { phone, backup } = await createBackupOfHeldReadings();
+
+  const backupPreview = await phone.settled(preview(phone.engine, backup));
+
+  expect(backupPreview.heldReadingCount).toBe(2);
 });
 
 test('a restored reading can be claimed without its device', async () => {

@@ -9,11 +9,14 @@ import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Status } from '../../ui/Status';
 import { Text } from '../../ui/Text';
+import { useCounted } from './useCounted';
 import { KindRow, SHOWN_KINDS } from './KindRow';
 
-export function BackupContents({ backup: { madeOn, counts } }: { backup: BackupPreview }) {
+export function BackupContents({ backup }: { backup: BackupPreview }) {
+  const { madeOn, counts, heldReadingCount } = backup;
   const { t } = useTranslation();
   const format = useFormat();
+  const counted = useCounted();
   return (
     <>
       <Card>
@@ -27,6 +30,9 @@ export function BackupContents({ backup: { madeOn, counts } }: { backup: BackupP
           <KindRow key={kind} kind={kind} trailing={format.number(counts[kind] ?? 0)} />
         ))}
       </List>
+      {heldReadingCount > 0 && (
+        <Notice message={t('transfer.heldReadings', counted(heldReadingCount))} />
+      )}
       {use(ProfileContext) && <Notice message={t('transfer.mergeMessage')} />}
     </>
   );

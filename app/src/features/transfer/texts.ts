@@ -185,6 +185,8 @@ export const en = {
 
   backupOf: 'Backup of {{date}}',
   backupIntact: 'Checked and complete',
+  heldReadings_one: 'It also has 1 reading that you had not checked yet.',
+  heldReadings_other: 'It also has {{number}} readings that you had not checked yet.',
   mergeMessage:
     'Restoring adds to what is on this phone. Where both have an entry, the later change counts, even if it was a deletion.',
   restoreAction: 'Restore',
@@ -400,6 +402,8 @@ export const de: typeof en = {
 
   backupOf: 'Sicherung vom {{date}}',
   backupIntact: 'Geprüft und vollständig',
+  heldReadings_one: 'Dazu kommt 1 Messwert, den du noch nicht geprüft hattest.',
+  heldReadings_other: 'Dazu kommen {{number}} Messwerte, die du noch nicht geprüft hattest.',
   mergeMessage:
     'Die Sicherung ergänzt, was auf diesem Handy ist. Gibt es einen Eintrag in beiden, zählt die spätere Änderung, auch wenn er dabei gelöscht wurde.',
   restoreAction: 'Einspielen',

@@ -13,6 +13,7 @@ export interface BackupPreview {
   type: 'backup';
   madeOn: CalendarDate;
   counts: Partial<Record<RecordKind, number>>;
+  heldReadingCount: number;
   /** All or nothing. Resolves with the number of entries that were missing or older. */
   store: (options?: TaskOptions) => Promise<number>;
 }
@@ -58,5 +59,6 @@ export const previewBackup = (commit: Commit, backup: Backup): BackupPreview => 
   counts: Object.fromEntries(
     [...backup.versions].map(([kind, { records }]) => [kind, records.length]),
   ),
+  heldReadingCount: backup.heldReadings.length,
   store: (options) => commit((tx) => restore(tx, backup, createTask(options))),
 });
