@@ -91,7 +91,8 @@ test('a phone that could not be wiped after the erasure is wiped at the next lau
     });
     return send();
   });
-  await expect(requestDeletion(phone)).rejects.toThrow();
+  expect(await requestDeletion(phone)).toBe('pending');
+  expect(phone.errors.splice(0)).toHaveLength(1);
 
   phone.disk.setFull(false);
   phone.network.setAirplaneMode(true);
@@ -206,5 +207,20 @@ test('on a phone that never had an account, deletion is the wipe', async () => {
 
   expect(await requestDeletion(phone)).toBe('done');
 
+  await expectWiped(phone);
+});
+
+test('a deletion is pending, not failed, if the disk fills up after the server erased', async () => {
+  const [phone] = await signedIn({});
+  phone.once('DELETE /account', (send) => {
+    phone.disk.setFull(true);
+    return send();
+  });
+
+  expect(await requestDeletion(phone)).toBe('pending');
+
+  expect(phone.errors.splice(0)).toHaveLength(1);
+  phone.disk.setFull(false);
+  await phone.relaunch();
   await expectWiped(phone);
 });

@@ -33,7 +33,10 @@ export function createAccount(context: Context, ports: AccountPorts) {
     await commit((tx) =>
       session.change(tx, { mode: 'cloud', deletion: { requestedAt: tx.now, status: progress } }),
     );
-    await runner.run();
+    // The request is stored and will be retried, so a failure here must not reject it.
+    const attempt = runner.run();
+    spawn(attempt);
+    await Promise.allSettled([attempt]);
   }
 
   async function eraseAs({ email, accountId }: Identity) {
