@@ -143,3 +143,23 @@ test('a date that does not start with its year is skipped, not guessed', async (
 
   expect(await read(xml)).toEqual({ apps: ['Apple Health'], skipped: [['unreadableTime', 5]] });
 });
+
+const buildWeightExport = (startDate) =>
+  exportOf(
+    `<Record type="HKQuantityTypeIdentifierBodyMass" unit="kg" startDate="${startDate}" value="80"/>`,
+  );
+
+test.each(['\u202F', '\u00A0'])('a 12-hour time is read with %j before "PM"', async (space) => {
+  const { weights } = await read(buildWeightExport(`2027-03-01 7:30:00${space}PM +0100`));
+
+  expect(weights).toEqual([{ at: '2027-03-01 19:30 +60', weightKg: 80 }]);
+});
+
+test.each(['2027-03-01 29:30:00 +0100', '0009-03-01 07:30:00 +0900'])(
+  '%s is skipped, not moved to another date',
+  async (startDate) => {
+    const { skipped } = await read(buildWeightExport(startDate));
+
+    expect(skipped).toEqual([['unreadableTime', 5]]);
+  },
+);

@@ -3,7 +3,9 @@ import { placeInTime, type FileTime } from '../fileTime';
 import type { Job } from '../job';
 import { parseTime } from '../spelling/times';
 
-const USUAL_SPELLING = /^\d{4}-\d\d-\d\d [0-2]\d:[0-5]\d:[0-5]\d [+-]\d{4}$/;
+const USUAL_SPELLING = /^\d{4}-\d\d-\d\d (?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d [+-]\d{4}$/;
+/** U+202F or U+00A0, as before "PM". The stream has one character for each UTF-8 byte. */
+const NO_BREAK_SPACE_BYTES = /\xE2\x80\xAF|\xC2\xA0/g;
 const ZERO = '0'.charCodeAt(0);
 
 const twoDigits = (text: string, at: number) =>
@@ -21,7 +23,7 @@ export function createTimeReader(job: Job) {
   const ownOffsets = [0, 6].map((month) => momentAt(Date.UTC(year, month), job.timeZone).offsetMin);
 
   function parse(text: string): FileTime | null {
-    const written = parseTime(text);
+    const written = parseTime(text.replace(NO_BREAK_SPACE_BYTES, ' '));
     // Apple writes the year first. A stream is read once, so no other order can be resolved.
     if (written?.date?.mayVary) return null;
     const time = placeInTime(written, job, 'yearFirst');

@@ -17,6 +17,8 @@ const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 /** With or without its separators. */
 const ISO =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ]?(\d\d):?(\d\d)(?::?(\d\d(?:\.\d+)?))? ?(Z|[+-]\d\d:?\d\d)?)?$/;
+/** Such as `0001-01-01`, which would otherwise be read as a two-digit year. */
+const ZERO_PADDED_YEAR = /^00\d\d[-./]\d\d?[-./]/;
 const CLOCK =
   /(?:^|[\sT,])(\d\d?):(\d\d?)(?::(\d\d?(?:\.\d+)?))?(?![\d.:])\s*(?:([ap])\.?\s?m\b\.?|uhr|h\b)?\s*(Z|(?:UTC|GMT)?[+-]\d\d?(?::?\d\d)?|UTC|GMT)?/i;
 const TYPED_CLOCK = /^(\d\d?)(?:[.,h]?(\d\d))?\s*(?:([ap])\.?m\.?|uhr|h)?$/i;
@@ -65,6 +67,7 @@ const fromMs = (ms: number, offsetMin: number | null): WrittenTime => ({
 });
 
 export function parseTime(text: string): WrittenTime | null {
+  if (ZERO_PADDED_YEAR.test(text)) return null;
   const iso = ISO.exec(text);
   if (iso) {
     const date = certainDate(midnightOf(Number(iso[1]), Number(iso[2]), Number(iso[3])));
