@@ -146,3 +146,31 @@ test('undo removes a reading from the phones that have it only from that binding
 
   expect(await otherPhone.readings()).toEqual([]);
 });
+
+test('a slot is offered even if the diary already has all its readings', async () => {
+  const oldPhone = await createPhoneWithHeldReading();
+  await bindSlot(oldPhone);
+  const newPhone = await createPhoneAmongDevices();
+  await mergeRecords(oldPhone, newPhone);
+  newPhone.omronCuff.measure({ user: SLOT, systolic: 121, diastolic: 80 });
+  newPhone.setTime('2027-03-11T18:00');
+  newPhone.omronCuff.measure({ user: 2, systolic: 150, diastolic: 80 });
+
+  await newPhone.pair(newPhone.omronCuff);
+
+  expect(await newPhone.engine.devices.getSlotOptions(newPhone.omronCuff.bleId)).toMatchObject([
+    { slot: 2, readingCount: 1 },
+    { slot: SLOT, readingCount: 1, newestReading: { record: { systolic: 121 } } },
+  ]);
+});
+
+test('a reading that is both held and stored counts once in its slot', async () => {
+  const { oldPhone, newPhone } = await createPhones();
+  await mergeRecords(oldPhone, newPhone);
+
+  await newPhone.sync(newPhone.omronCuff);
+
+  expect(await newPhone.engine.devices.getSlotOptions(newPhone.omronCuff.bleId)).toMatchObject([
+    { slot: SLOT, readingCount: 1 },
+  ]);
+});

@@ -41,7 +41,7 @@ export function createDevices(
 
   async function getSlotOptions(bleId: string) {
     const pairing = await findPairing(db, bleId);
-    return pairing ? listSlotOptions(pairing, await getHeldReadings()) : [];
+    return pairing ? listSlotOptions(context, pairing, await getHeldReadings()) : [];
   }
 
   return {

@@ -1,5 +1,7 @@
 import { sorted } from '@abt/core';
-import type { Commit } from '../writes/commit';
+import { findRecords } from '../store/records';
+import type { Connection } from '../store/store';
+import type { Commit, Transaction } from '../writes/commit';
 import type { Undo } from '../writes/edit';
 import { holdOrRelease, isStoredOrDeleted, removeHeldReading, revertRelease } from './held';
 import { updatePairing } from './pairings';
@@ -23,10 +25,39 @@ const filterUnclaimedWithSlot = (heldReadings: HeldReading[], bleId: string) =>
 const compareNewestFirst = (a: HeldReading, b: HeldReading) =>
   Number(a.isUndated) - Number(b.isUndated) || b.record.takenAt - a.record.takenAt;
 
+/** On a new phone the user's own readings are already stored, but their slot must be offered too. */
+export async function rememberSlot(tx: Transaction, pairing: Pairing, id: string, slot: number) {
+  const { bleId, memory } = pairing;
+  if (pairing.slot !== null || memory.slotsByRecordId?.[id] === slot) return;
+  const slotsByRecordId = { ...memory.slotsByRecordId, [id]: slot };
+  await updatePairing(tx, bleId, { memory: { ...memory, slotsByRecordId } });
+}
+
+async function listStoredWithSlot(connection: Connection, { bleId, memory }: Pairing) {
+  const { slotsByRecordId = {} } = memory;
+  const ids = Object.keys(slotsByRecordId);
+  const records = [
+    ...(await findRecords(connection, 'pressureReading', ids)),
+    ...(await findRecords(connection, 'bodyMeasurement', ids)),
+  ];
+  return records.flatMap((record) => {
+    const slot = slotsByRecordId[record.id];
+    if (slot === undefined) return [];
+    return { id: record.id, bleId, slot, record, isUndated: false, isUnclaimed: false };
+  });
+}
+
 /** The most recently used slot comes first. Empty once `pairing.slot` is bound. */
-export function listSlotOptions(pairing: Pairing, heldReadings: HeldReading[]): SlotOption[] {
+export async function listSlotOptions(
+  connection: Connection,
+  pairing: Pairing,
+  heldReadings: HeldReading[],
+): Promise<SlotOption[]> {
   if (pairing.slot !== null) return [];
-  const readings = filterUnclaimedWithSlot(heldReadings, pairing.bleId);
+  const stored = await listStoredWithSlot(connection, pairing);
+  const storedIds = new Set(stored.map(({ id }) => id));
+  const unclaimed = filterUnclaimedWithSlot(heldReadings, pairing.bleId);
+  const readings = [...stored, ...unclaimed.filter(({ id }) => !storedIds.has(id))];
   const optionsBySlot = new Map<number, SlotOption>();
   for (const held of sorted(readings, compareNewestFirst)) {
     const option = optionsBySlot.get(held.slot);

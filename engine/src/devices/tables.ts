@@ -16,6 +16,11 @@ export const devices = sqliteTable('devices', {
 
 // The tables below belong to this phone and never sync.
 
+interface PairingMemory extends DriverMemory {
+  /** The slots of readings that arrived while no slot was bound, and were already in the diary. */
+  slotsByRecordId?: Record<string, number>;
+}
+
 export const pairings = sqliteTable('pairings', {
   bleId: text().primaryKey(),
   deviceId: text().notNull(),
@@ -25,7 +30,7 @@ export const pairings = sqliteTable('pairings', {
   slot: integer(),
   consentCode: integer(),
   correctedClock: text({ mode: 'json' }).$type<ClockCheck>(),
-  memory: text({ mode: 'json' }).$type<DriverMemory>().notNull(),
+  memory: text({ mode: 'json' }).$type<PairingMemory>().notNull(),
   batteryPct: integer(),
   lastSyncAt: integer(),
 });

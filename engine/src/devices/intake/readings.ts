@@ -19,6 +19,7 @@ import { ingest } from '../../writes/ingest';
 import type { Composition, CuffReading, ScaleReading } from '../decoders/reading';
 import { holdOrRelease, isStoredOrDeleted, kindOf } from '../held';
 import { findHeldReading, wasDeclined } from '../queries';
+import { rememberSlot } from '../slotBinding';
 import type { HeldReading, Pairing } from '../tables';
 
 /** With no weight to compare, one from the last minutes is that of whoever holds the phone. */
@@ -81,12 +82,13 @@ export async function saveReading(
   if (isFromOtherSlot(pairing, reading)) return;
   const record = buildRecord(pairing, arrival);
   const { bleId, slot: usersSlot } = pairing;
+  const slot = reading.userId;
   if (await isKnown(tx, record)) {
     await reassignHeldReading(tx, id, bleId);
+    if (slot !== null) await rememberSlot(tx, pairing, id, slot);
     return;
   }
 
-  const slot = reading.userId;
   const isUsers =
     slot === null && 'weightKg' in record
       ? await isLikelyUsersWeight(tx, record)
