@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { connectPhone, loseReply, loseRequest, newEmail } from '../account/support/phones';
 import { backend, syncInTurn, useBackend } from '../account/support/scene';
 import { pressure, reportedSteps } from '../support/entries';
+import { importFile } from '../transfer/support';
 
 useBackend();
 
@@ -45,11 +46,17 @@ const WRITES = {
     const draft = reportedSteps('healthStore', pick(DATES, number), number + 1);
     return [`activityDay ${draft.id}`, () => engine.ingest({ activityDay: [draft] })];
   },
+  importTable({ engine }, number) {
+    const date = pick(DATES, number);
+    const id = activityDayId({ date, source: 'file', deviceId: null });
+    return [`activityDay ${id}`, () => importFile(engine, `Date,Steps\n${date},${number + 1}`)];
+  },
 };
 
 const ACTIONS = [
   ...[...Object.keys(WRITES), 'sync', 'sync', 'startSync'].flatMap((name) => [name, name, name]),
   ...['setClock', 'setClock', 'deliverLate', 'deliverLate', 'expireTokens', 'backUp', 'restore'],
+  ...['undoImport', 'undoImport'],
 ];
 
 const story = fc.record({
@@ -95,6 +102,7 @@ async function play({ steps, faults }) {
 
   const events = {
     sync: (phone) => phone.sync(),
+    undoImport: (phone) => phone.engine.transfer.undoImport(),
     startSync: (phone) => underWay.push(phone.sync()),
     setClock: (phone, number) => phone.clock.moveTo(trueTime + pick(CLOCK_ERRORS, number)),
     deliverLate: () =>
