@@ -9,7 +9,7 @@ const buildStepsJson = (...dates) =>
 
 const getDates = ({ steps }) => steps.map(([date]) => date);
 
-test.each(['04/07/26', '07/04/26', '07.04.2026', '07-04-26'])(
+test.each(['04/07/26', '07/04/26', '07.04.2026', '07-04-26', '26/04/07', '26.04.07'])(
   'the date in the file name makes %s the 7th of April',
   async (date) => {
     const result = await read(buildStepsJson(date), { name: 'steps-2026-04-08.json' });
@@ -20,7 +20,7 @@ test.each(['04/07/26', '07/04/26', '07.04.2026', '07-04-26'])(
 
 test.each([
   ['04/07/26', '04/13/26'],
-  ['07/04/26', '13/04/26'],
+  ['07/04/2026', '13/04/2026'],
 ])('a field above 12 gives the order of %s and %s', async (...dates) => {
   const result = await read(buildStepsJson(...dates), { name: 'steps.json' });
 
@@ -60,15 +60,25 @@ test('an export of a single day asks nothing on any day of a year', async () => 
 });
 
 test('a file without evidence asks for the order, and names the line', async () => {
-  const result = await read(buildStepsJson('04/04/26', '07/04/26'), {
+  const result = await read(buildStepsJson('04/04/2026', '07/04/2026'), {
     name: 'steps.json',
     answers: ['dayFirst'],
   });
 
   expect(result.questions).toMatchObject([
-    { topic: 'dateOrder', line: 7, example: '07/04/26 12:00:00' },
+    { topic: 'dateOrder', line: 7, example: '07/04/2026 12:00:00' },
   ]);
   expect(getDates(result)).toEqual(['2026-04-04', '2026-04-07']);
+});
+
+test('without evidence, a leading field above 12 may be a day or a two-digit year', async () => {
+  const result = await read(buildStepsJson('26/04/07'), {
+    name: 'steps.json',
+    answers: ['yearFirst'],
+  });
+
+  expect(result.questions).toMatchObject([{ options: ['dayFirst', 'yearFirst'] }]);
+  expect(getDates(result)).toEqual(['2026-04-07']);
 });
 
 test('a date that contradicts the others asks for the order', async () => {

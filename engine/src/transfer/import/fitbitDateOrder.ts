@@ -2,9 +2,14 @@ import { DAY_MS, type Instant, type Span } from '@abt/core';
 import { resolveDateOrder, type OrderDependentDate } from './dateOrder';
 import type { Job } from './job';
 import { DATE_ORDERS, type DateOrder, type WrittenDate } from './spelling/dates';
+import { parseTime } from './spelling/times';
 import { countLineEnds, normalizeLineEnds } from './spelling/words';
 
 // Fitbit writes month first, but a file that another program has rewritten may not.
+
+/** `parseTime` allows a leading two-digit year only with hyphens. Here evidence can confirm one. */
+export const parseFitbitTime = (text: string) =>
+  parseTime(text.replace(/^(\d\d)[./](\d\d?)[./](\d\d?)\b/, '$1-$2-$3'));
 
 /** A file covers a month from the date in its name. The margins allow for times in UTC. */
 export function getFileSpan(fileName: string): Span | undefined {

@@ -10,11 +10,11 @@ import {
   findConfirmedOrders,
   getFileSpan,
   getSpanAround,
+  parseFitbitTime,
   resolveFitbitDateOrder,
 } from './fitbitDateOrder';
 import type { Job } from './job';
 import type { DateOrder } from './spelling/dates';
-import { parseTime } from './spelling/times';
 
 /** A valid entry. It can be added once the date order of the whole file is known. */
 interface Entry {
@@ -40,8 +40,8 @@ const sleepEntrySchema = z
     dateTexts: [startTime, endTime],
     expectedSpan: dateOfSleep ? getSpanAround(Date.parse(dateOfSleep)) : undefined,
     addFinding(entryNumber, job, order) {
-      const start = placeInTime(parseTime(startTime), job, order);
-      const end = placeInTime(parseTime(endTime), job, order);
+      const start = placeInTime(parseFitbitTime(startTime), job, order);
+      const end = placeInTime(parseFitbitTime(endTime), job, order);
       job.findings.addSleep(entryNumber, start, end, {
         deep: summary.deep.minutes,
         light: summary.light.minutes,
@@ -64,7 +64,7 @@ const weightEntrySchema = z
     dateTexts: [date],
     expectedSpan: logId ? getSpanAround(logId) : undefined,
     addFinding(entryNumber, job, order) {
-      const takenAt = placeInTime(parseTime(`${date} ${time}`), job, order);
+      const takenAt = placeInTime(parseFitbitTime(`${date} ${time}`), job, order);
       job.findings.addWeight(entryNumber, takenAt, {
         ...weightAlone(weight * KG_PER_LB),
         fatPct: fat || null,
@@ -80,7 +80,7 @@ const stepsEntrySchema = z
     return {
       dateTexts: [dateTime],
       addFinding(entryNumber, job, order) {
-        const written = parseTime(dateTime);
+        const written = parseFitbitTime(dateTime);
         const time = placeInTime(written && { ...written, offsetMin: 0 }, job, order);
         if (!time) {
           job.findings.skip(entryNumber, 'unreadableTime');
@@ -123,7 +123,7 @@ export async function readFitbitJson(content: Content, job: Job, task: Task) {
     if (!entry) return;
     entriesByNumber.set(entryNumber, entry);
     for (const text of entry.dateTexts) {
-      const date = parseTime(text)?.date;
+      const date = parseFitbitTime(text)?.date;
       if (!date?.mayVary) continue;
       const confirmedOrders = findConfirmedOrders(date, [entry.expectedSpan, fileSpan]);
       dates.push({ line: entryNumber, text, date, confirmedOrders });
