@@ -30,6 +30,10 @@ const hermes = {
 
 const screenRules = [
   { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Text belongs in src/i18n.' },
+  {
+    selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
+    message: 'React Native renders a string only inside <Text>.',
+  },
   { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Colours belong in src/ui/theme.' },
 ];
 

@@ -37,6 +37,7 @@ async function renderApp({ engine }) {
     setColorScheme: jest.fn(),
     hideSplash: jest.fn(),
     haptic: jest.fn(),
+    dial: jest.fn(),
   };
   await renderAsync(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
@@ -83,6 +84,17 @@ test('the status bar is light on the warning, and dark again after it', async ()
   await pressControl('I have read this');
 
   await waitFor(() => expect(getStatusBarStyle()).toBe('dark-content'));
+});
+
+test('the warning says which number to dial when the phone cannot start the call', async () => {
+  const shell = await renderApp(await bootPhoneWithWarning());
+  shell.dial.mockRejectedValue(new Error('No app handles tel: URLs'));
+
+  await pressControl('Call 112');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Dial 112 on a phone/);
+  expect(shell.dial).toHaveBeenCalledWith('112');
+  expect(await findHeading(WARNING_TITLE)).toBeOnTheScreen();
 });
 
 test('a chosen dark theme reaches the status bar and the system’s own controls', async () => {

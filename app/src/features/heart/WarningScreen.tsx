@@ -73,7 +73,7 @@ function CallCard({ reason }: Pick<Warning, 'reason'>) {
             {dialFailure.message}
           </Text>
         )}
-      </Stack>{' '}
+      </Stack>
     </Card>
   );
 }
