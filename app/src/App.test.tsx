@@ -97,6 +97,27 @@ test('the warning says which number to dial when the phone cannot start the call
   expect(await findHeading(WARNING_TITLE)).toBeOnTheScreen();
 });
 
+test('the weekly review counts taps while a week is loading, up to the first entry', async () => {
+  const phone = await bootPhone();
+  const { heart, progress } = phone.engine;
+  await heart.add(pressure(phone.moment('2027-02-09T08:00'), 120, 80));
+  await renderApp(phone);
+  await pressControl('Habits', 'tab');
+  await pressControl(/^Weekly review/);
+  await screen.findByText('1 Mar – 7 Mar');
+  const { review } = progress;
+  let finishLoading;
+  const loading = new Promise((resolve) => (finishLoading = resolve));
+  jest
+    .spyOn(progress, 'review')
+    .mockImplementation((weeksBack) => loading.then(() => review(weeksBack)));
+
+  for (let tapIndex = 0; tapIndex < 4; tapIndex++) await pressControl('Earlier');
+  finishLoading();
+
+  expect(await screen.findByText('8 Feb – 14 Feb')).toBeOnTheScreen();
+});
+
 test('a chosen dark theme reaches the status bar and the system’s own controls', async () => {
   const phone = await bootPhone({ profile: null });
   await phone.engine.preferences.update({ theme: 'dark' });

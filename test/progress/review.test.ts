@@ -35,7 +35,7 @@ test('a week is set against the four before it, and earlier weeks can be read', 
 
   expect(await progress.review()).toMatchObject({
     week: WEEK,
-    hasEarlier: true,
+    firstDate: '2027-02-01',
     highlight: { kind: 'improved', topic: 'steps' },
     comparisons: {
       steps: { value: 9000, usual: 6000, change: 'higher', weeks: [6000, 6000, 6000, 6000, 9000] },
@@ -47,7 +47,7 @@ test('a week is set against the four before it, and earlier weeks can be read', 
   });
   expect(await progress.review(4)).toMatchObject({
     week: { from: '2027-02-01' },
-    hasEarlier: false,
+    firstDate: '2027-02-01',
     step: null,
     comparisons: {
       steps: { value: 6000, usual: null, change: null, missing: { inWeek: 0, before: 7 } },

@@ -7,6 +7,7 @@ import {
   weekComparisons,
   weekHighlight,
   weightGoalOf,
+  type CalendarDate,
   type DateRange,
   type PressureSummary,
   type WeekComparisons,
@@ -18,12 +19,13 @@ import { findProfile } from '../profile/queries';
 import { Refusal } from '../refusal';
 import type { Db } from '../store/store';
 import type { Time } from '../time';
-import { hasEntriesBefore, reviewDays } from './reviewDays';
+import { findFirstEntryDate, reviewDays } from './reviewDays';
 import { acceptedStep, proposedStep } from './steps';
 
 export interface WeeklyReview {
   week: DateRange;
-  hasEarlier: boolean;
+  /** The date of the diary's oldest entry or habit. Null for an empty diary. */
+  firstDate: CalendarDate | null;
   comparisons: WeekComparisons;
   pressure: PressureSummary;
   /** Null for a week without entries. */
@@ -38,12 +40,12 @@ export interface WeeklyReview {
 export async function weeklyReview(db: Db, time: Time, weeksBack: number): Promise<WeeklyReview> {
   const today = time.today();
   const week = reviewedWeek(today, weeksBack);
-  const [profile, days, readings, accepted, hasEarlier] = await Promise.all([
+  const [profile, days, readings, accepted, firstDate] = await Promise.all([
     findProfile(db),
     reviewDays(db, { from: baselineOf(week).from, to: week.to }, today),
     readingsWithin(db, week),
     acceptedStep(week).read(db),
-    hasEntriesBefore(db, week.from, today),
+    findFirstEntryDate(db, today),
   ]);
   if (!profile) throw new Refusal('gone');
 
@@ -62,7 +64,7 @@ export async function weeklyReview(db: Db, time: Time, weeksBack: number): Promi
   const isStepAccepted = accepted !== null;
   return {
     week,
-    hasEarlier,
+    firstDate,
     comparisons,
     pressure,
     highlight,

@@ -51,7 +51,10 @@ export const hasEntriesWithin = async (db: Db, range: DateRange, today: Calendar
   (await sleepDaysWithin(db, range)).length > 0 ||
   (await habitTallyWithin(db, range, today)).checked > 0;
 
-export async function hasEntriesBefore(db: Db, date: CalendarDate, today: CalendarDate) {
+export async function findFirstEntryDate(
+  db: Db,
+  today: CalendarDate,
+): Promise<CalendarDate | null> {
   const [habits, weight, ...firstDates] = await Promise.all([
     adoptedHabits(db, today),
     firstValueWithin(db, 'weightKg', ALL_TIME),
@@ -59,7 +62,6 @@ export async function hasEntriesBefore(db: Db, date: CalendarDate, today: Calend
     firstSleepDate(db),
     firstHeartDate(db),
   ]);
-  return [...firstDates, weight?.date, ...habits.map(({ startedOn }) => startedOn)].some(
-    (first) => first && first < date,
-  );
+  const dates = [...firstDates, weight?.date ?? null, ...habits.map(({ startedOn }) => startedOn)];
+  return dates.filter((date) => date !== null).sort()[0] ?? null;
 }

@@ -1,8 +1,9 @@
-import { REVIEW_TOPICS } from '@abt/core';
+import { REVIEW_TOPICS, reviewedWeek } from '@abt/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../data/today';
 import { useCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
 import { IconButton } from '../../ui/Button';
@@ -29,11 +30,13 @@ function useClosedOffer() {
 export function WeeklyReviewScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const [chosen, choose] = useState(0);
-  const weeksBack = useDeferredValue(chosen);
+  const today = useToday();
+  // The arrows count from `chosenWeeksBack`, since `weeksBack` lags while a week is loading.
+  const [chosenWeeksBack, setChosenWeeksBack] = useState(0);
+  const weeksBack = useDeferredValue(chosenWeeksBack);
   const {
     week,
-    hasEarlier,
+    firstDate,
     comparisons,
     pressure,
     highlight,
@@ -41,6 +44,7 @@ export function WeeklyReviewScreen() {
     step,
     isStepAccepted,
   } = useWeeklyReview(weeksBack);
+  const hasEarlier = firstDate !== null && firstDate < reviewedWeek(today, chosenWeeksBack).from;
   const { isLargeText } = useTheme();
   useClosedOffer();
 
@@ -51,7 +55,7 @@ export function WeeklyReviewScreen() {
           glyph={ChevronLeft}
           label={t('entries.earlier')}
           disabled={!hasEarlier}
-          onPress={() => choose(weeksBack + 1)}
+          onPress={() => setChosenWeeksBack(chosenWeeksBack + 1)}
         />
         <Text aria-live="polite" variant={isLargeText ? 'noteStrong' : 'label'} align="center">
           {format.range(week)}
@@ -59,8 +63,8 @@ export function WeeklyReviewScreen() {
         <IconButton
           glyph={ChevronRight}
           label={t('entries.later')}
-          disabled={weeksBack === 0}
-          onPress={() => choose(weeksBack - 1)}
+          disabled={chosenWeeksBack === 0}
+          onPress={() => setChosenWeeksBack(chosenWeeksBack - 1)}
         />
       </Row>
       {highlight ? (
