@@ -1,8 +1,10 @@
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { IconBadge, type Glyph } from './Icon';
 import { Text } from './Text';
 import { space, useTheme, type ToneName } from './theme';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface Props extends PropsWithChildren {
   glyph: Glyph;
@@ -13,10 +15,12 @@ interface Props extends PropsWithChildren {
 }
 
 export function EmptyState({ glyph, tone, title, message, children }: Props) {
-  const paddingHorizontal = useTheme().isLargeText ? space.lg : space.xl;
+  const isShortWindow = useIsShortWindow();
+  // The icon and the extra padding would push the message and its button out of view.
+  const isCompact = useTheme().isLargeText || isShortWindow;
   return (
-    <Card gap="md" style={{ alignItems: 'center', paddingHorizontal, paddingVertical: 36 }}>
-      <IconBadge glyph={glyph} tone={tone} size={64} />
+    <Card gap="md" style={[styles.card, !isCompact && styles.extraPadding]}>
+      {!isCompact && <IconBadge glyph={glyph} tone={tone} size={64} />}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
@@ -27,3 +31,8 @@ export function EmptyState({ glyph, tone, title, message, children }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  extraPadding: { paddingHorizontal: space.xl, paddingVertical: 36 },
+});

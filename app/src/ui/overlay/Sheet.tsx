@@ -2,20 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import { MotiView } from 'moti';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../Button';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { MAX_CONTENT_WIDTH, space, useTheme } from '../theme';
 import { useBackButton } from '../useBackButton';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { useCloseSheet } from './sheets';
 import { ToastOutlet } from './Toast';
 
@@ -29,9 +23,6 @@ interface Props extends PropsWithChildren {
 
 const ENTRANCE = { type: 'timing', duration: 180 } as const;
 
-/** On a phone held sideways, a fixed footer and the keyboard would leave no room for a field. */
-const LEAST_HEIGHT_FOR_FIXED_FOOTER = 480;
-
 export function Sheet({ title, footer, onDismiss, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -39,7 +30,8 @@ export function Sheet({ title, footer, onDismiss, children }: Props) {
   const close = useCloseSheet();
   const dismiss = onDismiss ?? close;
   useBackButton(dismiss);
-  const isFooterFixed = useWindowDimensions().height >= LEAST_HEIGHT_FOR_FIXED_FOOTER;
+  // In a short window, a fixed footer and the keyboard would leave no room for a field.
+  const isFooterFixed = !useIsShortWindow();
   const paddingBottom = Math.max(insets.bottom, space.lg);
 
   return (
