@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../data/today';
 import { useFormat } from '../../i18n/useFormat';
+import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { MIN_TOUCH, radius, space, useTheme } from '../../ui/theme';
+import { MIN_TOUCH, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useToggleDay } from './commands';
 import { DayMark, dayState } from './DayMark';
 
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
 
-/** On the narrowest phones it reaches into the margin, so that seven thumbs still fit. */
+/** Has almost no side padding, so that the seven columns are as wide as the phone allows. */
 export function DaysCard({ children }: PropsWithChildren) {
-  return <View style={[styles.card, { backgroundColor: useTheme().colors.card }]}>{children}</View>;
+  return <Card style={styles.card}>{children}</Card>;
 }
 
 interface Props {
@@ -75,13 +76,11 @@ export function DayGrid({ habitId, label, days, isMonth }: Props) {
 
 const styles = StyleSheet.create({
   card: {
-    alignSelf: 'center',
-    width: '100%',
-    minWidth: 7 * MIN_TOUCH + space.xs + 1,
+    gap: 0,
     paddingHorizontal: space.xs / 2,
     paddingTop: space.xs,
     paddingBottom: space.sm,
-    borderRadius: radius.card,
   },
-  column: { width: '14.28%', alignItems: 'center', justifyContent: 'center' },
+  // Seven columns of `MIN_TOUCH` would wrap in a window narrower than 344.
+  column: { width: '14.28%', minWidth: 0, alignItems: 'center', justifyContent: 'center' },
 });
