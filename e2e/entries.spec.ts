@@ -9,7 +9,7 @@ test('a table goes to a date, and stays there through an edit and a deletion', a
   await phone.tap('All entries');
 
   await phone.tap('Go to date');
-  for (const label of ['2027', '2026', 'Mar', 'Dec', '20']) {
+  for (const label of ['2027', '2026', 'Dec', '20']) {
     await phone.sheet.getByText(label, { exact: true }).click();
   }
   await expect(phone.text('Up to 20 Dec 2026')).toBeVisible();

@@ -118,6 +118,21 @@ test('the weekly review counts taps while a week is loading, up to the first ent
   expect(await screen.findByText('8 Feb – 14 Feb')).toBeOnTheScreen();
 });
 
+test('the calendar pages across New Year with arrows named in the app’s language', async () => {
+  const phone = await bootPhone();
+  await phone.engine.preferences.update({ language: 'de' });
+  await renderApp(phone);
+  await pressControl('Neuer Eintrag');
+  await pressControl('Schritte');
+  await pressControl('Datum, Heute');
+
+  for (const name of ['2027, Jahr wählen', '2026', 'Dezember 2026', 'Nächster Monat', '5']) {
+    await pressControl(name);
+  }
+
+  expect(await screen.findByRole('button', { name: /^Datum, Di.*5\.\sJan/ })).toBeOnTheScreen();
+});
+
 test('a chosen dark theme reaches the status bar and the system’s own controls', async () => {
   const phone = await bootPhone({ profile: null });
   await phone.engine.preferences.update({ theme: 'dark' });

@@ -31,6 +31,11 @@ export const en = {
     title: 'This could not be shown',
     message: 'Your entries are safe. Try again, or go back.',
   },
+  calendar: {
+    previous: { days: 'Previous month', months: 'Previous year', years: 'Earlier years' },
+    next: { days: 'Next month', months: 'Next year', years: 'Later years' },
+    open: { months: '{{value}}, choose a month', years: '{{value}}, choose a year' },
+  },
   form: {
     range: 'Enter a number from {{min}} to {{max}}.',
     wholeRange: 'Enter a whole number from {{min}} to {{max}}.',
@@ -94,6 +99,11 @@ export const de: typeof en = {
     sorry: 'Entschuldigung',
     title: 'Das ließ sich nicht anzeigen',
     message: 'Deine Einträge sind sicher. Versuche es erneut oder geh zurück.',
+  },
+  calendar: {
+    previous: { days: 'Voriger Monat', months: 'Voriges Jahr', years: 'Frühere Jahre' },
+    next: { days: 'Nächster Monat', months: 'Nächstes Jahr', years: 'Spätere Jahre' },
+    open: { months: '{{value}}, Monat wählen', years: '{{value}}, Jahr wählen' },
   },
   form: {
     range: 'Gib eine Zahl von {{min}} bis {{max}} ein.',

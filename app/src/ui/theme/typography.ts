@@ -30,6 +30,8 @@ export const textVariants = {
   value: variant('Figtree_800ExtraBold', 28, 34, 1.5),
   heading: variant('Figtree_800ExtraBold', 22, 28, 1.4),
   subheading: variant('Figtree_700Bold', 17, 22, 1.8),
+  /** Seven columns, and the month and year between two arrows, must fit a width of 320. */
+  calendar: variant('Figtree_700Bold', 16, 22, 1.2),
   label: variant('Figtree_700Bold', 15, 20),
   body: variant('Figtree_400Regular', 15, 21),
   noteStrong: variant('Figtree_600SemiBold', 13, 18),
