@@ -44,7 +44,9 @@ export function ToastHost({ children }: PropsWithChildren) {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const leastMs = toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
     const readingMs = toast.message.length * SHOWN_PER_LETTER_MS;
-    const timer = setTimeout(() => setToast(null), Math.max(leastMs, readingMs));
+    // The timer can fire after a newer toast is set but before it is rendered.
+    const hideToast = () => setToast((current) => (current === toast ? null : current));
+    const timer = setTimeout(hideToast, Math.max(leastMs, readingMs));
     return () => clearTimeout(timer);
   }, [toast]);
 
