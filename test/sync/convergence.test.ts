@@ -124,6 +124,8 @@ async function play({ steps, faults }) {
   await Promise.all(underWay);
   for (const phone of phones) phone.wire = (_, send) => send();
   await syncInTurn(...phones, ...phones);
+  // A pull can restamp a record above an undo. One more round pushes it, and another spreads it.
+  await syncInTurn(...phones, ...phones);
   const fresh = await connectPhone(backend, { profile: null });
   await fresh.signIn(email);
 
