@@ -1,4 +1,4 @@
-import { isNewer, stampOfReport, type Stamp } from '@abt/core';
+import { deriveId, isNewer, stampOfReport, type Stamp } from '@abt/core';
 import type { Transaction } from './commit';
 
 // An import and the release of a held reading write ids that another phone may write too, and both
@@ -8,7 +8,7 @@ import type { Transaction } from './commit';
 // - The prefix sorts below every plain writer id, so that a source's own report wins.
 // - A lineage is a first write with its successors. An earlier lineage ranks above a later one.
 
-const WRITER_ID_PATTERN = /^-r(\d+)-(\d+)-(.+)$/;
+const WRITER_ID_PATTERN = /^-r(\d+)-(\d+)-(\w+)/;
 
 /** The difference to any timestamp has 14 digits, so lineages compare correctly as text. */
 const LINEAGE_BASE = 9e13;
@@ -49,8 +49,10 @@ export function getStampAboveUndo(record: Stamp, tombstone: Stamp): Stamp | null
   if (!write || !undo || write.lineage === undo.lineage || isNewer(record, tombstone)) return null;
   // Adding `write.version` preserves the order among the versions of `record`.
   const version = undo.version + 1 + write.version;
+  // The writer can reach `version` itself, with other values. Equal stamps would never converge.
+  const uniqueSuffix = deriveId(record.updatedAt, record.writerId);
   return {
     updatedAt: tombstone.updatedAt,
-    writerId: formatWriterId(undo.lineage, version, write.writer),
+    writerId: `${formatWriterId(undo.lineage, version, write.writer)}-${uniqueSuffix}`,
   };
 }
