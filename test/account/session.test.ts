@@ -31,8 +31,8 @@ test('cancelling stays local, and an unreachable server is said so before any pa
   expect(await phone.status()).toMatchObject({ mode: 'local', hasAccount: false });
 });
 
-test('a sign-in finishes after the system has ended the app, but not by a link with another state', async () => {
-  const phone = await newPhone();
+/** Completes the sign-in page and returns its redirect, which the app has not received. */
+async function captureSignInRedirect(phone) {
   const { browse } = phone;
   let redirect;
   phone.browse = async (url) => {
@@ -40,6 +40,12 @@ test('a sign-in finishes after the system has ended the app, but not by a link w
     return null;
   };
   await phone.signIn(newEmail());
+  return redirect;
+}
+
+test('a sign-in finishes after the system has ended the app, but not by a link with another state', async () => {
+  const phone = await newPhone();
+  const redirect = await captureSignInRedirect(phone);
   await phone.relaunch();
 
   phone.openLink(redirect.replace(/state=.*/, 'state=another'));
@@ -84,13 +90,7 @@ test('a finished sign-in shares neither state nor code challenge with the next',
 
 test('a phone without a profile keeps the token of a redirect that launched the app', async () => {
   const phone = await newPhone({ profile: null });
-  const { browse } = phone;
-  let redirect;
-  phone.browse = async (url) => {
-    redirect = await browse(url);
-    return null;
-  };
-  await phone.signIn(newEmail());
+  const redirect = await captureSignInRedirect(phone);
 
   // The screens mount after the token is stored and before the mode changes.
   const { authClient } = phone.ports;
