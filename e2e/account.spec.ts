@@ -28,7 +28,7 @@ test('a second phone gets the diary, and learns of a deletion that began offline
   await prepareDeletion(phone);
   await phone.tap('Delete all my data');
   await expect(phone.text('Not deleted yet')).toBeVisible();
-  await phone.page.reload();
+  await phone.reload();
   await expect(phone.text('Deletion pending')).toBeVisible();
   await phone.tab('Settings');
   await phone.open('Delete all local data');

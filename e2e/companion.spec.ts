@@ -36,7 +36,7 @@ async function countFramesInOneSecond(phone) {
 test.beforeEach(async ({ phone }) => {
   await phone.page.clock.install();
   await phone.page.addInitScript(installCounters);
-  await phone.page.reload();
+  await phone.reload();
   await phone.onboard();
 });
 

@@ -19,7 +19,7 @@ test('a critical reading in the background notifies, and warns on opening', asyn
   await measurePressure(phone, { systolic: 185, diastolic: 95 });
   await expect(deliveredNotifications(phone)).toHaveText([/A reading needs your attention/]);
 
-  await phone.page.reload();
+  await phone.reload();
   await phone.tap('I have read this');
   await expect(phone.row('Heart')).toContainText('185/95');
 });

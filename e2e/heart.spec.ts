@@ -48,7 +48,7 @@ test('categories differ by word and shape, and a warning returns until its dismi
   await phone.panel.getByLabel('Storage is full').check();
   await phone.tap('I have read this');
   await expect(phone.heading('Today')).toBeVisible();
-  await page.reload();
+  await phone.reload();
   await phone.panel.getByLabel('Storage is full').uncheck();
   await phone.tap('I have read this');
 

@@ -30,7 +30,7 @@ async function reloadBeforeReply({ page }, method, action) {
 test('local use makes no request beyond loading the app', async ({ phone, context, baseURL }) => {
   const requests = [];
   context.on('request', (request) => requests.push(request.url()));
-  await phone.page.reload();
+  await phone.reload();
   await expect(phone.heading('Welcome')).toBeVisible();
   expect(new Set(requests.splice(0).map((url) => new URL(url).origin))).toEqual(new Set([baseURL]));
 
@@ -59,7 +59,7 @@ test('a full disk is reported, and what was typed or measured is kept', async ({
   await expect(phone.row('Activity')).toContainText('4,321');
   await pairCuff(phone);
   await withFault(phone, 'Storage is full', async () => {
-    await phone.page.reload();
+    await phone.reload();
     await expect(phone.row('Activity')).toContainText('4,321');
     await measurePressure(phone, { systolic: 133, diastolic: 84 });
     await expect(phone.text('storage is full')).toBeVisible();
@@ -132,7 +132,7 @@ test('a database that cannot be opened is explained, and a retry finds the diary
     ['Reading fails', 'Nothing was deleted'],
   ]) {
     await withFault(phone, fault, async () => {
-      await phone.page.reload();
+      await phone.reload();
       await phone.tap('Try again');
       await expect(phone.text(explanation)).toBeVisible();
     });
@@ -186,12 +186,15 @@ test('Today follows midnight and a journey made in the background', async ({ pho
   await expect(phone.row('Activity')).toContainText('4,321');
 });
 
-test('a second tab says why it cannot open', async ({ phone, context }) => {
+test('a second tab says why it waits, and starts once the first is closed', async ({
+  phone,
+  context,
+}) => {
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByRole('heading')).toHaveText('The app is open in another tab');
 
   await phone.page.close();
-  await second.getByRole('button', { name: 'Reload' }).click();
+
   await expect(second.getByRole('heading', { name: 'Welcome' })).toBeVisible();
 });

@@ -64,7 +64,7 @@ test('settings survive a reload, until a typed word deletes everything', async (
   await phone.tab('Settings');
   await phone.choose('Deutsch');
   await expect(phone.heading('Einstellungen')).toBeVisible();
-  await phone.page.reload();
+  await phone.reload();
 
   await phone.tab('Einstellungen');
   await phone.tap('Alle lokalen Daten löschen');

@@ -10,6 +10,7 @@ export function drivePhone(page) {
   const byRole = (role) => (name?) => app.getByRole(role, { name, exact: true });
   const button = byRole('button');
   const field = byRole('textbox');
+  const waitForStartup = () => app.getByRole('heading').first().waitFor({ timeout: 90_000 });
 
   const phone = {
     page,
@@ -37,13 +38,18 @@ export function drivePhone(page) {
         );
       }, Date.parse(now));
       await page.goto('/');
-      await app.getByRole('heading').first().waitFor({ timeout: 90_000 });
+      await waitForStartup();
+    },
+
+    async reload() {
+      await page.reload();
+      await waitForStartup();
     },
 
     /** The faults last until the page unloads, so that no write can slip in before the reload. */
     async reloadWithoutDiskFaults() {
       await page.evaluate(() => localStorage.removeItem('diskFaults'));
-      await page.reload();
+      await phone.reload();
     },
 
     async fill(values) {

@@ -6,17 +6,8 @@ import type { BrowserPhone } from './browserPhone';
 import './workbench.css';
 
 /** The real app at phone size, beside the panel that operates its stand-ins. */
-export function Workbench({ opening }: { opening: Promise<BrowserPhone | null> }) {
+export function Workbench({ opening }: { opening: Promise<BrowserPhone> }) {
   const browserPhone = use(opening);
-  if (!browserPhone) {
-    return (
-      <main className="second-tab">
-        <h1>The app is open in another tab</h1>
-        <p>Its database serves one tab at a time. Close the other tab, then reload this one.</p>
-        <button onClick={() => location.reload()}>Reload</button>
-      </main>
-    );
-  }
   return (
     <div className="workbench">
       <main className="phone">

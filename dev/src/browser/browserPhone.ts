@@ -9,18 +9,6 @@ import { accountSetup } from './accountSetup';
 import { createBrowserShell } from './browserShell';
 import { transferSetup } from './transferSetup';
 
-/** A reloading page lets go of its lock a moment after the new one has asked for it. */
-const LOCK_PATIENCE_MS = 1500;
-
-/** SQLite's file in the browser serves one tab. The lock is held until the tab closes. */
-const claimDatabase = () =>
-  new Promise<boolean>((resolve) => {
-    const hold = () => new Promise(() => resolve(true));
-    navigator.locks
-      .request('database', { signal: AbortSignal.timeout(LOCK_PATIENCE_MS) }, hold)
-      .catch(() => resolve(false));
-  });
-
 function createRememberedClock() {
   const remembered = JSON.parse(localStorage.getItem('clock') ?? 'null') as ClockSetting | null;
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
@@ -29,9 +17,7 @@ function createRememberedClock() {
   return clock;
 }
 
-/** Null in a second tab. */
 export async function openBrowserPhone() {
-  if (!(await claimDatabase())) return null;
   const phone = createSimulatedPhone({
     sql: await openSqlite(Sqlite),
     clock: createRememberedClock(),
@@ -51,4 +37,4 @@ export async function openBrowserPhone() {
   return { phone, openEngine, starting, ...createBrowserShell() };
 }
 
-export type BrowserPhone = NonNullable<Awaited<ReturnType<typeof openBrowserPhone>>>;
+export type BrowserPhone = Awaited<ReturnType<typeof openBrowserPhone>>;

@@ -115,8 +115,7 @@ body {
 }
 .panel button,
 .panel select,
-.panel input:not([type='checkbox']),
-.second-tab button {
+.panel input:not([type='checkbox']) {
   padding: 5px 10px;
   border: 1px solid light-dark(#c9c5ba, #46524c);
   border-radius: 8px;
