@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName, type ToneName } from './theme';
 
@@ -11,8 +12,8 @@ interface Props {
   tone?: ToneName;
 }
 
-/** Decoration: the text or label beside it carries the meaning. */
-export function Icon({ glyph: Drawing, size = 22, color = 'ink', tone }: Props) {
+/** Decoration: the text beside it carries the meaning. Memoized, so recycled rows keep their SVG. */
+export const Icon = memo(function Icon({ glyph: Drawing, size = 22, color = 'ink', tone }: Props) {
   const { colors, tones } = useTheme();
   return (
     <View aria-hidden>
@@ -23,7 +24,7 @@ export function Icon({ glyph: Drawing, size = 22, color = 'ink', tone }: Props) 
       />
     </View>
   );
-}
+});
 
 export function IconBadge({
   glyph,

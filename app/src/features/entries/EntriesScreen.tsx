@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useSuspenseInfiniteQuery } from '@tanstack/react-query';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,7 +50,9 @@ export function EntriesScreen<Entry extends { id: string }>({
     initialPageParam: 0,
     getNextPageParam: (page, _, offset) => (page.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
   });
-  const entries = data.pages.flat();
+  const entries = useMemo(() => data.pages.flat(), [data]);
+  // A new `renderItem` would render every mounted row again whenever a page arrives.
+  const renderItem = useCallback(({ item }: { item: Entry }) => <Row entry={item} />, [Row]);
 
   const openCalendar = () =>
     openSheet(
@@ -112,10 +114,10 @@ export function EntriesScreen<Entry extends { id: string }>({
               key={jumpCount}
               data={entries}
               keyExtractor={({ id }) => id}
-              renderItem={({ item }) => <Row entry={item} />}
+              renderItem={renderItem}
               ItemSeparatorComponent={Divider}
               maintainVisibleContentPosition={{ disabled: true }}
-              onEndReachedThreshold={3}
+              onEndReachedThreshold={5}
               onEndReached={() => {
                 if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
               }}
