@@ -23,7 +23,8 @@ import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
 const TYPE_TITLE = /(\b(kind|metric|category|art|kategorie)|type?|messart)$/i;
 const VALUE_TITLE = /^(value|wert|messwert)$/i;
 
-const isDate = (text: string) => Boolean(parseTime(text.trim())?.date);
+const isDate = (text: string) => Boolean(parseTime(text)?.date);
+const isNumber = (text: string) => startsWithDigit(text) && !parseTime(text);
 const isClock = (text: string) => parseTime(text)?.date === null;
 const countsRows = (values: string[]) =>
   values.every((value, index) => Number(value) === index + 1);
@@ -35,9 +36,7 @@ const unnamedWith = (section: Section, test: (text: string) => boolean) =>
   });
 
 const unnamedNumbers = (section: Section) =>
-  unnamedWith(section, (text) => startsWithDigit(text) && !parseTime(text)).filter(
-    (column) => !countsRows(getSampleValues(section, column)),
-  );
+  unnamedWith(section, isNumber).filter((column) => !countsRows(getSampleValues(section, column)));
 
 /** As in `Date, Type, kg`, which by its titles alone is a table of weights. */
 const namesSeveralMeasures = (section: Section) =>
@@ -81,28 +80,30 @@ async function askAbout(columns: Column[], section: Section, job: Job) {
   }
 }
 
+const getCells = (row: Row) => row.cells.map((_, index) => cellAt(row, index));
+const hasDate = (row: Row) => getCells(row).some(isDate);
+const hasNumber = (row: Row) => getCells(row).some(isNumber);
+
 /** For a table whose titles are missing or unknown: finds its dates, and asks about its numbers. */
 async function askForColumns(rows: Row[], format: TableFormat, job: Job, task: Task) {
-  const firstIndex = rows
+  const firstValidRow = rows
     .slice(0, SAMPLE_ROW_COUNT)
-    .findIndex(
-      ({ cells }) =>
-        cells.some(isDate) &&
-        cells.some((cell) => startsWithDigit(cell) && !parseTime(cell.trim())),
-    );
-  const first = rows[firstIndex];
-  if (!first) throw new FileRefusal('fileUnknown');
+    .find((row) => hasDate(row) && hasNumber(row));
+  if (!firstValidRow) throw new FileRefusal('fileUnknown');
 
-  const above = rows[firstIndex - 1];
-  const isTitled = above?.cells.length === first.cells.length && !above.cells.some(startsWithDigit);
+  // Preceding rows with an invalid date belong to the body, so that they are reported as skipped.
+  const headerIndex = rows
+    .slice(0, rows.indexOf(firstValidRow))
+    .findLastIndex((row) => !getCells(row).some(startsWithDigit));
+  const header = rows[headerIndex];
+  const isTitled = header?.cells.length === firstValidRow.cells.length;
   const columns = byPosition(
     readTogether(
-      first.cells.map((_, index) => columnOf(isTitled ? cellAt(above, index) : '', index)),
+      firstValidRow.cells.map((_, index) => columnOf(isTitled ? cellAt(header, index) : '', index)),
     ),
     format.positions,
   );
-  const body = rows.slice(firstIndex);
-  const section = { line: first.line, columns, rows: body };
+  const section = { line: firstValidRow.line, columns, rows: rows.slice(headerIndex + 1) };
   if (format.positions && hasAny(columns, MEASURE_FIELDS)) return section;
 
   const [date] = unnamedWith(section, isDate);
