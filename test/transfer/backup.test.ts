@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { FIRST_PAGE, pressure, reported, reportedSteps, weight } from '../support/entries';
 import { createTestPhone } from '../support/testPhone';
 import { anyMeasurements } from './diaries';
-import { dump, hourlyPressureTable, importFile, preview } from './support';
+import { dump, hourlyPressureTable, importFile, preview, zipBytes } from './support';
 
 async function backUp({ engine, sharedFile }) {
   await engine.transfer.backUp();
@@ -202,6 +202,20 @@ test('a device’s 270/130 survives a backup', async () => {
   await importFile(engine, backup);
 
   expect(await engine.heart.entries(FIRST_PAGE)).toMatchObject([{ systolic: 270, diastolic: 130 }]);
+});
+
+test('a backup that was zipped again after another file restores', async () => {
+  const oldPhone = await createTestPhone();
+  await importFile(oldPhone.engine, hourlyPressureTable(3));
+  const backupText = strFromU8(unzipSync(await backUp(oldPhone))['backup.jsonl']);
+  const newPhone = await createTestPhone({ profile: null });
+
+  await importFile(
+    newPhone.engine,
+    zipBytes({ 'diary/README.txt': 'From my old phone', 'diary/backup.jsonl': backupText }),
+  );
+
+  expect(await records(newPhone)).toEqual(await records(oldPhone));
 });
 
 test('a backup of version 1 restores every record, deletion and setting', async () => {

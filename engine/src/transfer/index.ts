@@ -1,7 +1,7 @@
 import type { RecordKind } from '@abt/core';
 import type { Context } from '../context';
 import { findProfile } from '../profile/queries';
-import { isBackup, readBackup } from './backup/read';
+import { findBackup, readBackup } from './backup/read';
 import { previewBackup, type BackupPreview } from './backup/restore';
 import { backupStatus, dismissNudge, noteBackup } from './backup/status';
 import { writeBackup } from './backup/write';
@@ -28,9 +28,9 @@ export type { BackupPreview, CsvLanguage, ImportPreview, PickedFile, TaskOptions
 /** Recognises a file and reads it, without the database. */
 export async function readFile(file: PickedFile, situation: Situation, task = createTask()) {
   const contents = await contentsOf(file);
-  const [first] = contents;
-  return first && (await isBackup(first))
-    ? { backup: await readBackup(first, task) }
+  const backupContent = await findBackup(contents);
+  return backupContent
+    ? { backup: await readBackup(backupContent, task) }
     : { found: await readContents(contents, situation, task) };
 }
 

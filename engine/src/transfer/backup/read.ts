@@ -22,9 +22,14 @@ export interface Backup {
   heldReadings: HeldReading[];
 }
 
-export const isBackup = async (content: Content) =>
-  fileNameOf(content) === BACKUP_ENTRY ||
-  (await headOf(content)).slice(0, 100).includes(BACKUP_FORMAT);
+/** Only the first file is checked by content, since an export can hold thousands of files. */
+export async function findBackup(contents: Content[]): Promise<Content | undefined> {
+  const namedBackup = contents.find((content) => fileNameOf(content) === BACKUP_ENTRY);
+  if (namedBackup) return namedBackup;
+  const [first] = contents;
+  const head = first ? await headOf(first) : '';
+  return head.slice(0, 100).includes(BACKUP_FORMAT) ? first : undefined;
+}
 
 async function forEachLine(content: Content, task: Task, visit: (line: string) => void) {
   let rest = '';
