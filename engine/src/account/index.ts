@@ -9,7 +9,7 @@ import { createSession } from './session';
 import { createSignIn } from './signIn';
 import { accountStatus } from './state';
 
-export type { Network } from '../sync/ports';
+export { ServerFailure, type Network } from '../sync/ports';
 export type { SyncActivity } from '../sync/run';
 export { createHttpClients, type Keychain } from './http/clients';
 export type { Fetch } from './http/send';
