@@ -69,6 +69,16 @@ export function createFormat({ t, tag, units, uses24HourClock, today }: Settings
     (style: DateStyle) => new Intl.DateTimeFormat(tag, { ...DATE_STYLES[style], timeZone: 'UTC' }),
   );
 
+  // Computed once, since every row of a table needs them.
+  const yesterday = addDays(today, -1);
+  const tomorrow = addDays(today, 1);
+  const unitLabels = {
+    hour: t('common.unit.hour'),
+    minute: t('common.unit.minute'),
+    mass: t(`common.unit.mass.${units}`),
+    percent: t('common.unit.percent'),
+  };
+
   const number = (value: number, digits = 0) =>
     numberFormat(digits).format(digits === 1 ? roundToTenths(value) : value);
   const upToTenths = (value: number) =>
@@ -81,8 +91,8 @@ export function createFormat({ t, tag, units, uses24HourClock, today }: Settings
 
   function day(value: CalendarDate): string {
     if (value === today) return t('common.today');
-    if (value === addDays(today, -1)) return t('common.yesterday');
-    if (value === addDays(today, 1)) return t('common.tomorrow');
+    if (value === yesterday) return t('common.yesterday');
+    if (value === tomorrow) return t('common.tomorrow');
     return date(value, isThisYear(value) ? 'weekdayDayMonth' : 'dayMonthYear');
   }
 
@@ -95,8 +105,8 @@ export function createFormat({ t, tag, units, uses24HourClock, today }: Settings
 
   function duration(totalMin: number): Amount[] {
     const minutes = Math.round(totalMin);
-    const inHours = { value: number(Math.floor(minutes / 60)), unit: t('common.unit.hour') };
-    const inMinutes = { value: number(minutes % 60), unit: t('common.unit.minute') };
+    const inHours = { value: number(Math.floor(minutes / 60)), unit: unitLabels.hour };
+    const inMinutes = { value: number(minutes % 60), unit: unitLabels.minute };
     if (minutes < 60) return [inMinutes];
     return minutes % 60 === 0 ? [inHours] : [inHours, inMinutes];
   }
@@ -112,6 +122,7 @@ export function createFormat({ t, tag, units, uses24HourClock, today }: Settings
 
   return {
     uses24HourClock,
+    unitLabels,
     number,
     upToTenths,
     date,
@@ -125,7 +136,7 @@ export function createFormat({ t, tag, units, uses24HourClock, today }: Settings
     height,
     mass: (kg: number): Amount => ({
       value: number(massIn(units, kg), 1),
-      unit: t(`common.unit.mass.${units}`),
+      unit: unitLabels.mass,
     }),
     distance: (metres: number): Amount => {
       const distance = distanceIn(units, metres);

@@ -12,7 +12,7 @@ export function useBodyFormat() {
   const shown = (measure: BodyMeasure, value: number) =>
     roundToTenths(measureIn(units, measure, value));
   const unit = (measure: BodyMeasure) =>
-    isMass(measure) ? t(`common.unit.mass.${units}`) : t('common.unit.percent');
+    isMass(measure) ? format.unitLabels.mass : format.unitLabels.percent;
   const number = (measure: BodyMeasure, value: number) => format.number(shown(measure, value), 1);
   const amount = (measure: BodyMeasure, value: number) => ({
     value: number(measure, value),

@@ -24,6 +24,8 @@ import { SUBJECTS } from './subjects';
 import { useTableStart } from './useTableStart';
 
 const PAGE_SIZE = 100;
+/** FlashList's default on phones. It bounds the number of rows that one render can update. */
+const DRAW_DISTANCE = 250;
 
 /** `header` stays above the rows, as a table's does. */
 export function EntriesScreen<Entry extends { id: string }>({
@@ -115,6 +117,7 @@ export function EntriesScreen<Entry extends { id: string }>({
               data={entries}
               keyExtractor={({ id }) => id}
               renderItem={renderItem}
+              drawDistance={DRAW_DISTANCE}
               ItemSeparatorComponent={Divider}
               maintainVisibleContentPosition={{ disabled: true }}
               onEndReachedThreshold={5}
