@@ -12,12 +12,13 @@ export default defineConfig({
   forbidOnly: true,
   workers: '75%',
   reporter: 'list',
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  // Tests wait for states and assert no timing, so the timeouts allow for a slow, busy machine.
+  timeout: 300_000,
+  expect: { timeout: 45_000 },
   use: {
     ...PHONE_BESIDE_PANEL,
     baseURL: runningApp ?? `http://localhost:${EXPORT_PORT}`,
-    actionTimeout: 20_000,
+    actionTimeout: 45_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions,

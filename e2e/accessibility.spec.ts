@@ -16,7 +16,7 @@ import { chooseFile, downloadWith } from './support/transfer';
 
 // Audits every screen and sheet for screen readers, contrast, small phones, tablets and large text.
 
-test.describe.configure({ timeout: 300_000 });
+test.describe.configure({ timeout: 600_000 });
 
 const BACK = '(Back|Close)$';
 

@@ -64,7 +64,7 @@ test('a full disk is reported, and what was typed or measured is kept', async ({
     await measurePressure(phone, { systolic: 133, diastolic: 84 });
     await expect(phone.text('storage is full')).toBeVisible();
   });
-  await expect(phone.row('Heart')).toContainText('133/84', { timeout: 45_000 });
+  await expect(phone.row('Heart')).toContainText('133/84');
   await expect(phone.text('storage is full')).toBeHidden();
 });
 

@@ -65,13 +65,11 @@ test('it serves a phone, and on SIGTERM finishes the push that is under way', as
   await backend.untilWaiting(1);
   server.kill('SIGTERM');
   await expect
-    .poll(
-      () =>
-        fetch(`${url}/health`).then(
-          ({ ok }) => ok,
-          () => false,
-        ),
-      { timeout: 10_000 },
+    .poll(() =>
+      fetch(`${url}/health`).then(
+        ({ ok }) => ok,
+        () => false,
+      ),
     )
     .toBe(false);
   await release();

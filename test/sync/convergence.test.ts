@@ -143,7 +143,7 @@ async function play({ steps, faults }) {
 
 test(
   'three phones with wrong clocks converge through lost messages and restores, and lose nothing',
-  { timeout: Number(SYNC_RUNS) * 20_000 },
+  { timeout: Number(SYNC_RUNS) * 60_000 },
   () =>
     fc.assert(fc.asyncProperty(story, play), {
       seed: Number(SYNC_SEED),

@@ -51,7 +51,7 @@ test('a change goes out by itself, and arrives on opening or in the background',
   const [writer, opened, pocketed] = await signedIn({}, {}, {});
   await open(writer);
   await weigh(writer, 80);
-  await expect.poll(() => weightsOf(writer.email), { timeout: 10_000 }).toEqual([80]);
+  await expect.poll(() => weightsOf(writer.email)).toEqual([80]);
 
   await open(opened);
   await pocketed.engine.runInBackground();

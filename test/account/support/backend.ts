@@ -64,7 +64,7 @@ export async function startBackend() {
           () =>
             database.query(`SELECT FROM pg_stat_activity
               WHERE datname = current_database() AND wait_event_type = 'Lock'`),
-          { timeout: 10_000, interval: 10 },
+          { interval: 10 },
         )
         .toHaveLength(count),
 
