@@ -204,7 +204,7 @@ test('a device’s 270/130 survives a backup', async () => {
   expect(await engine.heart.entries(FIRST_PAGE)).toMatchObject([{ systolic: 270, diastolic: 130 }]);
 });
 
-test('a backup that was zipped again after another file restores', async () => {
+test('a backup that was renamed and zipped again after another file restores', async () => {
   const oldPhone = await createTestPhone();
   await importFile(oldPhone.engine, hourlyPressureTable(3));
   const backupText = strFromU8(unzipSync(await backUp(oldPhone))['backup.jsonl']);
@@ -212,7 +212,7 @@ test('a backup that was zipped again after another file restores', async () => {
 
   await importFile(
     newPhone.engine,
-    zipBytes({ 'diary/README.txt': 'From my old phone', 'diary/backup.jsonl': backupText }),
+    zipBytes({ 'diary/README.txt': 'From my old phone', 'diary/Backup 2.jsonl': backupText }),
   );
 
   expect(await records(newPhone)).toEqual(await records(oldPhone));

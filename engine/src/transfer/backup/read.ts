@@ -22,13 +22,15 @@ export interface Backup {
   heldReadings: HeldReading[];
 }
 
-/** Only the first file is checked by content, since an export can hold thousands of files. */
+const isBackup = async (content: Content) =>
+  fileNameOf(content) === BACKUP_ENTRY ||
+  (await headOf(content)).slice(0, 100).includes(BACKUP_FORMAT);
+
+/** Checks only the first file and those in JSON Lines, since an export can hold thousands. */
 export async function findBackup(contents: Content[]): Promise<Content | undefined> {
-  const namedBackup = contents.find((content) => fileNameOf(content) === BACKUP_ENTRY);
-  if (namedBackup) return namedBackup;
-  const [first] = contents;
-  const head = first ? await headOf(first) : '';
-  return head.slice(0, 100).includes(BACKUP_FORMAT) ? first : undefined;
+  const candidates = contents.filter(({ path }, index) => index === 0 || /\.jsonl$/i.test(path));
+  for (const content of candidates) if (await isBackup(content)) return content;
+  return undefined;
 }
 
 async function forEachLine(content: Content, task: Task, visit: (line: string) => void) {
