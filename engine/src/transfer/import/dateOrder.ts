@@ -22,11 +22,12 @@ export async function resolveDateOrder(
   ask: (question: DateOrderQuestion) => Promise<DateOrder>,
 ): Promise<DateOrder> {
   const fitting = DATE_ORDERS.filter((order) => dates.every((date) => allowsOrder(date, order)));
-  if (fitting.includes('dayFirst') && dates.every(({ text }) => /\d\. ?\d+\./.test(text))) {
-    return 'dayFirst';
-  }
+  const isDotted = dates.every(({ text }) => /\d\. ?\d+\./.test(text));
+  if (isDotted && fitting.includes('dayFirst')) return 'dayFirst';
+
   const possible = DATE_ORDERS.filter((order) => dates.some((date) => allowsOrder(date, order)));
-  const options = fitting.length > 0 ? fitting : possible;
+  // Dotted dates are nearly always day first, so a date that rules this out may be a typo.
+  const options = fitting.length > 0 && !isDotted ? fitting : possible;
   const disputed = dates.find(({ date }) => new Set(options.map((order) => date[order])).size > 1);
   if (!disputed) return options[0] ?? 'dayFirst';
 

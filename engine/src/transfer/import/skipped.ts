@@ -13,6 +13,7 @@ export type SkipReason =
   | 'repeatedWeight'
   | 'otherPerson'
   | 'extraCells'
+  | 'aboveHeader'
   | 'valueLeftOut'
   | 'cutOff'
   | 'unknownFile';

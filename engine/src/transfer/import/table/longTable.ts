@@ -5,7 +5,8 @@ import { COLUMN_CHOICES } from '../questions';
 import { UNIT_WORDS } from '../spelling/amounts';
 import { keyOf } from '../spelling/words';
 import { columnOf, type Column } from './columns';
-import { cellAt, isHeading, type Row } from './rows';
+import { isHeading } from './rowKinds';
+import { cellAt, type Row } from './rows';
 import type { Section } from './sections';
 import { PRESSURE_FIELDS, type Field } from './vocabulary';
 

@@ -7,7 +7,8 @@ import type { Job } from '../job';
 import { keyOf } from '../spelling/words';
 import { settleDateOrder } from './clarify';
 import { cellsOf, VALUE_READERS } from './ownValues';
-import { isHeading, type Row } from './rows';
+import { isHeading } from './rowKinds';
+import type { Row } from './rows';
 
 // This app's own export, which is read back as it was written: with its ids and sources, and with
 // the readings that only a device may bring.

@@ -7,8 +7,9 @@ import { createEntryReader, type TableEntry } from './entry';
 import type { TableFormat } from './formats';
 import { layoutsOf } from './layouts';
 import { readPressure, readSleep, readWeight } from './measures';
-import { cellAt, isHeading, type Row } from './rows';
-import { startsWithDigit, type Section } from './sections';
+import { isHeading, startsWithDigit } from './rowKinds';
+import { cellAt, type Row } from './rows';
+import type { Section } from './sections';
 import { resolveStageUnits, STAGES_IN_MINUTES } from './stageUnits';
 import { createStepRows } from './stepRows';
 import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
@@ -75,6 +76,8 @@ export async function readSection(
     if (isHeading(row) && !hasMeasuredValue(row, section)) return;
     if (entries.map(readEntry).includes(true)) return;
     if (entries.some(({ time }) => time)) findings.skip(row.line, 'noMeasurement');
+    // An app's export may append unrelated tables, such as Fitbit's food log.
+    else if (!format.app) findings.skip(row.line, 'unreadableTime');
   });
   await stepRows.finish(task.part(0.9, 1));
 }

@@ -9,20 +9,11 @@ import { isOwnHeader, readOwnTable } from './ownTable';
 import { readSection } from './readSection';
 import { resolveRivalColumns } from './rivalColumns';
 import { delimiterOf, parseRows } from './rows';
-import { findSections, type Section } from './sections';
+import { findSections } from './sections';
+import { removeShiftedRows } from './shiftedRows';
 import { settleColumns } from './unnamedColumns';
 
 const HEAD_LENGTH = 8192;
-
-/** Between commas, an unquoted `81,4` is two cells, and moves all later ones out of place. */
-function withoutShiftedRows(section: Section, { findings }: Job): Section {
-  const rows = section.rows.filter(({ line, cells }) => {
-    const isShifted = cells.slice(section.columns.length).some((cell) => cell.trim() !== '');
-    if (isShifted) findings.skip(line, 'extraCells');
-    return !isShifted;
-  });
-  return { ...section, rows };
-}
 
 export async function readTable(content: Content, job: Job, task: Task) {
   const text = await wholeText(content, task.part(0, 0.05));
@@ -38,7 +29,7 @@ export async function readTable(content: Content, job: Job, task: Task) {
   const titled = await findSections(rows, format, task.part(0.2, 0.25));
   const settling = task.part(0.25, 0.25);
   for (const section of titled) await joinDateParts(section, settling);
-  const sections = await settleColumns(titled, rows, format, job, settling);
+  const sections = await settleColumns(titled, { rows, delimiter }, format, job, settling);
   if (format.app) job.findings.apps.add(format.app);
   else {
     for (const section of sections) await resolveRivalColumns(section, job);
@@ -53,7 +44,7 @@ export async function readTable(content: Content, job: Job, task: Task) {
     sections,
     (each) => each.rows.length,
   )) {
-    const aligned = delimiter === ',' ? withoutShiftedRows(section, job) : section;
+    const aligned = removeShiftedRows(section, delimiter, job);
     await readSection(aligned, { format, order }, job, part);
   }
 }

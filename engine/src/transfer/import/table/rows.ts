@@ -9,12 +9,15 @@ export interface Row {
   cells: string[];
 }
 
+export interface Table {
+  rows: Row[];
+  delimiter: string;
+}
+
 export const cellAt = ({ cells }: Row, index: number): string =>
   cells[index]?.normalize('NFKC').trim() ?? '';
 
-/** Such as a month's name, or the date above a day's rows. */
-export const isHeading = ({ cells }: Row): boolean =>
-  cells.filter((cell) => cell.trim()).length < 2 || !cells.some((cell) => /\d/.test(cell));
+export const getCells = (row: Row): string[] => row.cells.map((_, index) => cellAt(row, index));
 
 /** The comma comes last, because dates and numbers hold commas too. */
 const DELIMITERS = ['\t', ';', '|', ','];

@@ -12,6 +12,7 @@ import {
   type Column,
 } from './columns';
 import type { TableFormat } from './formats';
+import { startsWithDigit } from './rowKinds';
 import { cellAt, type Row } from './rows';
 import { MEASURE_FIELDS, TIME_FIELDS } from './vocabulary';
 
@@ -33,8 +34,6 @@ export const getSampleValues = ({ rows }: Section, { index }: Column) =>
 
 export const formatExamples = (section: Section, column: Column) =>
   getSampleValues(section, column).slice(0, 3).join(' · ');
-
-export const startsWithDigit = (cell: string) => /^\s*\d/.test(cell);
 
 const isBareNumber = (cell: string) => /^\s*\d[^a-z]*$/i.test(cell);
 

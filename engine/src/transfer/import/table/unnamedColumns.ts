@@ -5,26 +5,19 @@ import { COLUMN_CHOICES } from '../questions';
 import { UNIT_WORDS } from '../spelling/amounts';
 import { parseTime } from '../spelling/times';
 import { keyOf } from '../spelling/words';
-import { columnOf, hasAny, mentionedFields, readTogether, type Column } from './columns';
+import { hasAny, mentionedFields, type Column } from './columns';
 import type { TableFormat } from './formats';
 import { MAX_QUESTIONS, namesMeasure, widen } from './longTable';
 import { chooseValueColumn } from './rivalColumns';
-import { cellAt, type Row } from './rows';
-import {
-  byPosition,
-  formatExamples,
-  getSampleValues,
-  SAMPLE_ROW_COUNT,
-  startsWithDigit,
-  type Section,
-} from './sections';
+import { isDate, isMeasurementRow, isNumber } from './rowKinds';
+import type { Table } from './rows';
+import { formatExamples, getSampleValues, type Section } from './sections';
+import { createUntitledSection } from './untitledSection';
 import { MEASURE_FIELDS, SLEEP_FIELDS } from './vocabulary';
 
 const TYPE_TITLE = /(\b(kind|metric|category|art|kategorie)|type?|messart)$/i;
 const VALUE_TITLE = /^(value|wert|messwert)$/i;
 
-const isDate = (text: string) => Boolean(parseTime(text)?.date);
-const isNumber = (text: string) => startsWithDigit(text) && !parseTime(text);
 const isClock = (text: string) => parseTime(text)?.date === null;
 const countsRows = (values: string[]) =>
   values.every((value, index) => Number(value) === index + 1);
@@ -80,33 +73,13 @@ async function askAbout(columns: Column[], section: Section, job: Job) {
   }
 }
 
-const getCells = (row: Row) => row.cells.map((_, index) => cellAt(row, index));
-const hasDate = (row: Row) => getCells(row).some(isDate);
-const hasNumber = (row: Row) => getCells(row).some(isNumber);
-
 /** For a table whose titles are missing or unknown: finds its dates, and asks about its numbers. */
-async function askForColumns(rows: Row[], format: TableFormat, job: Job, task: Task) {
-  const firstValidRow = rows
-    .slice(0, SAMPLE_ROW_COUNT)
-    .find((row) => hasDate(row) && hasNumber(row));
-  if (!firstValidRow) throw new FileRefusal('fileUnknown');
-
-  // Preceding rows with an invalid date belong to the body, so that they are reported as skipped.
-  const headerIndex = rows
-    .slice(0, rows.indexOf(firstValidRow))
-    .findLastIndex((row) => !getCells(row).some(startsWithDigit));
-  const header = rows[headerIndex];
-  const isTitled = header?.cells.length === firstValidRow.cells.length;
-  const columns = byPosition(
-    readTogether(
-      firstValidRow.cells.map((_, index) => columnOf(isTitled ? cellAt(header, index) : '', index)),
-    ),
-    format.positions,
-  );
-  const section = { line: firstValidRow.line, columns, rows: rows.slice(headerIndex + 1) };
+async function askForColumns(table: Table, format: TableFormat, job: Job, task: Task) {
+  const { section, firstDateIndex } = createUntitledSection(table, format);
+  const { columns } = section;
   if (format.positions && hasAny(columns, MEASURE_FIELDS)) return section;
 
-  const [date] = unnamedWith(section, isDate);
+  const [date = columns[firstDateIndex]] = unnamedWith(section, isDate);
   if (date && !hasAny(columns, ['date'])) date.field = 'date';
   const [time] = unnamedWith(section, isClock);
   if (time && !hasAny(columns, ['time'])) time.field = 'time';
@@ -133,10 +106,15 @@ const isUnderstood = ({ columns }: Section) =>
   hasAny(columns, [...MEASURE_FIELDS, ...SLEEP_FIELDS, 'end']) &&
   hasAny(columns, ['systolic']) === hasAny(columns, ['diastolic']);
 
+function reportRowsAboveHeader({ rows }: Table, [firstSection]: Section[], { findings }: Job) {
+  const rowsAbove = rows.filter(({ line }) => firstSection && line < firstSection.line);
+  for (const { line } of rowsAbove.filter(isMeasurementRow)) findings.skip(line, 'aboveHeader');
+}
+
 /** The sections to read, once the user has named the columns that their titles leave open. */
 export async function settleColumns(
   titled: Section[],
-  rows: Row[],
+  table: Table,
   format: TableFormat,
   job: Job,
   task: Task,
@@ -158,5 +136,7 @@ export async function settleColumns(
     else continue;
     sections.push(section);
   }
-  return sections.length > 0 ? sections : [await askForColumns(rows, format, job, task)];
+  if (sections.length === 0) return [await askForColumns(table, format, job, task)];
+  if (!format.app) reportRowsAboveHeader(table, titled, job);
+  return sections;
 }
