@@ -27,3 +27,19 @@ test('a table goes to a date, and stays there through an edit and a deletion', a
   await phone.tap('Show latest');
   await expect(phone.row('.*Yesterday')).toBeInViewport();
 });
+
+test('a table that was scrolled down shows an added entry', async ({ phone }) => {
+  await phone.operate('Load 90 days');
+  await phone.open('Heart');
+  await phone.tap('All entries');
+  await expect(phone.heading('All entries')).toBeVisible();
+  await phone.row('.*Yesterday').first().hover();
+  await phone.page.mouse.wheel(0, 3000);
+  await expect(phone.row('.*Yesterday').first()).not.toBeInViewport();
+
+  await phone.tap('Add reading');
+  await phone.fill({ Systolic: 163, Diastolic: 61 });
+  await phone.tap('Save');
+
+  await expect(phone.row('163/61')).toBeInViewport();
+});

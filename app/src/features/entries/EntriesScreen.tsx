@@ -61,8 +61,8 @@ export function EntriesScreen<Entry extends { id: string }>({
       <CalendarSheet title={t('entries.goToDate')} date={maxDate ?? today} onPick={goToDate} />,
     );
   const openAddSheet = (sheet: ReactElement) => {
-    // A new entry is dated now, so `maxDate` would hide it.
-    if (maxDate !== undefined) goToDate(today);
+    // A new entry is dated now, so `maxDate` or the scroll offset would hide it.
+    goToDate(today);
     openSheet(sheet);
   };
   const maxDateBar = maxDate !== undefined && (
