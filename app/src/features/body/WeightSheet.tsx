@@ -1,15 +1,10 @@
-import {
-  BODY_MEASURES,
-  chunked,
-  COMPOSITION_MEASURES,
-  type BodyMeasure,
-  type BodyMeasurement,
-} from '@abt/core';
+import { chunked, COMPOSITION_MEASURES, type BodyMeasure, type BodyMeasurement } from '@abt/core';
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../data/engine';
 import { useDeleteCommand } from '../../data/useCommand';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
+import { pickChanged } from '../../ui/form/pickChanged';
 import { TextField } from '../../ui/form/TextField';
 import { TimeField } from '../../ui/form/TimeField';
 import { Columns } from '../../ui/Stack';
@@ -18,8 +13,6 @@ import { SourceNote } from '../entries/SourceNote';
 import { useNotifyIfHidden } from '../entries/useNotifyIfHidden';
 import { useBodyFormat } from './useBodyFormat';
 import { useWeightForm } from './useWeightForm';
-
-const VALUE_FIELDS = [...BODY_MEASURES, 'note'] as const;
 
 /** Edits `entry`, or adds a weight. */
 export function WeightSheet({ entry }: { entry?: BodyMeasurement }) {
@@ -48,17 +41,11 @@ export function WeightSheet({ entry }: { entry?: BodyMeasurement }) {
       title={t(entry ? 'body.edit' : 'body.add')}
       form={form}
       onSubmit={async ({ when, ...values }, wasChanged) => {
-        if (!entry) {
-          notifyIfHidden(await body.add({ ...values, ...when }));
-          return;
+        const changes = { ...pickChanged(values, wasChanged), ...(wasChanged('when') && when) };
+        if (!entry) notifyIfHidden(await body.add({ ...values, ...when }));
+        else if (Object.keys(changes).length > 0) {
+          notifyIfHidden(await body.edit(entry.id, changes));
         }
-        if (!wasChanged('when', ...VALUE_FIELDS)) return;
-        const changed = VALUE_FIELDS.filter((name) => wasChanged(name));
-        const saved = await body.edit(entry.id, {
-          ...Object.fromEntries(changed.map((name) => [name, values[name]])),
-          ...(wasChanged('when') && when),
-        });
-        notifyIfHidden(saved);
       }}
       onDelete={entry && (() => remove.mutate(entry.id))}
     >

@@ -7,6 +7,7 @@ import { useDeleteCommand } from '../../data/useCommand';
 import { useFormat } from '../../i18n/useFormat';
 import { createZodResolver } from '../../ui/form/createZodResolver';
 import { FormSheet } from '../../ui/form/FormSheet';
+import { pickChanged } from '../../ui/form/pickChanged';
 import { TextField } from '../../ui/form/TextField';
 import { useFieldSchemas } from '../../ui/form/useFieldSchemas';
 import { SourceNote } from '../entries/SourceNote';
@@ -41,9 +42,8 @@ export function HeartRateSheet({ day }: { day: HeartRateDay }) {
       title={format.facts(t('healthStore.type.heartRate'), format.day(day.date))}
       form={form}
       onSubmit={async (typed, wasChanged) => {
-        const changed = FIELDS.filter((name) => wasChanged(name));
-        if (changed.length === 0) return;
-        const changes = Object.fromEntries(changed.map((name) => [name, typed[name]]));
+        const changes = pickChanged(typed, wasChanged);
+        if (Object.keys(changes).length === 0) return;
         await heartRate.correct(day.date, { ...day, ...changes });
       }}
       onDelete={remove.mutate}

@@ -5,6 +5,7 @@ import { useEngine } from '../../data/engine';
 import { useDeleteCommand } from '../../data/useCommand';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
+import { pickChanged } from '../../ui/form/pickChanged';
 import { TextField } from '../../ui/form/TextField';
 import { TimeField } from '../../ui/form/TimeField';
 import { Columns } from '../../ui/Stack';
@@ -28,10 +29,11 @@ export function PressureSheet({ reading }: { reading?: PressureReading }) {
     <FormSheet
       title={t(reading ? 'heart.edit' : 'heart.add')}
       form={form}
-      onSubmit={async (entry, wasChanged) => {
-        if (!reading) notifyIfHidden(await heart.add(entry));
-        else if (wasChanged('systolic', 'diastolic', 'pulse', 'irregularPulse', 'when', 'note')) {
-          notifyIfHidden(await heart.edit(reading.id, entry));
+      onSubmit={async ({ when, ...values }, wasChanged) => {
+        const changes = { ...pickChanged(values, wasChanged), ...(wasChanged('when') && when) };
+        if (!reading) notifyIfHidden(await heart.add({ ...values, ...when }));
+        else if (Object.keys(changes).length > 0) {
+          notifyIfHidden(await heart.edit(reading.id, changes));
         }
       }}
       onDelete={reading && (() => remove.mutate(reading.id))}

@@ -30,8 +30,7 @@ export function usePressureForm(reading: PressureReading | undefined) {
     .refine(({ systolic, diastolic }) => systolic > diastolic, {
       error: t('heart.order'),
       path: ['diastolic'],
-    })
-    .transform(({ when, ...rest }) => ({ ...when, ...rest }));
+    });
 
   return useForm({
     resolver: createZodResolver(schema),

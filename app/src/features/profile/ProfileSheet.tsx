@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../data/engine';
 import { useProfile } from '../../data/profile';
 import { FormSheet } from '../../ui/form/FormSheet';
+import { pickChanged } from '../../ui/form/pickChanged';
 import { PersonFields } from './PersonFields';
 import { usePersonForm } from './usePersonForm';
 
@@ -15,7 +16,7 @@ export function ProfileSheet() {
       title={t('profile.title')}
       form={form}
       onSubmit={({ sex, birthDate, heightCm }, wasChanged) =>
-        engine.profile.update({ sex, birthDate, ...(wasChanged('heightCm') && { heightCm }) })
+        engine.profile.update(pickChanged({ sex, birthDate, heightCm }, wasChanged))
       }
     >
       <PersonFields control={form.control} />
