@@ -40,7 +40,6 @@ test('a reading is charted, and can be edited, deleted and restored', async ({ p
 
 test('categories differ by word and shape, and a warning returns until its dismissal is stored', async ({
   phone,
-  page,
 }) => {
   await phone.onboard();
   await phone.add('Blood pressure', { Systolic: 115, Diastolic: 75, Pulse: 38 });
