@@ -7,11 +7,27 @@ import {
 } from 'react';
 
 /**
+ * A suspended transition blocks all others, and after five seconds React renders each of its
+ * attempts without yielding.
+ */
+const TRANSITION_TIMEOUT_MS = 1000;
+
+/**
  * Shows its children as soon as they have their data. They mount in a transition: once a fallback
  * has been shown, even an empty one, React may hold the content back for 300 ms.
  */
 export function WhenReady({ children }: PropsWithChildren) {
-  const [hasBegun, setBegun] = useState(false);
-  useLayoutEffect(() => startTransition(() => setBegun(true)), []);
-  return <Suspense>{hasBegun && children}</Suspense>;
+  const [isMounted, setMounted] = useState(false);
+  const [hasTimedOut, setTimedOut] = useState(false);
+
+  useLayoutEffect(() => {
+    if (isMounted) return;
+    startTransition(() => setMounted(true));
+    const timer = setTimeout(() => setTimedOut(true), TRANSITION_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isMounted]);
+
+  // A transition does not wait for a `Suspense` that it mounts itself.
+  if (hasTimedOut && !isMounted) return null;
+  return <Suspense>{isMounted && children}</Suspense>;
 }
