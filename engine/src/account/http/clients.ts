@@ -8,9 +8,10 @@ import {
 } from '@abt/core';
 import { toBase64url } from '@exodus/bytes/base64.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { gzipSync, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 import { failedWith, ServerFailure, type SyncClient } from '../../sync/ports';
 import type { AuthClient } from '../ports';
+import { gzipJson } from './gzipJson';
 import { readReply, send, type Fetch, type HttpRequest } from './send';
 
 /** One secret in the phone's secure store. */
@@ -105,7 +106,7 @@ export function createHttpClients({ serverUrl, fetch, keychain }: Setup) {
   const syncClient: SyncClient = {
     async push(since, rows, signal) {
       const headers = { ...JSON_TYPE, 'content-encoding': 'gzip' };
-      const body = new Uint8Array(gzipSync(strToU8(JSON.stringify({ rows })), { level: 1 }));
+      const body = await gzipJson({ rows });
       const request = { method: 'POST', headers, body, signal } as const;
       return readReply(pushReplySchema, await inSession(syncPath(since), request));
     },
