@@ -15,6 +15,7 @@ import { selectRows } from '../../store/rows';
 import type { Transaction } from '../../writes/commit';
 import { getCoverage, type MeasurementKind } from '../../writes/ingest';
 import { createUndoableStamp } from '../../writes/undoableStamp';
+import { forEachPaced, type Task } from '../task';
 
 type Measurement = Fields<MeasurementKind>;
 
@@ -74,15 +75,16 @@ function completed<Kind extends MeasurementKind>(
 }
 
 /** One draft for each id, earliest first. */
-export function distinctDrafts<Kind extends MeasurementKind>(
+export async function deduplicateDrafts<Kind extends MeasurementKind>(
   kind: Kind,
   drafts: readonly Fields<Kind>[],
+  task: Task,
 ) {
   const byId = new Map<string, Fields<Kind>>();
-  for (const draft of drafts) {
+  await forEachPaced(task, drafts, (draft) => {
     const earlier = byId.get(draft.id);
     byId.set(draft.id, earlier ? (completed(kind, earlier, draft) ?? earlier) : draft);
-  }
+  });
   const timed = [...byId.values()].map((draft) => ({ draft, time: timeOf(draft).value }));
   return sorted(timed, (a, b) => Number(a.time > b.time) - Number(a.time < b.time)).map(
     ({ draft }) => draft,
@@ -109,7 +111,7 @@ async function storedAround<Kind extends MeasurementKind>(
 }
 
 /**
- * What a batch of `distinctDrafts` would change. Drafts that are known already are left out.
+ * What a batch of `deduplicateDrafts` would change. Drafts that are known already are left out.
  * `draftIds` are those of all the batches.
  */
 export async function planBatch<Kind extends MeasurementKind>(

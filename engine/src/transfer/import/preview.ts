@@ -1,11 +1,11 @@
-import type { DateRange } from '@abt/core';
+import type { DateRange, Fields } from '@abt/core';
 import { datesOf } from '../../store/records';
 import type { Commit } from '../../writes/commit';
 import { MEASUREMENT_KINDS, type MeasurementKind } from '../../writes/ingest';
 import { createTask, inBatches, shareOut, type Task, type TaskOptions } from '../task';
 import type { Found } from './findings';
 import { writeImport, type PlannedBatch } from './lastImport';
-import { distinctDrafts, planBatch, type Verdict } from './plan';
+import { deduplicateDrafts, planBatch, type Verdict } from './plan';
 
 interface FoundOfKind extends Record<Verdict, number> {
   kind: MeasurementKind;
@@ -26,10 +26,11 @@ export async function previewImport(
   { records, ...report }: Found,
   task: Task,
 ): Promise<ImportPreview> {
-  const lists = MEASUREMENT_KINDS.map((kind) => ({
-    kind,
-    drafts: distinctDrafts(kind, records[kind]),
-  })).filter(({ drafts }) => drafts.length > 0);
+  const lists: { kind: MeasurementKind; drafts: Fields<MeasurementKind>[] }[] = [];
+  for (const kind of MEASUREMENT_KINDS) {
+    const drafts = await deduplicateDrafts(kind, records[kind], task.part(0, 0));
+    if (drafts.length > 0) lists.push({ kind, drafts });
+  }
 
   async function plan(inTransaction: Commit, planning: Task) {
     const batches: PlannedBatch[] = [];

@@ -44,6 +44,7 @@ export async function parseRows(rawText: string, delimiter: string, task: Task):
   let line = 1;
   let done = 0;
   while (done < text.length) {
+    await task.pace(done / text.length);
     const start = done;
     const piece = text.slice(start, start + FILE_LIMITS.lineLength);
     const isLastPiece = start + piece.length === text.length;
@@ -64,7 +65,6 @@ export async function parseRows(rawText: string, delimiter: string, task: Task):
     if (line > FILE_LIMITS.tableRows + 1) throw new FileRefusal('fileTooLarge');
     if (isLastPiece) break;
     if (done === start) throw new FileRefusal('lineTooLong', { line });
-    await task.pace(done / text.length);
   }
   return rows;
 }
