@@ -30,10 +30,15 @@ export const wallClockOf = ({ at, offsetMin }: Moment): WallClock => at + offset
 export const getLocalDayNumber = (moment: Moment): number =>
   Math.floor(wallClockOf(moment) / DAY_MS);
 
-const wallClockText = (moment: Moment) => new Date(wallClockOf(moment)).toISOString();
+export const localDate = (moment: Moment): CalendarDate =>
+  new Date(wallClockOf(moment)).toISOString().slice(0, 10);
 
-export const localDate = (moment: Moment): CalendarDate => wallClockText(moment).slice(0, 10);
-export const localTime = (moment: Moment): TimeOfDay => wallClockText(moment).slice(11, 16);
+const formatTwoDigits = (value: number) => String(value).padStart(2, '0');
+
+export function localTime(moment: Moment): TimeOfDay {
+  const wallClock = new Date(wallClockOf(moment));
+  return `${formatTwoDigits(wallClock.getUTCHours())}:${formatTwoDigits(wallClock.getUTCMinutes())}`;
+}
 
 /** Clocks disagree a little, so a few minutes ahead still counts as now. */
 export const isInFuture = (at: Instant, now: Instant): boolean => at > now + 5 * MINUTE_MS;
