@@ -18,7 +18,7 @@ export async function createContext(ports: BasePorts) {
   await migrate(store, migrations);
   const time = createTime(ports.clock);
   // Only ties between equal stamps depend on the writer, so it need not outlive the process.
-  const writes = createCommit(store, time, ports.randomId().slice(0, 8));
+  const writes = createCommit(store, time, ports.appState, ports.randomId().slice(0, 8));
   const unsavedWarnings: UnsavedWarnings = new Map();
   return {
     db: store.db,

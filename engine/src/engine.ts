@@ -47,6 +47,7 @@ export async function createEngine(ports: Ports) {
     time,
     appState,
     onChange,
+    pauseBulkWrites: context.pauseBulkWrites,
     start,
     runInBackground,
     idle,

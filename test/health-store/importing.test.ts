@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@abt/core';
 import { createEngine, HEALTH_TYPES } from '@abt/engine';
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { createStorePhone, PLATFORMS } from './storePhone';
 
@@ -35,6 +36,20 @@ describe.each(PLATFORMS)('%s', (platform) => {
     await phone.reopen();
     expect(await counts()).toEqual([400, 400, 400, 400]);
     expect(await phone.status()).toMatchObject({ isHistoryLimited: false, progress: null });
+  });
+
+  test('an import is stored only once bulk writes are resumed', async () => {
+    const phone = await createStorePhone(platform, { now: '2027-03-10T23:00' });
+    phone.store.fill(3);
+    const resumeBulkWrites = phone.engine.pauseBulkWrites();
+
+    const importing = phone.connect();
+    await Promise.race([importing, setTimeout(500)]);
+    expect(await dayCount(phone)).toBe(0);
+
+    resumeBulkWrites();
+    await importing;
+    expect(await dayCount(phone)).toBe(3);
   });
 
   test('the first import starts with today, shows progress and resumes after the app was killed', async () => {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@abt/core';
+import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { loseRequest } from '../account/support/phones';
 import {
@@ -131,4 +132,19 @@ test('a rate limit is waited out, also if more changes come', async () => {
   expect(attempts).toHaveLength(1);
   await vi.advanceTimersByTimeAsync(2000);
   expect(attempts).toHaveLength(2);
+});
+
+test('a download is stored only once bulk writes are resumed', async () => {
+  const [writer, reader] = await signedIn({}, {});
+  await weigh(writer, 80);
+  await writer.sync();
+  const resumeBulkWrites = reader.engine.pauseBulkWrites();
+
+  const syncing = reader.sync();
+  await Promise.race([syncing, setTimeout(500)]);
+  expect(await weightsOn(reader)).toEqual([]);
+
+  resumeBulkWrites();
+  await syncing;
+  expect(await weightsOn(reader)).toEqual([80]);
 });

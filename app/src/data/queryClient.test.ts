@@ -1,55 +1,31 @@
-import { QueryObserver } from '@tanstack/react-query';
-import { expect, onTestFinished, test, vi } from 'vitest';
-import { createQueryClient, createRefresh } from './queryClient';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createQueryClient } from './queryClient';
 
-test('a change during a screen’s first read reaches that screen', async () => {
-  const client = createQueryClient();
-  let steps = 4000;
-  const screen = new QueryObserver(client, {
-    queryKey: ['steps'],
-    queryFn: async () => steps,
-  });
-  screen.subscribe(() => undefined);
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
 
-  steps = 8200;
-  createRefresh(client)();
+const SLOW_QUERY = {
+  queryKey: ['steps'],
+  queryFn: () => new Promise((resolve) => setTimeout(resolve, 500, 4000)),
+};
 
-  await expect.poll(() => screen.getCurrentResult().data).toBe(8200);
-});
+test('a first fetch pauses bulk writes until shortly after its result', async () => {
+  const resumeBulkWrites = vi.fn();
+  void createQueryClient(() => resumeBulkWrites).fetchQuery(SLOW_QUERY);
 
-test('during a stream of changes the screens read less often, and end on the last value', async () => {
-  vi.useFakeTimers();
-  onTestFinished(() => void vi.useRealTimers());
-  const client = createQueryClient();
-  let imported = 0;
-  const queryFn = vi.fn(() => new Promise((resolve) => setTimeout(resolve, 50, imported)));
-  const screen = new QueryObserver(client, { queryKey: ['count'], queryFn });
-  screen.subscribe(() => undefined);
-  const refresh = createRefresh(client);
-
-  while (imported < 200) {
-    imported++;
-    refresh();
-    await vi.advanceTimersByTimeAsync(20);
-  }
-  expect(screen.getCurrentResult().data).toBeGreaterThan(180);
   await vi.advanceTimersByTimeAsync(500);
-
-  expect(screen.getCurrentResult().data).toBe(200);
-  expect(queryFn.mock.calls.length).toBeLessThan(30);
+  expect(resumeBulkWrites).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(100);
+  expect(resumeBulkWrites).toHaveBeenCalledOnce();
 });
 
-test('a change drops what a closed screen read, and keeps what an opening one has so far', async () => {
-  const client = createQueryClient();
-  const refresh = createRefresh(client);
-  let steps = 0;
-  const read = (name) => ({ queryKey: [name], queryFn: async () => steps });
-  await Promise.all([client.fetchQuery(read('opening')), client.fetchQuery(read('closed'))]);
-  new QueryObserver(client, read('closed')).subscribe(() => undefined)();
+test('a refetch does not pause bulk writes', () => {
+  const pauseBulkWrites = vi.fn();
+  const client = createQueryClient(pauseBulkWrites);
+  client.setQueryData(SLOW_QUERY.queryKey, 3000);
 
-  steps = 8200;
-  refresh();
+  void client.fetchQuery({ ...SLOW_QUERY, staleTime: 0 });
 
-  await expect.poll(() => client.getQueryData(['opening'])).toBe(8200);
-  expect(client.getQueryData(['closed'])).toBeUndefined();
+  expect(client.isFetching()).toBe(1);
+  expect(pauseBulkWrites).not.toHaveBeenCalled();
 });

@@ -2,7 +2,7 @@ import type { AppState } from '../ports';
 import { isSameAttribute } from './gatt';
 import { createInbox, type Inbox } from './inbox';
 import { BluetoothError, type Bluetooth, type GattAttribute, type GattConnection } from './port';
-import { abortIfSlow, childController, delay, delayWhileOpen } from './waiting';
+import { abortIfSlow, childController, delay, delayWhileOpen } from '../waiting';
 
 const UNREACHABLE_AFTER_MS = 20_000;
 /** Long enough for the user to type a code into the system's pairing dialog. */

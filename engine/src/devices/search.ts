@@ -4,7 +4,7 @@ import type { DriverId } from './drivers/driver';
 import { isFault } from './link';
 import type { Advert, Bluetooth, BluetoothState } from './port';
 import { allPairings } from './queries';
-import { abortIfSlow, childController } from './waiting';
+import { abortIfSlow, childController } from '../waiting';
 
 const SEARCH_MS = 20_000;
 

@@ -6,7 +6,7 @@ import { isFault, type Connect, type Link } from './link';
 import { updatePairing } from './pairings';
 import type { Pairing } from './tables';
 import { createTransfers, type TransferProblem } from './transfer';
-import { delay, delayWhileOpen } from './waiting';
+import { delay, delayWhileOpen } from '../waiting';
 
 export type DeviceStatus = 'paired' | 'syncing' | 'unreachable' | TransferProblem;
 

@@ -33,7 +33,7 @@ export function createImporter(
   async function work(round: Round) {
     const keepToForeground = () => void (round.needsForeground = true);
     const commit: Commit = (write) =>
-      context.commit((tx) => (round.isCalledOff ? Promise.reject(new CalledOff()) : write(tx)));
+      context.commitBulk((tx) => (round.isCalledOff ? Promise.reject(new CalledOff()) : write(tx)));
     try {
       while (round.isDue && !round.isCalledOff) {
         const { isAskedFor } = round;

@@ -39,7 +39,7 @@ export function createRunner(
     sql: context.sql,
     signal,
     commit: (work) =>
-      context.commit((tx) =>
+      context.commitBulk((tx) =>
         signal.aborted ? Promise.reject(new Error('Interrupted')) : work(tx),
       ),
     report(news) {

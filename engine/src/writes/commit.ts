@@ -1,7 +1,9 @@
 import type { CalendarDate, Instant, RecordKind } from '@abt/core';
 import { createListeners } from '../listeners';
+import type { AppState } from '../ports';
 import type { Connection, Store } from '../store/store';
 import type { Time } from '../time';
+import { createBulkWriteGate } from './bulkWriteGate';
 
 /** What one commit changed. */
 export interface Change {
@@ -9,6 +11,8 @@ export interface Change {
   records: Map<RecordKind, Set<CalendarDate>>;
   /** Names of changed state that belongs to this phone. */
   local: Set<string>;
+  /** Written by `commitBulk`. */
+  isBulk: boolean;
 }
 
 export interface Transaction extends Connection {
@@ -22,16 +26,20 @@ export interface Transaction extends Connection {
 export type Commit = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
 
 /** The one way to write: a queued transaction, what follows from it, then one change event. */
-export function createCommit(store: Store, time: Time, writerId: string) {
+export function createCommit(store: Store, time: Time, appState: AppState, writerId: string) {
   const followUps = createListeners<(tx: Transaction, change: Change) => Promise<void>>();
   const listeners = createListeners<(change: Change) => void>();
+  const { pauseBulkWrites, waitUntilResumed } = createBulkWriteGate(appState);
 
   function publish(change: Change) {
     for (const listener of listeners.all()) listener(change);
   }
 
-  const commit: Commit = async (work) => {
-    const change: Change = { records: new Map(), local: new Set() };
+  async function runTransaction<T>(
+    work: (tx: Transaction) => Promise<T>,
+    { isBulk }: Pick<Change, 'isBulk'>,
+  ) {
+    const change: Change = { records: new Map(), local: new Set(), isBulk };
     const hasChanged = () => change.records.size + change.local.size > 0;
 
     const result = await store.transaction(async (connection) => {
@@ -54,10 +62,19 @@ export function createCommit(store: Store, time: Time, writerId: string) {
 
     if (hasChanged()) publish(change);
     return result;
+  }
+
+  const commit: Commit = (work) => runTransaction(work, { isBulk: false });
+  const commitBulk: Commit = async (work) => {
+    await waitUntilResumed();
+    return runTransaction(work, { isBulk: true });
   };
 
   return {
     commit,
+    /** For sync and the health store, which write in many transactions that no screen waits for. */
+    commitBulk,
+    pauseBulkWrites,
     /** Runs inside every transaction that changed something, for rows that follow from others. */
     beforeCommit: followUps.add,
     onChange: listeners.add,

@@ -1,4 +1,4 @@
-import type { AppState } from '../ports';
+import type { AppState } from './ports';
 
 /** A controller that also aborts when `parent` does. */
 export function childController(parent: AbortSignal): AbortController {
