@@ -1,5 +1,5 @@
 import { addDays, isoWeekday, type HabitDay } from '@abt/core';
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../data/today';
@@ -27,8 +27,11 @@ interface Props {
   isMonth?: boolean;
 }
 
-/** Rows of seven days. Each day since adoption is a checkbox. */
-export function DayGrid({ habitId, label, days, isMonth }: Props) {
+/**
+ * Rows of seven days. Each day since adoption is a checkbox. Memoized, so that checking a habit
+ * does not render the grids of the others.
+ */
+export const DayGrid = memo(function DayGrid({ habitId, label, days, isMonth }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -72,7 +75,7 @@ export function DayGrid({ habitId, label, days, isMonth }: Props) {
       })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,5 +1,5 @@
 import type { CompanionLook, Mood, Reaction } from '@abt/core';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import Animated, {
   Easing,
   useAnimatedProps,
@@ -27,7 +27,8 @@ const BETWEEN_BLINKS_MS = 3800;
 const HOP = { duration: 190 };
 const HOPS: Record<Reaction['kind'], number> = { check: 1, goal: 2, milestone: 3 };
 
-function DrawnPart({
+/** Memoized: the shared values animate it, so a render of the figure has nothing to update. */
+const DrawnPart = memo(function DrawnPart({
   part,
   pose,
   paths,
@@ -51,7 +52,7 @@ function DrawnPart({
       strokeLinejoin="round"
     />
   );
-}
+});
 
 interface Props {
   mood: Mood;
