@@ -5,9 +5,13 @@ import { Layer } from '../ui/overlay/Layer';
 import { Screen } from '../ui/Screen';
 
 function ScreenLayout({ children }: PropsWithChildren) {
+  const isFocused = useIsFocused();
   return (
-    <Layer covered={!useIsFocused()}>
-      <Boundary frame={(title, failure) => <Screen title={title}>{failure}</Screen>}>
+    <Layer covered={!isFocused}>
+      <Boundary
+        isPaused={!isFocused}
+        frame={(title, failure) => <Screen title={title}>{failure}</Screen>}
+      >
         {children}
       </Boundary>
     </Layer>

@@ -1,13 +1,13 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { WhenReady } from './WhenReady';
 
-interface Props extends PropsWithChildren {
+interface Props extends ComponentProps<typeof WhenReady> {
   /** Puts the failure in a screen or a sheet, which offers the way back. */
   frame: (title: string, failure: ReactNode) => ReactNode;
 }
@@ -17,7 +17,7 @@ const forgetFailures = (client: QueryClient) =>
   client.removeQueries({ type: 'inactive', predicate: ({ state }) => state.status === 'error' });
 
 /** Waits for its children's queries, and keeps their crash from taking the app down. */
-export function Boundary({ frame, children }: Props) {
+export function Boundary({ frame, isPaused, children }: Props) {
   const { t } = useTranslation();
   const client = useQueryClient();
   useEffect(() => () => forgetFailures(client), [client]);
@@ -39,7 +39,7 @@ export function Boundary({ frame, children }: Props) {
         frame(t('common.crash.sorry'), failure(resetErrorBoundary))
       }
     >
-      <WhenReady>{children}</WhenReady>
+      <WhenReady isPaused={isPaused}>{children}</WhenReady>
     </ErrorBoundary>
   );
 }

@@ -6,35 +6,72 @@ import { WhenReady } from './WhenReady';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** Mounts a screen that has its data beside one that suspends, and passes the timeout. */
-async function renderPastTimeout() {
-  let resolveQuery;
-  const query = new Promise((resolve) => (resolveQuery = resolve));
-  const SlowScreen = () => <Text>{use(query)}</Text>;
-  await renderAsync(
+const advancePastTimeout = () => act(() => jest.advanceTimersByTimeAsync(3000));
+
+/** "Today" suspends until `resolveQuery` is called. "Settings" needs no data. */
+function createScreens() {
+  let resolve;
+  const query = new Promise((resolvePromise) => (resolve = resolvePromise));
+  const TodayScreen = () => <Text>{use(query)}</Text>;
+  const Screens = ({ isTodayPaused = false }) => (
     <>
-      <WhenReady>
-        <SlowScreen />
+      <WhenReady isPaused={isTodayPaused}>
+        <TodayScreen />
       </WhenReady>
       <WhenReady>
         <Text>Settings</Text>
       </WhenReady>
-    </>,
+    </>
   );
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  return { resolveQuery };
+  return { Screens, resolveQuery: () => act(async () => resolve('Today')) };
 }
 
 test('a suspended screen stops blocking another screen after the timeout', async () => {
-  await renderPastTimeout();
+  const { Screens } = createScreens();
+  await renderAsync(<Screens />);
+
+  await advancePastTimeout();
 
   expect(screen.getByText('Settings')).toBeOnTheScreen();
 });
 
 test('a screen whose data arrives after the timeout is shown', async () => {
-  const { resolveQuery } = await renderPastTimeout();
+  const { Screens, resolveQuery } = createScreens();
+  await renderAsync(<Screens />);
+  await advancePastTimeout();
 
-  await act(async () => resolveQuery('Today'));
+  await resolveQuery();
+
+  expect(screen.getByText('Today')).toBeOnTheScreen();
+});
+
+test('pausing a suspended screen unblocks another screen at once', async () => {
+  const { Screens } = createScreens();
+  await renderAsync(<Screens />);
+  expect(screen.queryByText('Settings')).toBeNull();
+
+  await screen.rerenderAsync(<Screens isTodayPaused />);
+
+  expect(screen.getByText('Settings')).toBeOnTheScreen();
+});
+
+test('a paused screen mounts when it is resumed', async () => {
+  const { Screens, resolveQuery } = createScreens();
+  await renderAsync(<Screens isTodayPaused />);
+  await resolveQuery();
+  expect(screen.queryByText('Today')).toBeNull();
+
+  await screen.rerenderAsync(<Screens />);
+
+  expect(screen.getByText('Today')).toBeOnTheScreen();
+});
+
+test('a mounted screen stays mounted when it is paused', async () => {
+  const { Screens, resolveQuery } = createScreens();
+  await renderAsync(<Screens />);
+  await resolveQuery();
+
+  await screen.rerenderAsync(<Screens isTodayPaused />);
 
   expect(screen.getByText('Today')).toBeOnTheScreen();
 });
