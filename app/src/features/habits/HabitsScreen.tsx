@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -23,7 +23,8 @@ export function HabitsScreen() {
   const { isLargeText } = useTheme();
   const openSheet = useOpenSheet();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('mine');
-  const habits = useHabits();
+  // Deferred, so that React can yield while it mounts the cards that a first sync brings.
+  const habits = useDeferredValue(useHabits());
   const suggestions = useSuggestions();
   const cards = (status: 'active' | 'paused') =>
     habits
