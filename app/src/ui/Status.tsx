@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -11,7 +12,8 @@ interface Props {
   pill?: boolean;
 }
 
-export function Status({ label, glyph, tone, pill }: Props) {
+/** Memoized: a recycled table row often keeps its status. */
+export const Status = memo(function Status({ label, glyph, tone, pill }: Props) {
   const { tones, isLargeText } = useTheme();
   const surface = {
     backgroundColor: tones[tone].soft,
@@ -27,4 +29,4 @@ export function Status({ label, glyph, tone, pill }: Props) {
       </Text>
     </Row>
   );
-}
+});
