@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@abt/core';
 import type { Context } from '../context';
 import type { BasePorts } from '../ports';
+import { delay, delayWhileOpen } from '../waiting';
 import { DRIVERS } from './drivers';
 import { isFault, type Connect, type Link } from './link';
 import { updatePairing } from './pairings';
 import type { Pairing } from './tables';
 import { createTransfers, type TransferProblem } from './transfer';
-import { delay, delayWhileOpen } from '../waiting';
 
 export type DeviceStatus = 'paired' | 'syncing' | 'unreachable' | TransferProblem;
 
