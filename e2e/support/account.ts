@@ -38,17 +38,21 @@ export async function openSignInPage(phone, button = 'Sign in') {
   return page;
 }
 
+/** The panel polls the mailbox, so it can still show an address's previous code. */
+const previousCodeByEmail = new Map();
+
 /** Asks for a code, reads it off the developer panel, and enters it. */
 export async function passSignInPage(phone, page, email) {
-  const line = phone.panel.getByText(`Code mailed to ${email}`);
-  const [earlier = 'none'] = await line.allTextContents();
-
   await page.getByLabel('E-mail address').fill(email);
   for (const box of await page.getByRole('checkbox').all()) await box.check();
   await page.getByRole('button', { name: 'Send code' }).click();
-  await page
-    .getByLabel('Code')
-    .fill(await line.filter({ hasNotText: earlier }).getByRole('strong').textContent());
+  const code = await phone.panel
+    .getByText(`Code mailed to ${email}`)
+    .getByRole('strong')
+    .filter({ hasNotText: previousCodeByEmail.get(email) })
+    .textContent();
+  previousCodeByEmail.set(email, code);
+  await page.getByLabel('Code').fill(code);
   // `click` still needs the page after the event, and the app may have closed it by then.
   await Promise.all([page.waitForEvent('close'), page.getByRole('button').dispatchEvent('click')]);
 }
