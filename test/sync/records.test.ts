@@ -154,3 +154,12 @@ test('a full disk stops a pull without moving its cursor', async () => {
   await b.sync();
   expect(await weightsOn(b)).toEqual([80]);
 });
+
+test('uploading the profile does not change the profile that the screens read', async () => {
+  const phone = await newPhone();
+  const profileBeforeUpload = await phone.engine.profile.get();
+
+  await phone.signIn(newEmail());
+
+  expect(await phone.engine.profile.get()).toEqual(profileBeforeUpload);
+});

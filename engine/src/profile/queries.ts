@@ -4,6 +4,9 @@ import { profiles } from './tables';
 
 /** Null until onboarding is done. */
 export async function findProfile(db: Db): Promise<Profile | null> {
-  const [profile] = await db.select().from(profiles);
-  return profile ?? null;
+  const [row] = await db.select().from(profiles);
+  if (!row) return null;
+  // Every screen renders again when the profile changes, and a sync changes only `dirty`.
+  const { dirty, ...profile } = row;
+  return profile;
 }
