@@ -6,6 +6,7 @@ import { useOpenSheet } from '../../ui/overlay/sheets';
 import { Text } from '../../ui/Text';
 import type { EntryList } from '../entries/entryList';
 import { useSourceLabel } from '../entries/useSourceLabel';
+import { useBmi } from './useBmi';
 import { useBodyFormat } from './useBodyFormat';
 import { WeightSheet } from './WeightSheet';
 
@@ -15,6 +16,7 @@ export function useEntryTexts(entry: BodyMeasurement) {
   const format = useFormat();
   const bodyFormat = useBodyFormat();
   const sourceLabel = useSourceLabel();
+  const getBmi = useBmi();
   const composition = COMPOSITION_MEASURES.map((measure) => {
     const value = entry[measure];
     return (
@@ -24,6 +26,7 @@ export function useEntryTexts(entry: BodyMeasurement) {
   return {
     weight: bodyFormat.weight(entry.weightKg),
     origin: format.facts(format.moment(takenMoment(entry)), sourceLabel(entry)),
+    bmi: getBmi(entry).text,
     composition: format.facts(...composition),
   };
 }
@@ -40,11 +43,12 @@ export function EntryNote({ entry: { note } }: { entry: BodyMeasurement }) {
 
 function WeightRow({ entry }: { entry: BodyMeasurement }) {
   const openSheet = useOpenSheet();
-  const { weight, origin, composition } = useEntryTexts(entry);
+  const format = useFormat();
+  const { weight, origin, bmi, composition } = useEntryTexts(entry);
   return (
     <ListRow
       title={weight}
-      detail={origin}
+      detail={format.facts(origin, bmi)}
       onPress={() => openSheet(<WeightSheet entry={entry} />)}
     >
       {composition !== '' && (

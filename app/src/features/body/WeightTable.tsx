@@ -9,7 +9,6 @@ import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { EntriesScreen } from '../entries/EntriesScreen';
-import { useBmi } from './useBmi';
 import { useBodyFormat } from './useBodyFormat';
 import { EntryNote, useEntryTexts, weightEntries } from './WeightEntries';
 import { WeightSheet } from './WeightSheet';
@@ -38,8 +37,7 @@ function TableRow({ entry }: { entry: BodyMeasurement }) {
   const format = useFormat();
   const bodyFormat = useBodyFormat();
   const openSheet = useOpenSheet();
-  const { weight, origin, composition } = useEntryTexts(entry);
-  const bmi = useBmi()(entry).text;
+  const { weight, origin, bmi, composition } = useEntryTexts(entry);
   return (
     <Touchable
       aria-label={format.facts(weight, origin, bmi, composition, entry.note)}
