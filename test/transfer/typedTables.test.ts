@@ -98,3 +98,26 @@ test('a typo that only fits month first raises a question about dotted dates', a
   expect(weights.map(({ at }) => at.slice(0, 10))).toEqual(['2026-02-01', '2026-04-01']);
   expect(skipped).toEqual([['unreadableTime', 3]]);
 });
+
+const createWeightTable = (dates) =>
+  ['Date,Weight (kg)', ...dates.map((date) => `${date},80`)].join('\n');
+
+test.each([
+  [['01/02/2026', '02/02/2026', '03/22/2026', '04/02/2026']],
+  [['01/02/2026', '01/30/2026', '01/04/2026']],
+  [['02/01/2026', '02/02/2026', '22/03/2026', '02/04/2026']],
+])('a single date that scatters the others raises a question: %j', async (dates) => {
+  const { questions } = await read(createWeightTable(dates), { answers: ['dayFirst'] });
+
+  expect(questions).toMatchObject([{ topic: 'dateOrder', options: ['dayFirst', 'monthFirst'] }]);
+});
+
+test.each([
+  [['03/11/2026', '03/12/2026', '03/13/2026']],
+  [['11/03/2026', '12/03/2026', '13/03/2026']],
+])('a single date that continues the others decides the order: %j', async (dates) => {
+  const { questions, weights } = await read(createWeightTable(dates));
+
+  expect(questions).toBeUndefined();
+  expect(weights.map(({ at }) => at.slice(5, 10))).toEqual(['03-11', '03-12', '03-13']);
+});

@@ -1,4 +1,4 @@
-import { dateOfDayNumber, DAY_MS } from '@abt/core';
+import { dateOfDayNumber, DAY_MS, sum } from '@abt/core';
 import type { Question } from './questions';
 import { DATE_ORDERS, type DateOrder, type WrittenDate } from './spelling/dates';
 
@@ -16,7 +16,34 @@ type DateOrderQuestion = Omit<Extract<Question, { topic: 'dateOrder' }>, 'file'>
 const allowsOrder = ({ date, confirmedOrders }: OrderDependentDate, order: DateOrder) =>
   confirmedOrders?.includes(order) ?? date[order] >= 0;
 
-/** Returns the order that all `dates` allow. Calls `ask` if several orders do, or none. */
+/** How `dates` follow each other under `order`. The wrong order scatters a diary's dates. */
+function measureSequence(dates: readonly OrderDependentDate[], order: DateOrder) {
+  const midnights = dates.map(({ date }) => date[order]).filter((midnight) => midnight >= 0);
+  const gaps = midnights.map((midnight, index) => midnight - (midnights[index - 1] ?? midnight));
+  return {
+    dayCount: new Set(midnights).size,
+    totalGapMs: sum(gaps.map(Math.abs)),
+    isSorted: gaps.every((gap) => gap >= 0) || gaps.every((gap) => gap <= 0),
+  };
+}
+
+/** Whether a single day rules out `order`, though the others fit it better than `fittingOrder`. */
+function isRuledOutByTypo(
+  dates: readonly OrderDependentDate[],
+  order: DateOrder,
+  fittingOrder: DateOrder,
+) {
+  const conflicts = dates.filter((date) => !allowsOrder(date, order));
+  if (conflicts.some(({ confirmedOrders }) => confirmedOrders)) return false;
+  if (measureSequence(conflicts, fittingOrder).dayCount !== 1) return false;
+
+  const ruledOut = measureSequence(dates, order);
+  const fitting = measureSequence(dates, fittingOrder);
+  if (ruledOut.dayCount < 2) return false;
+  return ruledOut.totalGapMs < fitting.totalGapMs || (ruledOut.isSorted && !fitting.isSorted);
+}
+
+/** Returns the order that all `dates` allow. Calls `ask` for several, none or a likely typo. */
 export async function resolveDateOrder(
   dates: readonly OrderDependentDate[],
   ask: (question: DateOrderQuestion) => Promise<DateOrder>,
@@ -26,8 +53,13 @@ export async function resolveDateOrder(
   if (isDotted && fitting.includes('dayFirst')) return 'dayFirst';
 
   const possible = DATE_ORDERS.filter((order) => dates.some((date) => allowsOrder(date, order)));
+  const plausible = possible.filter((order) =>
+    fitting.some(
+      (fittingOrder) => order === fittingOrder || isRuledOutByTypo(dates, order, fittingOrder),
+    ),
+  );
   // Dotted dates are nearly always day first, so a date that rules this out may be a typo.
-  const options = fitting.length > 0 && !isDotted ? fitting : possible;
+  const options = fitting.length > 0 && !isDotted ? plausible : possible;
   const disputed = dates.find(({ date }) => new Set(options.map((order) => date[order])).size > 1);
   if (!disputed) return options[0] ?? 'dayFirst';
 
