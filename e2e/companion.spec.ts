@@ -88,20 +88,43 @@ test('the companion hops once for a check', async ({ phone }) => {
   expect(await countHopsAfter(phone, () => checkbox(phone, STAIRS).click())).toBe(1);
 });
 
+async function checkThreeDays(phone) {
+  for (const day of ['Wednesday 10 March', 'Thursday 11 March', 'Friday 12 March']) {
+    await checkbox(phone, new RegExp(`^${day}`)).click();
+    await expect(checkbox(phone, `${day}, done`)).toBeChecked();
+  }
+}
+
 test('a milestone is announced on any screen, and the companion hops on return', async ({
   phone,
 }) => {
   await adoptHabit(phone, STAIRS);
   await phone.setClock('2027-03-12T18:00');
   await phone.open('Details');
-  for (const day of ['Wednesday 10 March', 'Thursday 11 March', 'Friday 12 March']) {
-    await checkbox(phone, new RegExp(`^${day}`)).click();
-    await expect(checkbox(phone, `${day}, done`)).toBeChecked();
-  }
+  await checkThreeDays(phone);
 
   await expect(phone.text(`3 days in a row! A milestone for “${STAIRS}”.`)).toBeVisible();
   await expect(phone.panel).toContainText('Haptic: success');
   expect(await countHopsAfter(phone, () => phone.tap('Back'))).toBe(3);
+});
+
+test('a milestone is announced after a reminder has launched the app', async ({ phone }) => {
+  await adoptHabit(phone, STAIRS);
+  await phone.setClock('2027-03-12T18:00');
+  await phone.open('Details');
+  await phone.open('Reminder');
+  await phone.fill({ Time: '1930' });
+  await phone.tap('Save');
+  await expect(phone.panel).toContainText(`2027-03-12 19:30 ${STAIRS}`);
+  await phone.operate('Move the clock to the next');
+  await Promise.all([
+    phone.page.waitForEvent('load'),
+    phone.panel.getByRole('button', { name: 'Tap with the app closed' }).click(),
+  ]);
+
+  await checkThreeDays(phone);
+
+  await expect(phone.text(`3 days in a row! A milestone for “${STAIRS}”.`)).toBeVisible();
 });
 
 test('the companion explains its score', async ({ phone }) => {
