@@ -13,6 +13,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useSyncActivity } from '../account/queries';
 import { useToggleDay } from './commands';
 import { DayMark } from './DayMark';
 import { useHabits } from './queries';
@@ -80,25 +81,32 @@ function HabitRow({ habit }: { habit: TodaysHabit }) {
   );
 }
 
-export function TodayHabits() {
+function HabitInvitation({ kind }: { kind: 'first' | 'restDay' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The user's habits may not have arrived yet.
+  if (useSyncActivity().progress?.direction === 'down') return null;
+  return (
+    <List>
+      <ListRow
+        title={t(`habits.${kind}.title`)}
+        detail={t(`habits.${kind}.detail`)}
+        badge={<IconBadge glyph={CircleCheck} tone="green" />}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Habits' })}
+      />
+    </List>
+  );
+}
+
+export function TodayHabits() {
   const habits = useHabits();
   const due = dueToday(habits);
-  const invitation = habits.length === 0 ? 'first' : 'restDay';
+  if (due.length === 0) return <HabitInvitation kind={habits.length === 0 ? 'first' : 'restDay'} />;
   return (
     <List>
       {due.map((habit) => (
         <HabitRow key={habit.id} habit={habit} />
       ))}
-      {due.length === 0 && (
-        <ListRow
-          title={t(`habits.${invitation}.title`)}
-          detail={t(`habits.${invitation}.detail`)}
-          badge={<IconBadge glyph={CircleCheck} tone="green" />}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Habits' })}
-        />
-      )}
     </List>
   );
 }
