@@ -104,9 +104,10 @@ const createWeightTable = (dates) =>
 
 test.each([
   [['01/02/2026', '02/02/2026', '03/22/2026', '04/02/2026']],
+  [['01/03/2026', '02/03/2026', '04/03/2026', '03/22/2026', '03/23/2026']],
   [['01/02/2026', '01/30/2026', '01/04/2026']],
   [['02/01/2026', '02/02/2026', '22/03/2026', '02/04/2026']],
-])('a single date that scatters the others raises a question: %j', async (dates) => {
+])('stray dates that would scatter the others raise a question: %j', async (dates) => {
   const { questions } = await read(createWeightTable(dates), { answers: ['dayFirst'] });
 
   expect(questions).toMatchObject([{ topic: 'dateOrder', options: ['dayFirst', 'monthFirst'] }]);
@@ -120,4 +121,12 @@ test.each([
 
   expect(questions).toBeUndefined();
   expect(weights.map(({ at }) => at.slice(5, 10))).toEqual(['03-11', '03-12', '03-13']);
+});
+
+test('the question about the date order does not take the typo as its example', async () => {
+  const table = createWeightTable(['02/22/2026', '01/03/2026', '02/03/2026', '04/03/2026']);
+
+  const { questions } = await read(table, { answers: ['dayFirst'] });
+
+  expect(questions).toMatchObject([{ example: '01/03/2026' }]);
 });

@@ -27,7 +27,7 @@ function measureSequence(dates: readonly OrderDependentDate[], order: DateOrder)
   };
 }
 
-/** Whether a single day rules out `order`, though the others fit it better than `fittingOrder`. */
+/** Whether a minority of days rules out `order`, though the rest fit it better than `fittingOrder`. */
 function isRuledOutByTypo(
   dates: readonly OrderDependentDate[],
   order: DateOrder,
@@ -35,11 +35,10 @@ function isRuledOutByTypo(
 ) {
   const conflicts = dates.filter((date) => !allowsOrder(date, order));
   if (conflicts.some(({ confirmedOrders }) => confirmedOrders)) return false;
-  if (measureSequence(conflicts, fittingOrder).dayCount !== 1) return false;
 
   const ruledOut = measureSequence(dates, order);
   const fitting = measureSequence(dates, fittingOrder);
-  if (ruledOut.dayCount < 2) return false;
+  if (measureSequence(conflicts, fittingOrder).dayCount >= ruledOut.dayCount) return false;
   return ruledOut.totalGapMs < fitting.totalGapMs || (ruledOut.isSorted && !fitting.isSorted);
 }
 
@@ -60,10 +59,15 @@ export async function resolveDateOrder(
   );
   // Dotted dates are nearly always day first, so a date that rules this out may be a typo.
   const options = fitting.length > 0 && !isDotted ? plausible : possible;
-  const disputed = dates.find(({ date }) => new Set(options.map((order) => date[order])).size > 1);
-  if (!disputed) return options[0] ?? 'dayFirst';
+  const disputed = dates.filter(
+    ({ date }) => new Set(options.map((order) => date[order])).size > 1,
+  );
+  // A typo has only one meaning, and as the example it would suggest the wrong answer.
+  const example =
+    disputed.find(({ date }) => options.every((order) => date[order] >= 0)) ?? disputed[0];
+  if (!example) return options[0] ?? 'dayFirst';
 
-  const { line, text, date } = disputed;
+  const { line, text, date } = example;
   const meanings = options
     .filter((order) => date[order] >= 0)
     .map((order) => [order, dateOfDayNumber(date[order] / DAY_MS)] as const);
