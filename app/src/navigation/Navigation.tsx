@@ -1,6 +1,5 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
-import { use } from 'react';
-import { ProfileContext } from '../data/profile';
+import { useIsOnboarded } from '../data/profile';
 import { useTheme } from '../ui/theme';
 import { RootStack } from './RootStack';
 
@@ -21,6 +20,6 @@ export function Navigation() {
     },
   };
   // After onboarding and after a wipe, no earlier screen or sheet may stay open.
-  const phase = use(ProfileContext) ? 'onboarded' : 'new';
+  const phase = useIsOnboarded() ? 'onboarded' : 'new';
   return <Container key={phase} theme={theme} documentTitle={{ enabled: false }} />;
 }

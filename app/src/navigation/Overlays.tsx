@@ -1,5 +1,5 @@
-import { Suspense, use, type PropsWithChildren } from 'react';
-import { ProfileContext } from '../data/profile';
+import { Suspense, type PropsWithChildren } from 'react';
+import { useIsOnboarded } from '../data/profile';
 import { AccountPrompts } from '../features/account/AccountPrompts';
 import { Cheers } from '../features/companion/Cheers';
 import { WarningGate } from '../features/heart/WarningGate';
@@ -9,7 +9,7 @@ import { SheetHost } from '../ui/overlay/SheetHost';
 
 /** What can appear over any screen. The critical warning covers all else. */
 export function Overlays({ children }: PropsWithChildren) {
-  const isOnboarded = use(ProfileContext) !== null;
+  const isOnboarded = useIsOnboarded();
   return (
     <WarningGate>
       <SheetHost>

@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { use } from 'react';
-import { ProfileContext } from '../data/profile';
+import { useIsOnboarded } from '../data/profile';
 import { activityRoutes } from '../features/activity/routes';
 import { bodyRoutes } from '../features/body/routes';
 import { companionRoutes } from '../features/companion/routes';
@@ -20,7 +19,6 @@ import { Overlays } from './Overlays';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
-const useIsOnboarded = () => use(ProfileContext) !== null;
 const useIsNew = () => !useIsOnboarded();
 
 export const RootStack = createNativeStackNavigator({

@@ -1,8 +1,8 @@
 import type { NotificationTopic } from '@abt/engine';
 import { useNavigation } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useEngine } from '../../data/engine';
-import { ProfileContext } from '../../data/profile';
+import { useIsOnboarded } from '../../data/profile';
 import { useOpenSheet } from '../../ui/overlay/sheets';
 import { useIsNavigationReady } from '../../ui/useIsNavigationReady';
 import { PressureSheet } from '../heart/PressureSheet';
@@ -15,7 +15,7 @@ export function NotificationRouter() {
   const { reminders } = useEngine();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const isOnboarded = use(ProfileContext) !== null;
+  const isOnboarded = useIsOnboarded();
   const isReady = useIsNavigationReady();
 
   const open = useEffectEvent((topic: NotificationTopic) => {
